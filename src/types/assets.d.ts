@@ -1,0 +1,14 @@
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.tflite' {
+  const assetId: number;
+  export default assetId;
+}
