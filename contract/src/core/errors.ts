@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+/** Every error `code` with its HTTP status. The app translates the code. */
+export const ERROR_STATUSES = {
+  invalid_input: 400,
+  invalid_image: 400,
+  underage: 400,
+
+  unauthenticated: 401,
+  invalid_code: 401,
+
+  forbidden: 403,
+  onboarding_required: 403,
+  profile_under_review: 403,
+  profile_rejected: 403,
+  profile_hidden: 403,
+  account_banned: 403,
+  moderator_required: 403,
+  premium_required: 403,
+  owner_required: 403,
+  membership_required: 403,
+  birth_date_locked: 403,
+
+  not_found: 404,
+
+  conflict: 409,
+
+  payload_too_large: 413,
+  upload_too_large: 413,
+  unsupported_media_type: 415,
+
+  rate_limited: 429,
+
+  internal_error: 500,
+  service_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorBodySchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
+  message: z.string(),
+  /**
+   * For a 400, a message per field path. For `rate_limited`, the `name`, `limit` and
+   * `windowSeconds` of the rate limit, and `retryAfterSeconds`.
+   */
+  details: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

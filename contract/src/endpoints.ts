@@ -1,0 +1,15 @@
+import { accountEndpoints } from './areas/account';
+import { authEndpoints } from './areas/auth';
+import { cityEndpoints } from './areas/cities';
+import { relationEndpoints } from './areas/relations';
+import { uploadEndpoints } from './areas/uploads';
+
+export const endpoints = {
+  ...accountEndpoints,
+  ...authEndpoints,
+  ...cityEndpoints,
+  ...relationEndpoints,
+  ...uploadEndpoints,
+};
+
+export type Endpoints = typeof endpoints;

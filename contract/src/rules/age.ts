@@ -1,0 +1,19 @@
+import { HOUR_MS } from '../core/limits';
+
+export const MIN_AGE = 18;
+export const MAX_AGE = 120;
+
+/**
+ * Returns the calendar date (YYYY-MM-DD) against which ages are counted: the date at UTC-12, the
+ * last zone to reach a day, so that nobody comes of age early.
+ */
+export function getAgeReferenceDate(now: Date): string {
+  return new Date(now.getTime() - 12 * HOUR_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the completed years since `birthDate` (YYYY-MM-DD). 29 February counts from 1 March. */
+export function getAge(birthDate: string, now: Date): number {
+  const today = getAgeReferenceDate(now);
+  const yearCount = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  return today.slice(5) < birthDate.slice(5) ? yearCount - 1 : yearCount;
+}
