@@ -1,0 +1,107 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { createStyles } from '@/theme';
+
+/** Space kept below the caret, so that a field's error and counter stay above the keyboard. */
+const FOCUSED_FIELD_MARGIN = 56;
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  isScrollable?: boolean;
+  /** Horizontal gutter: 0, 16 or 24. Defaults to "regular" when scrollable, otherwise "none". */
+  padding?: 'none' | 'regular' | 'form';
+  /** Lets the content extend under the status bar. */
+  isFullBleed?: boolean;
+  /** Enables pull to refresh on a scrollable screen. */
+  onRefresh?: () => Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = false,
+  padding = isScrollable ? 'regular' : 'none',
+  isFullBleed = false,
+  onRefresh,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { top: topInset } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const safeAreaStyle = { paddingTop: isFullBleed ? 0 : topInset, paddingBottom: bottomInset };
+  const footerElement = footer ? (
+    <View
+      style={[styles.footer, styles[padding]]}
+      onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  ) : null;
+
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      {header}
+      {isScrollable ? (
+        <>
+          <KeyboardAwareScrollView
+            style={styles.fill}
+            contentContainerStyle={styles.scrollContainer}
+            bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            tabIndex={0}
+          >
+            <View
+              style={[
+                styles.scrollContent,
+                padding !== 'none' && styles.spacedContent,
+                styles[padding],
+                contentStyle,
+              ]}
+            >
+              {children}
+            </View>
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerElement}</KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={[styles.fill, styles[padding], contentStyle]}>{children}</View>
+          {footerElement}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  scrollContainer: { flexGrow: 1 },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
+  spacedContent: { paddingTop: spacing.xs, gap: spacing.lg },
+  none: {},
+  regular: { paddingHorizontal: spacing.lg },
+  form: { paddingHorizontal: spacing.xl },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import { createStyles } from '@/theme';
+import { AppText, type AppTextProps } from './AppText';
+
+interface TwoToneTitleProps extends AppTextProps {
+  /** A whole sentence with the highlighted word in `<em>` tags: "Enter your <em>code</em>". */
+  children: string;
+}
+
+export function TwoToneTitle({ children, ...textProps }: TwoToneTitleProps): ReactElement {
+  const styles = useStyles();
+  const [prefix, highlightedText, ...suffixes] = children.split(/<\/?em>/);
+  return (
+    <AppText role="heading" variant="title" {...textProps}>
+      {prefix}
+      <Text style={styles.highlight}>{highlightedText}</Text>
+      {suffixes.join('')}
+    </AppText>
+  );
+}
+
+const useStyles = createStyles(({ colors, fonts }) => ({
+  highlight: { fontFamily: fonts.display, color: colors.primaryText },
+}));

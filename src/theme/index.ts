@@ -1,0 +1,4 @@
+export { TINTS, TONE_COLOR_NAMES, type Tint, type Tone } from './colors';
+export { createStyles } from './createStyles';
+export { MAX_FONT_SCALE, type TextVariant, type Theme } from './tokens';
+export { useTheme } from './useTheme';
