@@ -1,0 +1,14 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="108dp"
+  android:height="108dp"
+  android:viewportWidth="100"
+  android:viewportHeight="100">
+  <group android:pivotX="50" android:pivotY="50" android:scaleX="0.48" android:scaleY="0.48">
+    <path android:pathData="M41.9 58.1L11.7 52.1L7.3 47.8L13.3 47.1L9.6 42.3L15.6 42.3L12.5 37.1L18.6 37.9Z" android:fillColor="#F2557C" android:strokeColor="#F2557C" android:strokeWidth="2.4" android:strokeLineJoin="round" />
+    <path android:pathData="M58.1 58.1L81.4 37.9L87.5 37.1L84.4 42.3L90.4 42.3L86.7 47.1L92.7 47.8L88.3 52.1Z" android:fillColor="#F2557C" android:strokeColor="#F2557C" android:strokeWidth="2.4" android:strokeLineJoin="round" />
+    <path android:pathData="M45.1 54.5L18.6 31.2L17.0 24.5L23.4 26.9L22.8 20.1L28.8 23.5L29.1 16.6L34.6 20.8Z" android:fillColor="#E42A59" android:strokeColor="#E42A59" android:strokeWidth="2.4" android:strokeLineJoin="round" />
+    <path android:pathData="M54.9 54.5L65.4 20.8L70.9 16.6L71.2 23.5L77.2 20.1L76.6 26.9L83.0 24.5L81.4 31.2Z" android:fillColor="#E42A59" android:strokeColor="#E42A59" android:strokeWidth="2.4" android:strokeLineJoin="round" />
+    <path android:pathData="M50.0 53.0L38.9 15.8L41.6 8.7L46.3 14.6L50.0 8.0L53.7 14.6L58.4 8.7L61.1 15.8Z" android:fillColor="#D20236" android:strokeColor="#D20236" android:strokeWidth="2.4" android:strokeLineJoin="round" />
+    <path android:pathData="M39 63l6.5 2L50 60l4.5 5L61 63c0 9-4 14-8 17-1 6-5 11-11 13 3-4 5-8 5-13-4-3-8-8-8-17Z" android:fillColor="#1A7F37" android:strokeColor="#1A7F37" android:strokeWidth="2.4" android:strokeLineJoin="round" />
+  </group>
+</vector>
