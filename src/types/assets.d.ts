@@ -12,3 +12,8 @@ declare module '*.tflite' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}
