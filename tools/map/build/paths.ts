@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+/** Returns the absolute path of a data file in one of this package's dependencies. */
+export function getSourcePath(packagePath: string): string {
+  return path.join(__dirname, '../node_modules', packagePath);
+}
