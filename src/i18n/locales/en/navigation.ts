@@ -1,1 +1,21 @@
-export const navigation = {} as const;
+export const navigation = {
+  tabs: { Home: 'Home', Map: 'Map', Members: 'Members', Chats: 'Chats', Profile: 'Profile' },
+  menu: 'Menu',
+  openMenu: 'Open menu',
+  closeMenu: 'Close menu',
+  viewProfile: 'View my profile',
+  entries: {
+    Groups: 'Groups',
+    Events: 'Events',
+    Pages: 'Pages',
+    Stories: 'Coming-out stories',
+    Challenge: 'Daily challenge',
+    Rights: 'Rights',
+    Visitors: 'Visitors',
+    Premium: 'Premium',
+    Moderation: 'Moderator console',
+    PrivacySettings: 'Privacy and safety',
+    Settings: 'Settings',
+    Feedback: 'Send feedback',
+  },
+} as const;
