@@ -26,7 +26,7 @@ export interface ButtonAction {
 
 interface ButtonProps extends ButtonAction {
   variant?: keyof typeof VARIANT_TONES;
-  size?: 'regular' | 'small';
+  size?: 'regular' | 'pill' | 'small';
   icon?: LucideIcon;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -102,6 +102,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   target: { justifyContent: 'center' },
   surface: { justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   regular: { minHeight: sizes.control, borderRadius: radii.control },
+  pill: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xl, borderRadius: radii.chip },
   small: { minHeight: 34, borderRadius: radii.chip },
   primary: { backgroundColor: colors.primary },
   outline: { borderWidth: 1.5, borderColor: colors.primaryText },

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyles } from '@/theme';
@@ -10,6 +11,11 @@ export interface FieldProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+}
+
+export interface ControlledFieldProps<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>;
+  name: FieldPath<Input>;
 }
 
 interface FormFieldProps extends FieldProps {

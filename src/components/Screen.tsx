@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { createStyles } from '@/theme';
+import { OfflineBanner } from './OfflineBanner';
 
 /** Space kept below the caret, so that a field's error and counter stay above the keyboard. */
 const FOCUSED_FIELD_MARGIN = 56;
@@ -24,6 +25,8 @@ interface ScreenProps {
   isFullBleed?: boolean;
   /** Enables pull to refresh on a scrollable screen. */
   onRefresh?: () => Promise<unknown>;
+  /** Replaces the text of the offline banner below `header`. Null hides the banner. */
+  offlineMessage?: string | null;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -35,6 +38,7 @@ export function Screen({
   padding = isScrollable ? 'regular' : 'none',
   isFullBleed = false,
   onRefresh,
+  offlineMessage,
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
@@ -56,6 +60,7 @@ export function Screen({
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       {header}
+      {!!header && offlineMessage !== null && <OfflineBanner message={offlineMessage} />}
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { i18n } from '@/i18n';
 
 interface ConfirmationOptions {
   title: string;
@@ -27,5 +28,15 @@ export function confirmAction(options: ConfirmationOptions): Promise<boolean> {
   resolveConfirmation(false);
   return new Promise(resolve => {
     useConfirmationStore.setState({ confirmation: { ...options, resolve } });
+  });
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: i18n.t('common.discard.title'),
+    message: i18n.t('common.discard.message'),
+    confirmLabel: i18n.t('common.discard.confirm'),
+    cancelLabel: i18n.t('common.discard.cancel'),
+    isDestructive: true,
   });
 }

@@ -13,6 +13,7 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   seeAll: 'See all',
+  showMore: 'Show more',
   loading: 'Loading',
   online: 'Online',
   premium: 'Premium',
@@ -23,10 +24,11 @@ export const common = {
   labelWithBadge_one: '{{label}}, {{count}} new',
   labelWithBadge_other: '{{label}}, {{count}} new',
   loadFailed: 'We couldn’t load this',
+  linkFailed: 'We couldn’t open this link.',
   offline: {
-    banner: 'You’re offline. Showing what was saved.',
-    title: 'You’re offline',
-    message: 'Check your connection. This will load as soon as you’re back online.',
+    banner: 'You’re offline. Reconnect to make changes.',
+    title: 'No connection',
+    message: 'This will load as soon as you’re back online.',
   },
   discard: {
     title: 'Discard your changes?',

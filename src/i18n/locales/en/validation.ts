@@ -1,1 +1,17 @@
-export const validation = {} as const;
+export const validation = {
+  required: 'Fill this in to continue.',
+  choiceRequired: 'Choose one to continue.',
+  invalid: 'Check this and try again.',
+  invalidCharacters: 'This contains a character we can’t save. Remove it and try again.',
+  invalidCode: 'Enter all 6 digits.',
+  invalidEmail: 'Enter an e-mail address, like sam@example.com.',
+  invalidUrl: 'Enter a full link, starting with https://.',
+  tooShort_one: 'Use at least {{count}} character.',
+  tooShort_other: 'Use at least {{count}} characters.',
+  tooLong_one: 'Use at most {{count}} character.',
+  tooLong_other: 'Use at most {{count}} characters.',
+  tooFew: 'Choose at least {{limit}}.',
+  tooMany: 'Choose at most {{limit}}.',
+  tooSmall: 'Enter {{limit}} or more.',
+  tooLarge: 'Enter {{limit}} or less.',
+} as const;

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import ParsedText from 'react-native-parsed-text';
+import { createStyles } from '@/theme';
+import { stripBidiControls, WEB_LINK_PATTERN } from '@/utils/formatUserText';
+import { AppText, type AppTextProps } from './AppText';
+import { showNotice } from './notices';
+
+interface UserTextProps extends AppTextProps {
+  children: string;
+  /** Makes http and https URLs pressable. Do not enable it inside another control. */
+  hasLinks?: boolean;
+}
+
+/**
+ * Text written by a member, as a paragraph of its own without direction overrides. Inside a
+ * sentence, use `isolateBidiText`.
+ */
+export function UserText({
+  children,
+  hasLinks = false,
+  style,
+  ...textProps
+}: UserTextProps): ReactElement {
+  const styles = useStyles();
+  const text = stripBidiControls(children);
+  return (
+    <AppText style={[styles.text, style]} {...textProps}>
+      {hasLinks ? <LinkedText text={text} /> : text}
+    </AppText>
+  );
+}
+
+function LinkedText({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  function openLink(url: string): void {
+    // Android matches URL schemes case-sensitively.
+    const normalizedUrl = url.replace(/^https?/i, scheme => scheme.toLowerCase());
+    Linking.openURL(normalizedUrl).catch(() =>
+      showNotice(t('common.linkFailed'), { variant: 'danger' }),
+    );
+  }
+
+  return (
+    <ParsedText
+      parse={[{ pattern: WEB_LINK_PATTERN, role: 'link', style: styles.link, onPress: openLink }]}
+    >
+      {text}
+    </ParsedText>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  text: { flexShrink: 1 },
+  link: { color: colors.primaryText, textDecorationLine: 'underline' },
+}));
