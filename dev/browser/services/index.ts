@@ -1,0 +1,39 @@
+import type { AppServices } from '@/services/appServices';
+import packageJson from '../../../package.json';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { faceModel } from './faceModel';
+import { files } from './files';
+import { location } from './location';
+import { network } from './network';
+import { photoPicker } from './photoPicker';
+import { usePreviewControls } from './previewControls';
+import { screenProtection } from './screenProtection';
+import { createTabStorage } from './storage';
+
+export function createBrowserServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    secureStorage: createTabStorage('secureStorage'),
+    storage: createTabStorage('storage'),
+    network,
+    photoPicker,
+    faceModel,
+    location,
+    device: {
+      appVersion: packageJson.version,
+      model: 'Browser preview',
+      platform: 'web',
+      createUuid: () => crypto.randomUUID(),
+      getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
+    },
+    files,
+    screenProtection,
+    appIcon: {
+      getCurrentIcon: () => usePreviewControls.getState().appIconName,
+      setIcon: async appIconName => {
+        usePreviewControls.setState({ appIconName });
+      },
+    },
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}

@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { AppIconName } from '@/services/appIcon';
+import type { DevicePosition } from '@/services/location';
+
+/** The state of the simulated phone. The control panel edits it and the stand-ins read it. */
+export interface PreviewControls {
+  position: DevicePosition;
+  isLocationDenied: boolean;
+  /** False until the app first asks for the location permission. */
+  hasRequestedLocation: boolean;
+  isOffline: boolean;
+  /** The photo that the next pick returns. When null, the picker opens a file chooser. */
+  nextPhotoUrl: string | null;
+  appIconName: AppIconName;
+}
+
+const BANGKOK_POSITION = { lat: 13.7286, lng: 100.534 };
+
+/** Stored per tab, so that it survives a reload. */
+export const usePreviewControls = create<PreviewControls>()(
+  persist(
+    (): PreviewControls => ({
+      position: BANGKOK_POSITION,
+      isLocationDenied: false,
+      hasRequestedLocation: false,
+      isOffline: false,
+      nextPhotoUrl: null,
+      appIconName: 'default',
+    }),
+    { name: 'previewControls', storage: createJSONStorage(() => sessionStorage) },
+  ),
+);
