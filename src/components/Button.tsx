@@ -2,9 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useRef, type ReactElement } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles, TONE_COLOR_NAMES, useTheme, type Tone } from '@/theme';
+import { ApiError } from '@/utils/apiError';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { showErrorNotice } from './notices';
 
 const VARIANT_TONES = {
   primary: 'onPrimary',
@@ -60,6 +62,12 @@ export function Button({
     isHandlingPress.current = true;
     try {
       await onPress();
+    } catch (error) {
+      // The mutation that rejects with an ApiError also displays it.
+      if (!(error instanceof ApiError)) {
+        showErrorNotice(error);
+        throw error;
+      }
     } finally {
       isHandlingPress.current = false;
     }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { getErrorMessage } from '@/utils/errorMessage';
 import type { BannerVariant } from './Banner';
 import type { ButtonAction } from './Button';
 
@@ -21,7 +22,7 @@ export function showNotice(message: string, options: NoticeOptions = {}): void {
 }
 
 export function showErrorNotice(error: unknown): void {
-  showNotice(String(error), { variant: 'danger' });
+  showNotice(getErrorMessage(error), { variant: 'danger' });
 }
 
 export function hideNotice(): void {
