@@ -10,7 +10,11 @@ import { fetchBlob } from './fetchBlob';
 /** Filled by `copyVendorFiles.mjs`. */
 const WASM_DIRECTORY_URL = '/vendor/litert/';
 
-const loadRuntime = memoizeAsync(() => loadLiteRt(WASM_DIRECTORY_URL));
+const loadRuntime = memoizeAsync(() => {
+  // Emscripten reads its options from `Module`. By default its INFO lines go to console.error.
+  Object.assign(globalThis, { Module: { printErr: console.debug } });
+  return loadLiteRt(WASM_DIRECTORY_URL);
+});
 
 const loadModel = memoizeAsync(async () => {
   await loadRuntime();

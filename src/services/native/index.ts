@@ -1,0 +1,28 @@
+import type { AppServices } from '../appServices';
+import { appIcon } from './appIcon';
+import { device } from './device';
+import { faceModel } from './faceModel';
+import { files } from './files';
+import { location } from './location';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { createNetworkService } from './network';
+import { photoPicker } from './photoPicker';
+import { screenProtection } from './screenProtection';
+import { secureStorage, storage } from './storage';
+
+export function createNativeServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    secureStorage,
+    storage,
+    network: createNetworkService(apiUrl),
+    photoPicker,
+    faceModel,
+    location,
+    device,
+    files,
+    screenProtection,
+    appIcon,
+    DateTimePicker: NativeDateTimePicker,
+  };
+}

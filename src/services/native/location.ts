@@ -1,0 +1,26 @@
+import * as Location from 'expo-location';
+import { Linking } from 'react-native';
+import type { LocationService, PermissionStatus } from '../location';
+
+/** expo-location has no timeout of its own, and a fix may never arrive indoors. */
+const POSITION_TIMEOUT_MS = 20_000;
+
+function toPermissionStatus(response: Location.LocationPermissionResponse): PermissionStatus {
+  return response.granted || response.canAskAgain ? response.status : 'blocked';
+}
+
+export const location: LocationService = {
+  getPermissionStatus: () => Location.getForegroundPermissionsAsync().then(toPermissionStatus),
+  requestPermission: () => Location.requestForegroundPermissionsAsync().then(toPermissionStatus),
+  getCurrentPosition: () =>
+    new Promise((resolve, reject) => {
+      const timer = setTimeout(
+        () => reject(new Error(`getCurrentPosition timed out after ${POSITION_TIMEOUT_MS} ms`)),
+        POSITION_TIMEOUT_MS,
+      );
+      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+        .then(({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }), reject)
+        .finally(() => clearTimeout(timer));
+    }),
+  openSystemSettings: () => Linking.openSettings(),
+};
