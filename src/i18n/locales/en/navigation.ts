@@ -18,4 +18,14 @@ export const navigation = {
     Settings: 'Settings',
     Feedback: 'Send feedback',
   },
+  cityPicker: {
+    title: 'Choose a city',
+    searchAll: 'Search for a country or city',
+    searchCities: 'Search for a city',
+    changeCountry: 'Change country',
+    noResults: 'No city found',
+    noResultsHint: 'Check the spelling, or choose the nearest large city.',
+    cityWithCountry: '{{city}}, {{country}}',
+    regionWithCountry: '{{region}}, {{country}}',
+  },
 } as const;

@@ -1,0 +1,4 @@
+import { launchParameters } from './launchParameters';
+import { createBrowserServices } from './services';
+
+export const browserServices = createBrowserServices(launchParameters.apiUrl);

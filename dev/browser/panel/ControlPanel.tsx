@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { DeviceSection } from './DeviceSection';
+import { LoginSection } from './LoginSection';
+import { MailSection } from './MailSection';
+
+export function ControlPanel(): ReactElement {
+  return (
+    <>
+      <LoginSection />
+      <DeviceSection />
+      <MailSection />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { endpoints } from '@carnation/contract';
+import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+
+/** In UTF-16 code units, so at most 1.8 MB of UTF-8. Android cannot read a value above 2 MB. */
+export const MAX_PERSISTED_LENGTH = 600_000;
+const MAX_PERSISTED_PAGE_COUNT = 2;
+
+type PersistedQuery = DehydratedState['queries'][number];
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+}
+
+function trimQuery(query: PersistedQuery): PersistedQuery {
+  const data = isInfiniteData(query.state.data)
+    ? {
+        pages: query.state.data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+        pageParams: query.state.data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+      }
+    : query.state.data;
+  return {
+    ...query,
+    // Data that outlived a failed refetch is restored as a stale success.
+    state: {
+      ...query.state,
+      data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  };
+}
+
+function getPriority({ queryKey, state }: PersistedQuery): number {
+  return queryKey[0] === endpoints.getMe.path ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
+}
+
+/** Keeps the account and then the most recent `queries` that fit in `MAX_PERSISTED_LENGTH`. */
+export function boundPersistedCache(queries: PersistedQuery[]): PersistedQuery[] {
+  let remainingLength = MAX_PERSISTED_LENGTH;
+  return queries
+    .map(trimQuery)
+    .sort((first, second) => getPriority(second) - getPriority(first))
+    .filter(query => {
+      const { length } = JSON.stringify(query);
+      const isKept = length <= remainingLength;
+      remainingLength -= isKept ? length : 0;
+      return isKept;
+    });
+}

@@ -1,0 +1,128 @@
+import {
+  MINUTE_MS,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+  type Endpoints,
+} from '@carnation/contract';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type QueryMeta,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { z } from 'zod';
+import type { ApiError } from '@/utils/apiError';
+import { invalidateEndpoints, type Rollback } from './cache';
+import { callEndpoint } from './client';
+import { getQueryKey } from './queryKeys';
+
+const UNPERSISTED_GC_TIME_MS = 5 * MINUTE_MS;
+
+type PagedEndpoint = Endpoint & { response: z.ZodType<{ nextCursor: string | null }> };
+type QueryOf<E extends Endpoint> = UseQueryResult<EndpointResponse<E>>;
+type PagedQueryOf<E extends Endpoint> = UseInfiniteQueryResult<InfiniteData<EndpointResponse<E>>>;
+type MutationOf<E extends Endpoint> = UseMutationResult<
+  EndpointResponse<E>,
+  ApiError,
+  EndpointInput<E>
+>;
+
+export type ApiQuery<Name extends keyof Endpoints> = QueryOf<Endpoints[Name]>;
+export type ApiPagedQuery<Name extends keyof Endpoints> = PagedQueryOf<Endpoints[Name]>;
+export type ApiMutation<Name extends keyof Endpoints> = MutationOf<Endpoints[Name]>;
+
+interface ObserverOptions {
+  enabled?: boolean;
+  staleTime?: number;
+  gcTime?: number;
+  refetchInterval?: number | false;
+  refetchOnWindowFocus?: boolean;
+}
+
+interface QueryOptions extends ObserverOptions {
+  /** Keeps the result on the device. Defaults to true, except for moderator data and searches. */
+  isPersisted?: boolean;
+  /** Shows the result of the previous input while the next one loads. */
+  keepsPreviousData?: boolean;
+}
+
+interface MutationOptions<E extends Endpoint> {
+  /** Endpoints to refetch after a success. */
+  invalidates?: readonly Endpoint[];
+  /** Changes the cache before the request. The returned rollback runs if the request fails. */
+  updateOptimistically?(input: EndpointInput<E>): Rollback;
+  onSuccess?(response: EndpointResponse<E>, input: EndpointInput<E>): unknown;
+  /** The screen renders `error` itself, so no notice is shown. */
+  isErrorShownInline?: boolean;
+}
+
+function resolveQueryOptions(
+  endpoint: Endpoint,
+  input: object,
+  options: QueryOptions,
+): ObserverOptions & { meta: QueryMeta; placeholderData?: typeof keepPreviousData } {
+  const isSearch = 'query' in input && Boolean(input.query);
+  const {
+    isPersisted = endpoint.access !== 'moderator' && !isSearch,
+    keepsPreviousData,
+    ...observerOptions
+  } = options;
+  return {
+    meta: { isPersisted },
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    ...(isPersisted ? {} : { gcTime: UNPERSISTED_GC_TIME_MS }),
+    ...observerOptions,
+  };
+}
+
+export function useEndpointQuery<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  options: QueryOptions = {},
+): QueryOf<E> {
+  return useQuery<EndpointResponse<E>>({
+    queryKey: getQueryKey(endpoint, input),
+    queryFn: ({ signal }) => callEndpoint(endpoint, input, { signal }),
+    ...resolveQueryOptions(endpoint, input, options),
+  });
+}
+
+export function useEndpointPagedQuery<E extends PagedEndpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  options: QueryOptions = {},
+): PagedQueryOf<E> {
+  return useInfiniteQuery<EndpointResponse<E>>({
+    queryKey: [...getQueryKey(endpoint, input), 'paged'],
+    queryFn: ({ pageParam, signal }) =>
+      callEndpoint(endpoint, { ...input, cursor: pageParam }, { signal }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    ...resolveQueryOptions(endpoint, input, options),
+  });
+}
+
+export function useEndpointMutation<E extends Endpoint>(
+  endpoint: E,
+  options: MutationOptions<E> = {},
+): MutationOf<E> {
+  const { invalidates = [], updateOptimistically, onSuccess, isErrorShownInline = false } = options;
+  return useMutation({
+    meta: { isErrorShownInline },
+    // Serialises toggles, so that a quick PUT and DELETE reach the server in the order tapped.
+    scope: updateOptimistically && { id: endpoint.path },
+    mutationFn: (input: EndpointInput<E>) => callEndpoint(endpoint, input),
+    onMutate: input => updateOptimistically?.(input),
+    onError: (_error, _input, rollback) => rollback?.(),
+    onSuccess: async (response, input) => {
+      await onSuccess?.(response, input);
+      void invalidateEndpoints(...invalidates);
+    },
+  });
+}

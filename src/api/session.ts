@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import type { AppServices } from '@/services/appServices';
+import { readStoredSession, SESSION_MARKER_KEY, SESSION_TOKEN_KEY } from '@/services/storedSession';
+import { runSignOutCleanups, useSession } from '@/stores/session';
+import { startQueryPersistence } from './persistence';
+import { queryClient } from './queryClient';
+import { enqueueRevocation, sendRevocations } from './revocations';
+
+let lastSignOut: Promise<void> = Promise.resolve();
+
+/** Erases the member's data from the device. A failing step does not prevent the others. */
+async function discardSession(services: AppServices, token: string | null): Promise<void> {
+  const { secureStorage } = services;
+  await runSignOutCleanups(services);
+  queryClient.clear();
+  await Promise.allSettled([
+    token !== null && enqueueRevocation(secureStorage, token),
+    secureStorage.removeItem(SESSION_TOKEN_KEY),
+    services.storage.clear(),
+    services.photoPicker.clearTemporaryFiles(),
+    services.files.clearTemporaryFiles(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
+  void sendRevocations(secureStorage);
+}
+
+/** Resumes the stored session and its cached content, without waiting for the network. */
+export async function restoreSession(services: AppServices): Promise<void> {
+  try {
+    const { token, hasMarker } = await readStoredSession(services);
+    if (token !== null && hasMarker) {
+      await startQueryPersistence(services);
+      useSession.setState({ token });
+    } else if (token !== null || hasMarker) {
+      await discardSession(services, token);
+    }
+  } finally {
+    useSession.setState({ isRestored: true });
+  }
+}
+
+export async function startSession(services: AppServices, token: string): Promise<void> {
+  await signOut(services);
+  // A session remains in storage if the keychain was unreadable at launch.
+  const previousSession = await readStoredSession(services);
+  if (previousSession.hasMarker) {
+    await discardSession(services, previousSession.token);
+  }
+  await services.secureStorage.setItem(SESSION_TOKEN_KEY, token);
+  await services.storage.setItem(SESSION_MARKER_KEY, 'true');
+  await startQueryPersistence(services);
+  useSession.setState({ token });
+}
+
+/** Takes effect at once, also offline. The server is told when it is next reachable. */
+export function signOut(services: AppServices): Promise<void> {
+  const { token } = useSession.getState();
+  if (token !== null) {
+    useSession.setState({ token: null });
+    lastSignOut = discardSession(services, token);
+  }
+  return lastSignOut;
+}

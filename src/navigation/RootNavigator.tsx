@@ -1,0 +1,61 @@
+import { hasAccess, type Me } from '@carnation/contract';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { useOptionalMe } from '@/api/me';
+import { SignInCodeScreen } from '@/screens/auth/SignInCodeScreen';
+import { SignInEmailScreen } from '@/screens/auth/SignInEmailScreen';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { getDefaultStates, INITIAL_ROUTES } from './accountStates';
+import { MainDrawer } from './MainDrawer';
+import { navigationRef, openPendingRoute } from './navigationRef';
+import { AREAS } from './routes';
+import type { AreaRoutes, RootStackParamList, RouteName, ScreenDefinition } from './types';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const shellRoutes: AreaRoutes = {
+  screens: {
+    Welcome: { component: WelcomeScreen, states: ['signedOut'] },
+    SignInEmail: { component: SignInEmailScreen, states: ['signedOut'] },
+    SignInCode: { component: SignInCodeScreen, states: ['signedOut'] },
+    Tabs: { component: MainDrawer },
+  },
+};
+
+const SCREENS = [shellRoutes, ...AREAS].flatMap(
+  area => Object.entries(area.screens ?? {}) as [RouteName, ScreenDefinition][],
+);
+
+function getAvailableScreens(me: Me | null): typeof SCREENS {
+  const isModerator = me !== null && hasAccess(me, 'moderator');
+  return SCREENS.filter(
+    ([name, { states = getDefaultStates(name), isModeratorOnly }]) =>
+      states.includes(me?.status ?? 'signedOut') && (isModerator || !isModeratorOnly),
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const me = useOptionalMe();
+  const theme = useNavigationTheme();
+  const initialRouteName = INITIAL_ROUTES[me?.status ?? 'signedOut'];
+  return (
+    // The key discards the history when a change of account state changes the initial route.
+    <NavigationContainer
+      key={initialRouteName}
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={openPendingRoute}
+    >
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+        {getAvailableScreens(me).map(([name, { component, options }]) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

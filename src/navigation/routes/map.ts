@@ -1,0 +1,7 @@
+import type { AreaRoutes } from '../types';
+
+export type MapParamList = Record<never, never>;
+
+export const mapRoutes: AreaRoutes = {
+  screens: {},
+};

@@ -1,0 +1,11 @@
+import type { AreaRoutes } from '../types';
+
+export type SettingsParamList = {
+  Settings: undefined;
+  Feedback: undefined;
+  LegalDocument: { documentId: 'terms' | 'privacy' | 'rules' };
+};
+
+export const settingsRoutes: AreaRoutes = {
+  screens: {},
+};
