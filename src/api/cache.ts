@@ -26,7 +26,7 @@ export function setEndpointData<E extends Endpoint>(
   input: EndpointInput<E>,
   data: EndpointResponse<E>,
 ): void {
-  queryClient.setQueryData(getQueryKey(endpoint, input), data);
+  queryClient.setQueryData<unknown>(getQueryKey(endpoint, input), data);
 }
 
 function findQueries(targets: readonly Endpoint[]): Query[] {

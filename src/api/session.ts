@@ -1,4 +1,6 @@
 import { Image } from 'expo-image';
+import { resolveConfirmation } from '@/components/confirmAction';
+import { hideNotice } from '@/components/notices';
 import type { AppServices } from '@/services/appServices';
 import { readStoredSession, SESSION_MARKER_KEY, SESSION_TOKEN_KEY } from '@/services/storedSession';
 import { runSignOutCleanups, useSession } from '@/stores/session';
@@ -11,6 +13,8 @@ let lastSignOut: Promise<void> = Promise.resolve();
 /** Erases the member's data from the device. A failing step does not prevent the others. */
 async function discardSession(services: AppServices, token: string | null): Promise<void> {
   const { secureStorage } = services;
+  hideNotice();
+  resolveConfirmation(false);
   await runSignOutCleanups(services);
   queryClient.clear();
   await Promise.allSettled([
