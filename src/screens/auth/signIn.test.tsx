@@ -1,4 +1,11 @@
-import { configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { callEndpoint } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { SESSION_TOKEN_KEY } from '@/services/storedSession';
@@ -32,7 +39,7 @@ test('signs in with the native components and stores the token in the keychain',
   await user.type(await screen.findByLabelText('Sign-in code'), '111111');
   expect(await screen.findByText(/Code not valid/)).toBeOnTheScreen();
 
-  await user.paste(screen.getByLabelText('Sign-in code'), ' 042 917\n');
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), ' 042 917\n');
   await waitFor(async () =>
     expect(await services.secureStorage.getItem(SESSION_TOKEN_KEY)).toBe('session-token'),
   );
