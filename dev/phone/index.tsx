@@ -1,0 +1,13 @@
+// The entry point of debug builds: the native services, connected to the development server.
+import { registerRootComponent } from 'expo';
+import type { AppServices } from '@/services/appServices';
+import { createNativeServices } from '@/services/native';
+import App from '../../App';
+
+/** `npm run dev` sets the port. An Android device reaches it through `adb reverse`. */
+const apiUrl =
+  process.env.EXPO_PUBLIC_API_URL ?? `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT}`;
+
+const services: AppServices = createNativeServices(apiUrl);
+
+registerRootComponent(() => <App services={services} />);
