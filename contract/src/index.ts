@@ -16,3 +16,4 @@ export * from './rules/age';
 export * from './rules/geo';
 export * from './rules/text';
 export * from './socket';
+export * from './operations';

@@ -1,0 +1,334 @@
+CREATE TYPE "public"."account_role" AS ENUM('member', 'moderator');--> statement-breakpoint
+CREATE TYPE "public"."attendance_state" AS ENUM('invited', 'going', 'declined');--> statement-breakpoint
+CREATE TYPE "public"."host_type" AS ENUM('user', 'group', 'page');--> statement-breakpoint
+CREATE TYPE "public"."group_category" AS ENUM('interest', 'location', 'occupation', 'support');--> statement-breakpoint
+CREATE TYPE "public"."member_identity" AS ENUM('gay', 'bi', 'queer', 'non-binary', 'other');--> statement-breakpoint
+CREATE TYPE "public"."member_status" AS ENUM('pending', 'approved', 'rejected', 'banned');--> statement-breakpoint
+CREATE TYPE "public"."review_state" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."page_type" AS ENUM('club', 'bar', 'blogger', 'organisation', 'artist', 'festival');--> statement-breakpoint
+CREATE TYPE "public"."event_change" AS ENUM('created', 'updated', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."post_scope" AS ENUM('profile', 'group', 'page');--> statement-breakpoint
+CREATE TYPE "public"."follow_target_type" AS ENUM('user', 'page', 'group');--> statement-breakpoint
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"role" "account_role" DEFAULT 'member' NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"premium_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_active_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "accounts_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "banned_addresses" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_name" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"language" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cities" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"country_code" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"is_high_risk" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "event_attendees" (
+	"event_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"state" "attendance_state" NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "event_attendees_event_id_member_id_pk" PRIMARY KEY("event_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"series_id" uuid,
+	"creator_id" uuid,
+	"host_type" "host_type" NOT NULL,
+	"host_id" uuid,
+	"host_group_id" uuid GENERATED ALWAYS AS (case when host_type = 'group' then host_id end) STORED,
+	"host_page_id" uuid GENERATED ALWAYS AS (case when host_type = 'page' then host_id end) STORED,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"venue" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"city_id" text NOT NULL,
+	"attendee_count" integer DEFAULT 0 NOT NULL,
+	"is_cancelled" boolean DEFAULT false NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "events_end_follows_start" CHECK ("events"."end_at" > "events"."start_at")
+);
+--> statement-breakpoint
+CREATE TABLE "group_members" (
+	"group_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "group_members_group_id_member_id_pk" PRIMARY KEY("group_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"category" "group_category" NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"city_id" text,
+	"owner_id" uuid,
+	"lat" double precision,
+	"lng" double precision,
+	"member_count" integer DEFAULT 0 NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"status" "member_status" DEFAULT 'pending' NOT NULL,
+	"status_reason" text,
+	"status_changed_at" timestamp (3) with time zone NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"display_name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"birth_date" date NOT NULL,
+	"identity" "member_identity" NOT NULL,
+	"pronouns" text DEFAULT '' NOT NULL,
+	"bio" text DEFAULT '' NOT NULL,
+	"interests" text[] DEFAULT '{}' NOT NULL,
+	"search_interests" text[] DEFAULT '{}' NOT NULL,
+	"avatar_id" uuid,
+	"home_city_id" text NOT NULL,
+	"device_city_id" text,
+	"nearest_city_id" text,
+	"city_override_id" text,
+	"current_city_id" text GENERATED ALWAYS AS (coalesce(city_override_id, device_city_id, home_city_id)) STORED NOT NULL,
+	"cell_lat" double precision,
+	"cell_lng" double precision,
+	"is_protected" boolean DEFAULT true NOT NULL,
+	"has_distance" boolean DEFAULT false NOT NULL,
+	"search_lat" double precision DEFAULT 0 NOT NULL,
+	"search_lng" double precision DEFAULT 0 NOT NULL,
+	"hide_distance" boolean,
+	"blur_photos" boolean,
+	"hide_follow_lists" boolean,
+	"hide_online_state" boolean DEFAULT false NOT NULL,
+	"is_paused" boolean DEFAULT false NOT NULL,
+	"invisible" boolean DEFAULT false NOT NULL,
+	"share_read_receipts" boolean DEFAULT true NOT NULL,
+	"show_notification_previews" boolean DEFAULT false NOT NULL,
+	"follower_count" integer DEFAULT 0 NOT NULL,
+	"following_count" integer DEFAULT 0 NOT NULL,
+	"consented_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "members_cell_complete" CHECK (("members"."cell_lat" is null) = ("members"."cell_lng" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "online_members" (
+	"member_id" uuid NOT NULL,
+	"instance_id" uuid NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "online_members_member_id_instance_id_pk" PRIMARY KEY("member_id","instance_id")
+);
+--> statement-breakpoint
+CREATE TABLE "profile_photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"sort_order" integer NOT NULL,
+	"review" "review_state" DEFAULT 'pending' NOT NULL,
+	"rejection_reason" text,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"replaces_photo_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"type" "page_type" NOT NULL,
+	"name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"city_id" text NOT NULL,
+	"verified" boolean DEFAULT false NOT NULL,
+	"follower_count" integer DEFAULT 0 NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pinned_stories" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"post_id" uuid NOT NULL,
+	CONSTRAINT "pinned_stories_post_unique" UNIQUE("post_id")
+);
+--> statement-breakpoint
+CREATE TABLE "post_likes" (
+	"post_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "post_likes_post_id_member_id_pk" PRIMARY KEY("post_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"scope" "post_scope" NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"group_id" uuid GENERATED ALWAYS AS (case when scope = 'group' then scope_id end) STORED,
+	"page_id" uuid GENERATED ALWAYS AS (case when scope = 'page' then scope_id end) STORED,
+	"text" text NOT NULL,
+	"photo_id" uuid,
+	"photo_description" text DEFAULT '' NOT NULL,
+	"city_id" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"is_coming_out_story" boolean DEFAULT false NOT NULL,
+	"event_id" uuid,
+	"event_change" "event_change",
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"blocked_name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id"),
+	CONSTRAINT "blocks_distinct_members" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"target_type" "follow_target_type" NOT NULL,
+	"target_id" uuid NOT NULL,
+	"member_id" uuid GENERATED ALWAYS AS (case when target_type = 'user' then target_id end) STORED,
+	"page_id" uuid GENERATED ALWAYS AS (case when target_type = 'page' then target_id end) STORED,
+	"group_id" uuid GENERATED ALWAYS AS (case when target_type = 'group' then target_id end) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_follower_id_target_id_pk" PRIMARY KEY("follower_id","target_id"),
+	CONSTRAINT "follows_distinct_members" CHECK ("follows"."follower_id" <> "follows"."target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"thumbhash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_creator_id_members_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_host_group_id_groups_id_fk" FOREIGN KEY ("host_group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_host_page_id_pages_id_fk" FOREIGN KEY ("host_page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_avatar_id_uploads_id_fk" FOREIGN KEY ("avatar_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_home_city_id_cities_id_fk" FOREIGN KEY ("home_city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_device_city_id_cities_id_fk" FOREIGN KEY ("device_city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_nearest_city_id_cities_id_fk" FOREIGN KEY ("nearest_city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_city_override_id_cities_id_fk" FOREIGN KEY ("city_override_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "online_members" ADD CONSTRAINT "online_members_member_id_accounts_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_photos" ADD CONSTRAINT "profile_photos_id_uploads_id_fk" FOREIGN KEY ("id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_photos" ADD CONSTRAINT "profile_photos_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_photos" ADD CONSTRAINT "profile_photos_replaces_photo_id_profile_photos_id_fk" FOREIGN KEY ("replaces_photo_id") REFERENCES "public"."profile_photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pages" ADD CONSTRAINT "pages_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pages" ADD CONSTRAINT "pages_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pinned_stories" ADD CONSTRAINT "pinned_stories_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pinned_stories" ADD CONSTRAINT "pinned_stories_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_likes" ADD CONSTRAINT "post_likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_likes" ADD CONSTRAINT "post_likes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_photo_id_uploads_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_members_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_members_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_members_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounts_moderator_index" ON "accounts" USING btree ("id") WHERE "accounts"."role" = 'moderator';--> statement-breakpoint
+CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "cities_country_index" ON "cities" USING btree ("country_code");--> statement-breakpoint
+CREATE INDEX "event_attendees_event_index" ON "event_attendees" USING btree ("event_id","state","updated_at","member_id");--> statement-breakpoint
+CREATE INDEX "event_attendees_member_index" ON "event_attendees" USING btree ("member_id","state");--> statement-breakpoint
+CREATE INDEX "events_city_index" ON "events" USING btree ("city_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "events_creator_index" ON "events" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "events_series_index" ON "events" USING btree ("series_id") WHERE "events"."series_id" is not null;--> statement-breakpoint
+CREATE INDEX "events_host_group_index" ON "events" USING btree ("host_group_id") WHERE "events"."host_group_id" is not null;--> statement-breakpoint
+CREATE INDEX "events_host_page_index" ON "events" USING btree ("host_page_id") WHERE "events"."host_page_id" is not null;--> statement-breakpoint
+CREATE INDEX "group_members_group_index" ON "group_members" USING btree ("group_id","joined_at","member_id");--> statement-breakpoint
+CREATE INDEX "group_members_member_index" ON "group_members" USING btree ("member_id","joined_at","group_id");--> statement-breakpoint
+CREATE INDEX "groups_owner_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "groups_city_index" ON "groups" USING btree ("city_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "members_review_queue_index" ON "members" USING btree ("status_changed_at","id") WHERE "members"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "members_avatar_index" ON "members" USING btree ("avatar_id");--> statement-breakpoint
+CREATE INDEX "profile_photos_member_index" ON "profile_photos" USING btree ("member_id","sort_order");--> statement-breakpoint
+CREATE INDEX "profile_photos_replaced_index" ON "profile_photos" USING btree ("replaces_photo_id") WHERE "profile_photos"."replaces_photo_id" is not null;--> statement-breakpoint
+CREATE INDEX "profile_photos_review_queue_index" ON "profile_photos" USING btree ("created_at","id") WHERE "profile_photos"."review" = 'pending';--> statement-breakpoint
+CREATE INDEX "pages_owner_index" ON "pages" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "pages_city_index" ON "pages" USING btree ("city_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_post_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "post_likes_member_index" ON "post_likes" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "posts_scope_index" ON "posts" USING btree ("scope_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_city_index" ON "posts" USING btree ("city_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_group_index" ON "posts" USING btree ("group_id") WHERE "posts"."group_id" is not null;--> statement-breakpoint
+CREATE INDEX "posts_page_index" ON "posts" USING btree ("page_id") WHERE "posts"."page_id" is not null;--> statement-breakpoint
+CREATE INDEX "posts_photo_index" ON "posts" USING btree ("photo_id") WHERE "posts"."photo_id" is not null;--> statement-breakpoint
+CREATE INDEX "posts_event_index" ON "posts" USING btree ("event_id") WHERE "posts"."event_id" is not null;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "follows_follower_index" ON "follows" USING btree ("follower_id","created_at","target_id");--> statement-breakpoint
+CREATE INDEX "follows_member_index" ON "follows" USING btree ("member_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "follows_page_index" ON "follows" USING btree ("page_id") WHERE "follows"."page_id" is not null;--> statement-breakpoint
+CREATE INDEX "follows_group_index" ON "follows" USING btree ("group_id") WHERE "follows"."group_id" is not null;--> statement-breakpoint
+CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "uploads_created_index" ON "uploads" USING btree ("created_at");

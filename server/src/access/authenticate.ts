@@ -1,0 +1,113 @@
+import { hash } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@carnation/contract';
+import { eq, sql } from 'drizzle-orm';
+import type { AccountContext, ServerContext } from '../core/context';
+import { ApiError } from '../core/errors';
+import { prepareQuery } from '../db/database';
+import { accounts, members, sessions } from '../db/schema';
+import { isPremiumActive } from './premium';
+import { createViewerParams } from './viewer';
+import type { AccountViewer, MemberViewer } from './viewer';
+
+export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+/** `lastUsedAt` and `lastActiveAt` are written at most this often. */
+const ACTIVITY_RESOLUTION_MS = 10 * MINUTE_MS;
+
+const sessionQuery = prepareQuery('find_session', db =>
+  db
+    .select({
+      id: accounts.id,
+      sessionId: sessions.id,
+      lastUsedAt: sessions.lastUsedAt,
+      role: accounts.role,
+      premiumUntil: accounts.premiumUntil,
+      member: {
+        status: members.status,
+        isHidden: members.isHidden,
+        isProtected: members.isProtected,
+        invisible: members.invisible,
+        shareReadReceipts: members.shareReadReceipts,
+        homeCityId: members.homeCityId,
+        deviceCityId: members.deviceCityId,
+        cityOverrideId: members.cityOverrideId,
+        cellLat: members.cellLat,
+        cellLng: members.cellLng,
+      },
+    })
+    .from(sessions)
+    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+    .leftJoin(members, eq(members.id, sessions.accountId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+type SessionRow = Awaited<ReturnType<ReturnType<typeof sessionQuery>['execute']>>[number];
+
+/** Tokens have 256 random bits, so an unkeyed hash suffices and sessions survive a new SECRET_KEY. */
+export function hashToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}
+
+export function parseBearerToken(authorizationHeader: string | undefined): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(authorizationHeader ?? '')?.[1];
+}
+
+function toViewer(
+  { id, sessionId, role, premiumUntil, member }: SessionRow,
+  now: Date,
+): AccountViewer | MemberViewer {
+  const isPremium = isPremiumActive(premiumUntil, now);
+  if (!member) {
+    return { id, sessionId, role, isPremium, status: 'new' };
+  }
+  const {
+    status,
+    isHidden,
+    isProtected,
+    shareReadReceipts,
+    homeCityId,
+    deviceCityId,
+    cellLat,
+    cellLng,
+  } = member;
+  const cityOverrideId = isPremium ? member.cityOverrideId : null;
+  return {
+    id,
+    sessionId,
+    role,
+    isPremium,
+    status,
+    isHidden,
+    isProtected,
+    shareReadReceipts,
+    homeCityId,
+    deviceCityId,
+    cityOverrideId,
+    currentCityId: cityOverrideId ?? deviceCityId ?? homeCityId,
+    isInvisible: isPremium && member.invisible,
+    cell: cellLat === null || cellLng === null ? null : { lat: cellLat, lng: cellLng },
+  };
+}
+
+/** Reads the account on every call, so that a change of state, role or premium applies at once. */
+export async function authenticate(
+  context: ServerContext,
+  token: string | undefined,
+): Promise<AccountContext> {
+  const now = context.clock.now();
+  const [row] = token
+    ? await sessionQuery(context.db).execute({ tokenHash: hashToken(token) })
+    : [];
+  const idleMs = row ? now.getTime() - row.lastUsedAt.getTime() : Infinity;
+  if (!row || idleMs >= SESSION_IDLE_TIMEOUT_MS) {
+    throw new ApiError('unauthenticated', 'the Bearer token is missing, unknown or expired');
+  }
+  if (idleMs >= ACTIVITY_RESOLUTION_MS) {
+    await context.db
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.id, row.sessionId));
+    await context.db.update(accounts).set({ lastActiveAt: now }).where(eq(accounts.id, row.id));
+  }
+  const viewer = toViewer(row, now);
+  return { ...context, viewer, viewerParams: createViewerParams(viewer) };
+}

@@ -1,0 +1,79 @@
+import { sql } from 'drizzle-orm';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
+import type { AccountContext } from '../core/context';
+import { requireFound } from '../core/errors';
+import { comments, events, groups, pages, posts } from '../db/schema';
+import { nestSql } from '../db/sqlFragments';
+import { isMemberActive, isMemberListed, isMemberVisible, matchesMember } from './memberVisibility';
+import { isViewerApproved, viewerId } from './viewer';
+
+type ContentTable = typeof groups | typeof pages | typeof events | typeof posts | typeof comments;
+
+/** Evaluates `predicate` on the row `id` of `table`. True when `id` is null. */
+function matchesParent(table: ContentTable, id: SQLWrapper, predicate: SQL): SQL {
+  return sql`(${id} is null or coalesce((select ${predicate} from ${table} where ${table.id} = ${id}), false))`;
+}
+
+/** Anyone with an e-mail address can become pending, so high-risk countries need an approved viewer. */
+export function isCityVisible(cityId: SQLWrapper | string): SQL<boolean> {
+  return nestSql(sql<boolean>`${isViewerApproved}
+    or not coalesce((select city.is_high_risk from cities city where city.id = ${cityId}), false)`);
+}
+
+export function isViewerInGroup(groupId: SQLWrapper | string): SQL<boolean> {
+  return nestSql(sql<boolean>`exists (select from group_members membership
+    where membership.group_id = ${groupId} and membership.member_id = ${viewerId})`);
+}
+
+export const isGroupVisible =
+  nestSql(sql<boolean>`${groups.ownerId} is not distinct from ${viewerId}
+  or (not ${groups.isHidden} and ${isCityVisible(groups.cityId)})`);
+
+/** Blocks do not apply: a page that vanished after a block would reveal its owner. */
+export const isPageVisible = nestSql(sql<boolean>`${pages.ownerId} = ${viewerId}
+  or (not ${pages.isHidden} and ${isCityVisible(pages.cityId)} and ${matchesMember(pages.ownerId, isMemberActive)})`);
+
+export const isEventVisible =
+  nestSql(sql<boolean>`${events.creatorId} is not distinct from ${viewerId} or (
+  not ${events.isHidden} and ${isCityVisible(events.cityId)}
+  and (${events.hostType} = 'page' or ${events.creatorId} is null or ${matchesMember(events.creatorId, isMemberVisible)})
+  and ${matchesParent(groups, events.hostGroupId, isGroupVisible)}
+  and ${matchesParent(pages, events.hostPageId, isPageVisible)})`);
+
+const areGroupPostsVisible = sql`${isGroupVisible} and (${isViewerApproved} or ${groups.category} <> 'support')`;
+
+export const isPostVisible = nestSql(sql<boolean>`${posts.authorId} = ${viewerId} or (
+  not ${posts.isHidden} and ${isCityVisible(posts.cityId)}
+  and (${posts.scope} = 'page' or ${matchesMember(posts.authorId, isMemberListed)})
+  and ${matchesParent(groups, posts.groupId, areGroupPostsVisible)}
+  and ${matchesParent(pages, posts.pageId, isPageVisible)}
+  and ${matchesParent(events, posts.eventId, sql`not ${events.isHidden}`)})`);
+
+/** For the comments of a post that the viewer is known to see. */
+export const isCommentListed = nestSql(sql<boolean>`${comments.authorId} = ${viewerId}
+  or (not ${comments.isHidden} and ${matchesMember(comments.authorId, isMemberListed)})`);
+
+export const isCommentVisible = nestSql(
+  sql<boolean>`${isCommentListed} and ${matchesParent(posts, comments.postId, isPostVisible)}`,
+);
+
+/** Creates a function that returns the row `id` of `table`, or throws 404 when `isVisible` is false. */
+function createVisibleRowReader<Table extends ContentTable>(
+  table: Table,
+  isVisible: SQL<boolean>,
+): (context: AccountContext, id: string) => Promise<Table['$inferSelect']> {
+  return async ({ db, viewerParams }, id) => {
+    const [row] = await db
+      .select()
+      .from(table as ContentTable)
+      .where(sql`${table.id} = ${id} and ${isVisible}`)
+      .execute(viewerParams);
+    return requireFound(row) as Table['$inferSelect'];
+  };
+}
+
+export const requireVisibleGroup = createVisibleRowReader(groups, isGroupVisible);
+export const requireVisiblePage = createVisibleRowReader(pages, isPageVisible);
+export const requireVisibleEvent = createVisibleRowReader(events, isEventVisible);
+export const requireVisiblePost = createVisibleRowReader(posts, isPostVisible);
+export const requireVisibleComment = createVisibleRowReader(comments, isCommentVisible);

@@ -1,0 +1,55 @@
+import type { AccountViewer, MemberViewer, ViewerParams } from '../access/viewer';
+import type { Database } from '../db/database';
+import type { Mailer } from '../mail/mailer';
+import type { SocketServer } from '../realtime/types';
+import type { FileStorage } from '../storage/fileStorage';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { DomainEventName, DomainEvents } from './domainEvents';
+import type { Logger } from './logger';
+import type { RateLimiter } from './rateLimiter';
+
+export type Subscriptions = {
+  [Name in DomainEventName]?: (
+    context: ServerContext,
+    event: DomainEvents[Name],
+  ) => Promise<void> | void;
+};
+
+/** The dependencies of every service, repository and job. */
+export interface ServerContext {
+  config: Config;
+  /** The pool, or the open transaction inside `withTransaction`. */
+  db: Database;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  storage: FileStorage;
+  rateLimiter: RateLimiter;
+  io: SocketServer;
+  subscriptions: Subscriptions[];
+  /** Set inside `withTransaction`: the callbacks to run once it has committed. */
+  commitCallbacks?: ((context: ServerContext) => Promise<unknown> | void)[];
+}
+
+/** A request by a signed-in account, which may have no profile yet. */
+export interface AccountContext extends ServerContext {
+  viewer: AccountViewer;
+  /** Pass to `.execute()` of every query that uses a predicate or selection from `access/`. */
+  viewerParams: ViewerParams;
+}
+
+/** A request by an account that has a profile. */
+export interface RequestContext extends AccountContext {
+  viewer: MemberViewer;
+}
+
+export async function publishEvent<Name extends DomainEventName>(
+  context: ServerContext,
+  name: Name,
+  event: DomainEvents[Name],
+): Promise<void> {
+  for (const subscriptions of context.subscriptions) {
+    await subscriptions[name]?.(context, event);
+  }
+}

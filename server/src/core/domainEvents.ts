@@ -1,0 +1,29 @@
+/**
+ * What one module tells the others. Subscribers run in the publisher's transaction, so their writes
+ * commit or roll back with the change that caused them.
+ */
+export interface DomainEvents {
+  /** Published before the account row is deleted. Foreign keys cascade afterwards. */
+  'account.deleting': { accountId: string };
+  /** A profile or a profile photo entered a moderation queue. */
+  'review.requested': { memberId: string };
+  'member.reviewed': { memberId: string; subject: 'profile' | 'photo'; isApproved: boolean };
+  /** The member was banned, hidden by reports or paused, or that was undone. */
+  'member.visibilityChanged': { memberId: string };
+  /** The member's home, device or chosen city may have changed. */
+  'member.relocated': { memberId: string };
+  'member.followed': { followerId: string; memberId: string };
+  'member.blocked': { blockerId: string; blockedId: string };
+  'member.unblocked': { blockerId: string; blockedId: string };
+  'comment.created': { commentId: string; postId: string; authorId: string; postAuthorId: string };
+  'event.invited': { eventId: string; inviterId: string; memberIds: string[] };
+  /** `eventIds` holds the affected dates of one event in order. `actorId` is null for the system. */
+  'event.changed': {
+    eventIds: string[];
+    change: 'created' | 'updated' | 'cancelled';
+    actorId: string | null;
+  };
+  'conversation.read': { conversationId: string; readerId: string };
+}
+
+export type DomainEventName = keyof DomainEvents;

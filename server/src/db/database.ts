@@ -1,0 +1,57 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Config } from '../core/config';
+import type { Logger } from '../core/logger';
+
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(
+  config: Pick<Config, 'databaseUrl' | 'databasePoolSize'>,
+  logger: Logger,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: config.databaseUrl,
+    max: config.databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation takes longer than any of this server's queries.
+    options: '-c jit=off -c TimeZone=UTC',
+  });
+  const logError = (error: Error): void => logger.error({ error }, 'database connection failed');
+  // An `error` event without a listener ends the process.
+  pool.on('error', logError).on('connect', client => client.on('error', logError));
+  return pool;
+}
+
+export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
+/**
+ * Builds the SQL of a hot query once per database handle, and lets PostgreSQL keep its plan.
+ * `name` must be unique, and the query must take all its values from placeholders.
+ */
+export function prepareQuery<Prepared>(
+  name: string,
+  buildQuery: (db: Database) => { prepare(name: string): Prepared },
+): (db: Database) => Prepared {
+  const preparedByDatabase = new WeakMap<Database, Prepared>();
+  return db => {
+    const prepared = preparedByDatabase.get(db) ?? buildQuery(db).prepare(name);
+    preparedByDatabase.set(db, prepared);
+    return prepared;
+  };
+}
+
+/** Returns the SQLSTATE or socket error code of a failed query. */
+export function getDatabaseErrorCode(error: unknown): string | undefined {
+  if (!(error instanceof Error)) {
+    return undefined;
+  }
+  return 'code' in error && typeof error.code === 'string'
+    ? error.code
+    : getDatabaseErrorCode(error.cause);
+}

@@ -1,0 +1,55 @@
+import { ROLES } from '@carnation/contract';
+import type { Language } from '@carnation/contract';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { createIdColumn, createTimeColumn } from '../columns';
+
+export const roleEnum = pgEnum('account_role', ROLES);
+
+/** Sign-in identity. The profile is the row of `members` with the same id. */
+export const accounts = pgTable(
+  'accounts',
+  {
+    id: createIdColumn(),
+    email: text().notNull().unique(),
+    role: roleEnum().notNull().default('member'),
+    language: text().$type<Language>().notNull().default('en'),
+    premiumUntil: createTimeColumn(),
+    createdAt: createTimeColumn().notNull(),
+    lastActiveAt: createTimeColumn().notNull(),
+  },
+  table => [
+    index('accounts_moderator_index')
+      .on(table.id)
+      .where(sql`${table.role} = 'moderator'`),
+  ],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: createIdColumn(),
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    tokenHash: text().notNull().unique('sessions_token_hash_unique'),
+    deviceName: text().notNull().default(''),
+    createdAt: createTimeColumn().notNull(),
+    lastUsedAt: createTimeColumn().notNull(),
+  },
+  table => [index('sessions_account_index').on(table.accountId)],
+);
+
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  language: text().$type<Language>().notNull(),
+  attemptCount: integer().notNull().default(0),
+  expiresAt: createTimeColumn().notNull(),
+});
+
+/** Keyed hashes of the addresses of banned accounts that were deleted. */
+export const bannedAddresses = pgTable('banned_addresses', {
+  emailHash: text().primaryKey(),
+  createdAt: createTimeColumn().notNull(),
+});

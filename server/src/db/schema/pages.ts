@@ -1,0 +1,36 @@
+import { boolean, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { createIdColumn, createTimeColumn } from '../columns';
+import { createMemberColumn } from '../references';
+import { cities } from './cities';
+
+export const pageTypeEnum = pgEnum('page_type', [
+  'club',
+  'bar',
+  'blogger',
+  'organisation',
+  'artist',
+  'festival',
+]);
+
+export const pages = pgTable(
+  'pages',
+  {
+    id: createIdColumn(),
+    ownerId: createMemberColumn(),
+    type: pageTypeEnum().notNull(),
+    name: text().notNull(),
+    searchName: text().notNull(),
+    description: text().notNull().default(''),
+    cityId: text()
+      .notNull()
+      .references(() => cities.id),
+    verified: boolean().notNull().default(false),
+    followerCount: integer().notNull().default(0),
+    isHidden: boolean().notNull().default(false),
+    createdAt: createTimeColumn().notNull(),
+  },
+  table => [
+    index('pages_owner_index').on(table.ownerId),
+    index('pages_city_index').on(table.cityId, table.createdAt, table.id),
+  ],
+);

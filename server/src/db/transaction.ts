@@ -1,0 +1,52 @@
+import type { ServerContext } from '../core/context';
+import { getDatabaseErrorCode } from './database';
+
+type CommitCallback = NonNullable<ServerContext['commitCallbacks']>[number];
+
+const DEADLOCK_DETECTED = '40P01';
+const MAX_ATTEMPT_COUNT = 4;
+
+/** The data is committed by now, so a failure is logged and does not fail the request. */
+async function runCommitCallback(context: ServerContext, callback: CommitCallback): Promise<void> {
+  try {
+    await callback(context);
+  } catch (error) {
+    context.logger.error({ error }, 'commit callback failed');
+  }
+}
+
+/** Runs `callback`, with a context outside the transaction, after the commit; at once if none is open. */
+export function runAfterCommit(context: ServerContext, callback: CommitCallback): void {
+  if (context.commitCallbacks) {
+    context.commitCallbacks.push(callback);
+  } else {
+    void runCommitCallback(context, callback);
+  }
+}
+
+/**
+ * Runs `operation` in a transaction, or in the one that is already open. `operation` must use only
+ * the context that it receives, and runs again after a deadlock.
+ */
+export async function withTransaction<Context extends ServerContext, Result>(
+  context: Context,
+  operation: (transaction: Context) => Promise<Result>,
+): Promise<Result> {
+  if (context.commitCallbacks) {
+    return operation(context);
+  }
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    const commitCallbacks: CommitCallback[] = [];
+    try {
+      const result = await context.db.transaction(db =>
+        operation({ ...context, db, commitCallbacks }),
+      );
+      await Promise.all(commitCallbacks.map(callback => runCommitCallback(context, callback)));
+      return result;
+    } catch (error) {
+      if (getDatabaseErrorCode(error) !== DEADLOCK_DETECTED || attemptCount === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
+    }
+  }
+}

@@ -1,0 +1,73 @@
+import { pipeline } from 'node:stream/promises';
+import type { Endpoint, HttpMethod } from '@carnation/contract';
+import { Router } from 'express';
+import type { Request, Response } from 'express';
+import { requireAccess } from '../access/accountState';
+import { authenticate, parseBearerToken } from '../access/authenticate';
+import type { ServerContext } from '../core/context';
+import { readRequestInput } from './requestInput';
+import type { Download, PublicContext, Route } from './route';
+
+async function runRoute(
+  serverContext: ServerContext,
+  { endpoint, handle }: Route,
+  request: Request,
+  response: Response,
+): Promise<unknown> {
+  const callHandler = async (context: ServerContext | PublicContext): Promise<unknown> =>
+    handle(context as never, (await readRequestInput(endpoint, request, response)) as never);
+
+  if (endpoint.access === 'public') {
+    return callHandler({ ...serverContext, ipAddress: request.ip ?? '' });
+  }
+  const context = await authenticate(
+    serverContext,
+    parseBearerToken(request.headers.authorization),
+  );
+  const { viewer, rateLimiter } = context;
+  requireAccess(viewer, endpoint.access);
+  await rateLimiter.consume(endpoint.method === 'GET' ? 'reads' : 'writes', viewer.id);
+  if (!endpoint.rateLimit) {
+    return callHandler(context);
+  }
+  await rateLimiter.consume(endpoint.rateLimit, viewer.id);
+  try {
+    return await callHandler(context);
+  } catch (error) {
+    await rateLimiter.refund(endpoint.rateLimit, viewer.id);
+    throw error;
+  }
+}
+
+async function sendResult(endpoint: Endpoint, result: unknown, response: Response): Promise<void> {
+  if (endpoint.downloadType) {
+    const { fileName, content } = result as Download;
+    await pipeline(content, response.attachment(fileName).type(endpoint.downloadType));
+    return;
+  }
+  // Parsing drops every field that the contract does not list.
+  const body = endpoint.response.parse(result);
+  if (body === undefined) {
+    response.status(204).end();
+  } else {
+    response.status(endpoint.isCreation ? 201 : 200).json(body);
+  }
+}
+
+function countPathParams({ endpoint }: Route): number {
+  return endpoint.path.split(':').length - 1;
+}
+
+export function createContractRouter(context: ServerContext, routes: Route[]): Router {
+  const router = Router();
+  // A literal path such as /groups/joined must be tried before /groups/:id.
+  for (const route of routes.toSorted(
+    (first, second) => countPathParams(first) - countPathParams(second),
+  )) {
+    const { method, path } = route.endpoint;
+    router[method.toLowerCase() as Lowercase<HttpMethod>](path, async (request, response) => {
+      await sendResult(route.endpoint, await runRoute(context, route, request, response), response);
+    });
+  }
+  return router;
+}

@@ -1,0 +1,84 @@
+import { MAX_SIGN_IN_ATTEMPT_COUNT } from '@carnation/contract';
+import type { Language } from '@carnation/contract';
+import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { SESSION_IDLE_TIMEOUT_MS } from '../../access/authenticate';
+import { getTimeFromNow } from '../../core/clock';
+import type { ServerContext } from '../../core/context';
+import { requireFound } from '../../core/errors';
+import { accounts, bannedAddresses, sessions, signInCodes } from '../../db/schema';
+
+type SignInCode = typeof signInCodes.$inferSelect;
+
+export async function upsertSignInCode({ db }: ServerContext, code: SignInCode): Promise<void> {
+  await db
+    .insert(signInCodes)
+    .values(code)
+    .onConflictDoUpdate({ target: signInCodes.emailHash, set: code });
+}
+
+/** Counts one attempt in a single statement, so that concurrent guesses share the limit. */
+export async function claimSignInAttempt(
+  { db, clock }: ServerContext,
+  emailHash: string,
+): Promise<SignInCode | undefined> {
+  const [code] = await db
+    .update(signInCodes)
+    .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
+    .where(
+      and(
+        eq(signInCodes.emailHash, emailHash),
+        gt(signInCodes.expiresAt, clock.now()),
+        lt(signInCodes.attemptCount, MAX_SIGN_IN_ATTEMPT_COUNT),
+      ),
+    )
+    .returning();
+  return code;
+}
+
+/** Resolves to false when another request has already used or replaced the code. */
+export async function deleteSignInCode(
+  { db }: ServerContext,
+  { emailHash, codeHash }: SignInCode,
+): Promise<boolean> {
+  const result = await db
+    .delete(signInCodes)
+    .where(and(eq(signInCodes.emailHash, emailHash), eq(signInCodes.codeHash, codeHash)));
+  return result.rowCount === 1;
+}
+
+export async function isAddressBanned({ db }: ServerContext, emailHash: string): Promise<boolean> {
+  return (await db.$count(bannedAddresses, eq(bannedAddresses.emailHash, emailHash))) > 0;
+}
+
+/** Returns the id of the account with the address `email`, and creates the account if there is none. */
+export async function upsertAccount(
+  { db, clock }: ServerContext,
+  email: string,
+  language: Language,
+): Promise<string> {
+  const now = clock.now();
+  const [account] = await db
+    .insert(accounts)
+    .values({ email, language, createdAt: now, lastActiveAt: now })
+    .onConflictDoUpdate({ target: accounts.email, set: { lastActiveAt: now } })
+    .returning({ id: accounts.id });
+  return requireFound(account).id;
+}
+
+export async function insertSession(
+  { db, clock }: ServerContext,
+  session: { accountId: string; tokenHash: string; deviceName: string },
+): Promise<void> {
+  await db.insert(sessions).values({ ...session, createdAt: clock.now(), lastUsedAt: clock.now() });
+}
+
+export async function deleteSession({ db }: ServerContext, sessionId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function deleteExpiredCredentials({ db, clock }: ServerContext): Promise<void> {
+  await db.delete(signInCodes).where(lte(signInCodes.expiresAt, clock.now()));
+  await db
+    .delete(sessions)
+    .where(lte(sessions.lastUsedAt, getTimeFromNow(clock, -SESSION_IDLE_TIMEOUT_MS)));
+}

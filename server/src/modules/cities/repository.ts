@@ -1,0 +1,50 @@
+import { sql } from 'drizzle-orm';
+import type { ServerContext } from '../../core/context';
+import { cities, members } from '../../db/schema';
+import { CITY_RECORDS } from './directory';
+
+export async function upsertCities({ db }: ServerContext): Promise<void> {
+  const rows = CITY_RECORDS.map(({ id, name, countryCode, lat, lng }) => ({
+    id,
+    name,
+    country_code: countryCode,
+    lat,
+    lng,
+  }));
+  await db.execute(sql`
+    insert into cities (id, name, country_code, lat, lng)
+    select id, name, country_code, lat, lng from json_populate_recordset(null::cities, ${JSON.stringify(rows)})
+    on conflict (id) do update
+    set name = excluded.name, country_code = excluded.country_code, lat = excluded.lat, lng = excluded.lng`);
+}
+
+export function findCountries({
+  db,
+}: ServerContext): Promise<{ countryCode: string; isHighRisk: boolean }[]> {
+  return db
+    .selectDistinct({ countryCode: cities.countryCode, isHighRisk: cities.isHighRisk })
+    .from(cities);
+}
+
+/** Makes `countryCodes` the complete set of high-risk countries, and updates the affected members. */
+export async function setHighRiskCountries(
+  { db }: ServerContext,
+  countryCodes: string[],
+): Promise<void> {
+  const isListed = sql`(${cities.countryCode} = any(${sql.param(countryCodes)}::text[]))`;
+  const changedCities = await db
+    .update(cities)
+    .set({ isHighRisk: isListed })
+    .where(sql`${cities.isHighRisk} <> ${isListed}`)
+    .returning({ id: cities.id });
+  if (changedCities.length > 0) {
+    const changedIds = sql.param(changedCities.map(city => city.id));
+    // Assigning the column fires the trigger derive_member_location.
+    await db
+      .update(members)
+      .set({ homeCityId: members.homeCityId })
+      .where(
+        sql`array[${members.homeCityId}, ${members.currentCityId}, ${members.nearestCityId}] && ${changedIds}::text[]`,
+      );
+  }
+}

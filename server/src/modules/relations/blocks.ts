@@ -1,0 +1,59 @@
+import type { BlockedMember, Input, Paged, PagingQuery } from '@carnation/contract';
+import { requireVisibleMember } from '../../access/memberVisibility';
+import { publishEvent } from '../../core/context';
+import type { RequestContext } from '../../core/context';
+import { InvalidFieldError } from '../../core/errors';
+import { mapPage } from '../../db/paging';
+import { withTransaction } from '../../db/transaction';
+import {
+  deleteBlock,
+  deleteFollow,
+  findBlocks,
+  hasBlock,
+  insertBlock,
+  lockMemberPair,
+} from './repository';
+
+export async function blockMember(
+  context: RequestContext,
+  { memberId: blockedId }: Input<'blockMember'>,
+): Promise<void> {
+  const blockerId = context.viewer.id;
+  if (blockedId === blockerId) {
+    throw new InvalidFieldError('memberId', "must not be the viewer's id");
+  }
+  await withTransaction(context, async transaction => {
+    await lockMemberPair(transaction, blockerId, blockedId);
+    if (await hasBlock(transaction, blockerId, blockedId)) {
+      return;
+    }
+    const member = await requireVisibleMember(transaction, blockedId);
+    await insertBlock(transaction, { blockerId, blockedId, blockedName: member.displayName });
+    await deleteFollow(transaction, blockerId, blockedId);
+    await deleteFollow(transaction, blockedId, blockerId);
+    await publishEvent(transaction, 'member.blocked', { blockerId, blockedId });
+  });
+}
+
+export function unblockMember(
+  context: RequestContext,
+  { memberId: blockedId }: Input<'unblockMember'>,
+): Promise<void> {
+  const blockerId = context.viewer.id;
+  return withTransaction(context, async transaction => {
+    if (await deleteBlock(transaction, blockerId, blockedId)) {
+      await publishEvent(transaction, 'member.unblocked', { blockerId, blockedId });
+    }
+  });
+}
+
+export async function listBlockedMembers(
+  context: RequestContext,
+  paging: PagingQuery,
+): Promise<Paged<BlockedMember>> {
+  return mapPage(await findBlocks(context, paging), ({ block }) => ({
+    id: block.blockedId,
+    displayName: block.blockedName,
+    blockedAt: block.createdAt.toISOString(),
+  }));
+}

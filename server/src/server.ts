@@ -1,0 +1,98 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import type pg from 'pg';
+import type { ServerContext } from './core/context';
+import { createRateLimiter } from './core/rateLimiter';
+import type { RateCounterFactory } from './core/rateLimiter';
+import { createDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { withTransaction } from './db/transaction';
+import { createHttpApp } from './http/httpApp';
+import { startJobRunner } from './jobs/jobRunner';
+import { serverModules } from './modules';
+import { startOnlineTracker } from './realtime/onlineTracker';
+import { createSocketServer, requireSocketSessions } from './realtime/socketServer';
+
+type DerivedDependency = 'db' | 'io' | 'rateLimiter' | 'subscriptions' | 'commitCallbacks';
+
+/** What an entry point hands in. */
+export interface ServerDependencies extends Omit<ServerContext, DerivedDependency> {
+  pool: pg.Pool;
+  createRateCounter: RateCounterFactory;
+}
+
+export interface RunningServer {
+  context: ServerContext;
+  port: number;
+  /** Stops accepting connections, finishes open requests and jobs, and ends the pool. */
+  close(): Promise<void>;
+}
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** Longer than the idle timeout of common reverse proxies, which would otherwise reuse a closed connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
+export function createServerContext({
+  pool,
+  createRateCounter,
+  ...adapters
+}: ServerDependencies): ServerContext {
+  return {
+    ...adapters,
+    db: createDatabase(pool),
+    io: createSocketServer(),
+    rateLimiter: createRateLimiter(adapters.config.rateLimits, createRateCounter),
+    subscriptions: serverModules.flatMap(module => module.subscriptions ?? []),
+  };
+}
+
+async function loadReferenceData(context: ServerContext): Promise<void> {
+  for (const module of serverModules) {
+    await module.loadReferenceData?.(context);
+  }
+}
+
+/** Migrates the database, loads reference data and listens. `middleware` runs before every route. */
+export async function startServer(
+  dependencies: ServerDependencies,
+  middleware: RequestHandler[] = [],
+): Promise<RunningServer> {
+  const { pool, config } = dependencies;
+  const context = createServerContext(dependencies);
+  await migrateDatabase(pool, () => withTransaction(context, loadReferenceData));
+
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createHttpApp(context, serverModules, middleware),
+  );
+  context.io.attach(httpServer);
+  requireSocketSessions(context);
+  await once(httpServer.listen(config.port, config.host), 'listening');
+  const stopCallbacks = [
+    ...serverModules.flatMap(module => module.start?.(context) ?? []),
+    startOnlineTracker(context),
+    await startJobRunner(
+      context,
+      pool,
+      serverModules.flatMap(module => module.jobs ?? []),
+    ),
+  ];
+
+  return {
+    context,
+    port: (httpServer.address() as AddressInfo).port,
+    async close() {
+      const idleCheck = setInterval(() => httpServer.closeIdleConnections(), 50);
+      const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await context.io.close();
+      clearInterval(idleCheck);
+      clearTimeout(timeout);
+      for (const stop of stopCallbacks) {
+        await stop();
+      }
+      await pool.end();
+    },
+  };
+}
