@@ -1,0 +1,28 @@
+import { MINUTE_MS } from '@carnation/contract';
+import type { LocalServer } from '../server/localServer';
+import type { SeedContext, Seeder } from './seedContext';
+import { createSeedMembers, seedFollows } from './seedMembers';
+
+const SEEDERS: Seeder[] = [
+  // In order: a seeder can use what the earlier ones created.
+  seedFollows,
+];
+
+export async function seedCommunity(server: LocalServer): Promise<void> {
+  const members = await createSeedMembers(server);
+  const seed: SeedContext = {
+    server,
+    getMember(displayName) {
+      const member = members.find(candidate => candidate.displayName === displayName);
+      if (!member) {
+        throw new Error(`no seed profile has the displayName "${displayName}"`);
+      }
+      return member;
+    },
+    setMinutesAgo: minuteCount => server.clock.set(new Date(Date.now() - minuteCount * MINUTE_MS)),
+  };
+  for (const runSeeder of SEEDERS) {
+    await runSeeder(seed);
+    seed.setMinutesAgo(0);
+  }
+}

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { readConfig } from './config';
+import { createLogger } from './logger';
+
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgres://127.0.0.1/carnation',
+  PUBLIC_URL: 'https://api.example.com/',
+  SECRET_KEY: 'k'.repeat(32),
+  SMTP_URL: 'smtp://127.0.0.1:25',
+  MAIL_FROM: 'Carnation <hello@example.com>',
+  MEDIA_DIRECTORY: 'media',
+};
+
+test.each(Object.keys(REQUIRED_VARIABLES))('readConfig names %s when it is missing', name => {
+  expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: '' })).toThrow(`${name} is not set`);
+});
+
+test.each(['DATABASE_URL', 'PUBLIC_URL', 'SECRET_KEY', 'PORT', 'RATE_LIMIT_READS'])(
+  'readConfig names %s when it is invalid',
+  name => {
+    expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: 'wrong' })).toThrow(
+      `${name} is invalid`,
+    );
+  },
+);
+
+test('readConfig applies a rate limit override', () => {
+  expect(readConfig({ ...REQUIRED_VARIABLES, RATE_LIMIT_CODES_PER_IP: '900' })).toMatchObject({
+    publicUrl: 'https://api.example.com',
+    rateLimits: { codesPerIp: { limit: 900, windowSeconds: 3600 } },
+  });
+});
+
+test('the logger writes the type and frames of an error and never its message', () => {
+  const lines = [];
+  const error = new TypeError('params:\n    at sam@example.com', {
+    cause: new Error('sam@example.com'),
+  });
+  createLogger('info', { write: line => lines.push(line) }).error({ error }, 'request failed');
+
+  expect(lines.join()).not.toContain('sam@');
+  expect(JSON.parse(lines[0]).error).toMatchObject({
+    type: 'TypeError',
+    frames: expect.arrayContaining([expect.stringContaining('core.test')]),
+  });
+});
