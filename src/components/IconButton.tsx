@@ -48,7 +48,10 @@ export function IconButton({
       style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
     >
       <Icon size={variant === 'plain' ? 24 : 22} tone={tone} {...iconProps} />
-      <CountBadge count={badgeCount} style={styles.badge} />
+      <CountBadge
+        count={badgeCount}
+        style={[styles.badge, variant !== 'plain' && styles.cornerBadge]}
+      />
     </AppPressable>
   );
 }
@@ -66,4 +69,5 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
   filled: { borderRadius: radii.round, backgroundColor: colors.primary },
   disabled: { opacity: 0.4 },
   badge: { position: 'absolute', top: 3, end: 2 },
+  cornerBadge: { top: -4, end: -4 },
 }));

@@ -22,6 +22,6 @@ export function OfflineBanner({ message }: { message?: string }): ReactElement |
   );
 }
 
-const useStyles = createStyles(() => ({
-  banner: { paddingVertical: 10, borderRadius: 0 },
+const useStyles = createStyles(({ spacing }) => ({
+  banner: { marginBottom: spacing.sm, paddingVertical: 10, borderRadius: 0 },
 }));

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { Keyboard, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { enqueueModal, useIsFirstInModalQueue } from './modalQueue';
+import { enqueueModal, useHasNestedModal, useIsFirstInModalQueue } from './modalQueue';
 
 const ParentModalContext = createContext<string | null>(null);
 
@@ -31,6 +31,7 @@ export function QueuedModal({
   const id = useId();
   const parentId = useContext(ParentModalContext);
   const isFirstInQueue = useIsFirstInModalQueue({ id, parentId });
+  const hasNestedModal = useHasNestedModal(id);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -43,6 +44,7 @@ export function QueuedModal({
   return (
     <Modal
       aria-label={label}
+      aria-hidden={hasNestedModal}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -11,6 +11,14 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SwitchIndicator } from './Switch';
 
+const ICON_TONES = {
+  link: 'primary',
+  switch: 'primary',
+  radio: 'primary',
+  action: 'default',
+  destructive: 'danger',
+} as const;
+
 type SettingsRowProps = {
   title: string;
   subtitle?: string;
@@ -51,7 +59,7 @@ export function SettingsRow(props: SettingsRowProps): ReactElement {
       style={[styles.row, isDisabled && styles.disabled]}
       {...getControlProps(props)}
     >
-      {icon && <Icon icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
+      {icon && <Icon icon={icon} tone={ICON_TONES[type]} />}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <AppText

@@ -29,6 +29,10 @@ export function useIsFirstInModalQueue({ id, parentId }: ModalEntry): boolean {
   );
 }
 
+export function useHasNestedModal(id: string): boolean {
+  return useModalQueueStore(({ entries }) => entries.some(entry => entry.parentId === id));
+}
+
 /** Resolves when the next modal has been dismissed, or immediately if none is presented. */
 export function waitForModalDismissal(): Promise<void> {
   if (useModalQueueStore.getState().entries.length === 0) {
