@@ -4,6 +4,12 @@ import { BrowserApp } from './BrowserApp';
 import { launchParameters } from './launchParameters';
 import { mountControlPanel } from './panel/mountControlPanel';
 import { PreviewPage } from './panel/PreviewPage';
+import { usePreviewControls } from './services/previewControls';
+
+// End-to-end tests run without the control panel and dispatch this event instead.
+window.addEventListener('setPreviewControls', event =>
+  usePreviewControls.setState((event as CustomEvent).detail),
+);
 
 if (launchParameters.isAppOnly) {
   registerRootComponent(BrowserApp);

@@ -1,5 +1,5 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '@carnation/contract';
-import type { Query } from '@tanstack/react-query';
+import type { Query, QueryKey } from '@tanstack/react-query';
 import { replaceEntity, type Entity } from './entities';
 import { queryClient } from './queryClient';
 import { getQueryKey } from './queryKeys';
@@ -26,7 +26,7 @@ export function setEndpointData<E extends Endpoint>(
   input: EndpointInput<E>,
   data: EndpointResponse<E>,
 ): void {
-  queryClient.setQueryData<unknown>(getQueryKey(endpoint, input), data);
+  writeQueryData(getQueryKey(endpoint, input), data);
 }
 
 function findQueries(targets: readonly Endpoint[]): Query[] {
@@ -49,20 +49,24 @@ function waitForMutations(): Promise<void> {
 }
 
 /** A response in flight predates a local change and would overwrite it. */
-async function restartFetch({ queryKey }: Query): Promise<void> {
+async function restartFetch(queryKey: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey, exact: true });
   await waitForMutations();
   await queryClient.invalidateQueries({ queryKey, exact: true });
+}
+
+function writeQueryData(queryKey: QueryKey, data: unknown): void {
+  if (queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching') {
+    void restartFetch(queryKey);
+  }
+  queryClient.setQueryData(queryKey, data);
 }
 
 function updateQuery(query: Query, id: string, replace: (entity: Entity) => Entity | null): void {
   const data = queryClient.getQueryData(query.queryKey);
   const nextData = replaceEntity(data, id, replace);
   if (nextData !== data && nextData !== null) {
-    if (query.state.fetchStatus === 'fetching') {
-      void restartFetch(query);
-    }
-    queryClient.setQueryData(query.queryKey, nextData);
+    writeQueryData(query.queryKey, nextData);
   }
 }
 

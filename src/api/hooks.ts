@@ -23,6 +23,8 @@ import { callEndpoint } from './client';
 import { getQueryKey } from './queryKeys';
 
 const UNPERSISTED_GC_TIME_MS = 5 * MINUTE_MS;
+/** These responses say who is nearby, which a searched phone must not reveal. */
+const UNPERSISTED_PATHS = ['/members', '/cities/:id/pins'];
 
 type PagedEndpoint = Endpoint & { response: z.ZodType<{ nextCursor: string | null }> };
 type QueryOf<E extends Endpoint> = UseQueryResult<EndpointResponse<E>>;
@@ -46,7 +48,7 @@ interface ObserverOptions {
 }
 
 interface QueryOptions extends ObserverOptions {
-  /** Keeps the result on the device. Defaults to true, except for moderator data and searches. */
+  /** Keeps the result on the device. Defaults to `isPersistedByDefault`. */
   isPersisted?: boolean;
   /** Shows the result of the previous input while the next one loads. */
   keepsPreviousData?: boolean;
@@ -62,14 +64,18 @@ interface MutationOptions<E extends Endpoint> {
   isErrorShownInline?: boolean;
 }
 
+function isPersistedByDefault({ access, path }: Endpoint, input: object): boolean {
+  const hasSearchText = 'query' in input && Boolean(input.query);
+  return access !== 'moderator' && !hasSearchText && !UNPERSISTED_PATHS.includes(path);
+}
+
 function resolveQueryOptions(
   endpoint: Endpoint,
   input: object,
   options: QueryOptions,
 ): ObserverOptions & { meta: QueryMeta; placeholderData?: typeof keepPreviousData } {
-  const isSearch = 'query' in input && Boolean(input.query);
   const {
-    isPersisted = endpoint.access !== 'moderator' && !isSearch,
+    isPersisted = isPersistedByDefault(endpoint, input),
     keepsPreviousData,
     ...observerOptions
   } = options;

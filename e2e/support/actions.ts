@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+import type { PreviewControls } from '../../dev/browser/services/previewControls';
+
+export async function tapButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function openTab(page: Page, name: 'Home' | 'Map' | 'Members' | 'Chats' | 'Profile') {
+  await page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+}
+
+export async function openDrawerEntry(page: Page, name: string) {
+  await openTab(page, 'Home');
+  await tapButton(page, 'Open menu');
+  await page.getByRole('navigation').getByRole('button', { name, exact: true }).click();
+}
+
+/** Changes the simulated phone while the app is open, as the control panel does. */
+export async function setPreviewControls(page: Page, controls: Partial<PreviewControls>) {
+  await page.evaluate(
+    detail => window.dispatchEvent(new CustomEvent('setPreviewControls', { detail })),
+    controls,
+  );
+}
+
+/** Waits until the throttled writer has persisted a cached response that contains `text`. */
+export async function waitForPersistedText(page: Page, text: string) {
+  await page.waitForFunction(
+    expectedText => sessionStorage.getItem('storage:queryCache')?.includes(expectedText),
+    text,
+  );
+}
