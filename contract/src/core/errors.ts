@@ -24,6 +24,8 @@ export const ERROR_STATUSES = {
   not_found: 404,
 
   conflict: 409,
+  photo_limit_reached: 409,
+  last_photo_required: 409,
 
   payload_too_large: 413,
   upload_too_large: 413,

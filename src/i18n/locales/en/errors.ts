@@ -27,6 +27,8 @@ export const errors = {
     not_found: 'This isn’t available.',
 
     conflict: 'Something changed in the meantime. Refresh and try again.',
+    photo_limit_reached: 'A profile holds up to 9 photos. Delete or replace one to add another.',
+    last_photo_required: 'Your profile needs this photo. You can replace it instead.',
 
     payload_too_large: 'That’s too much to send at once. Please shorten it.',
     upload_too_large: 'That photo is too large. The limit is 25 MB and 120 megapixels.',
