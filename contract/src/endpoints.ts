@@ -1,5 +1,6 @@
 import { accountEndpoints } from './areas/account';
 import { authEndpoints } from './areas/auth';
+import { chatEndpoints } from './areas/chat';
 import { cityEndpoints } from './areas/cities';
 import { relationEndpoints } from './areas/relations';
 import { uploadEndpoints } from './areas/uploads';
@@ -7,6 +8,7 @@ import { uploadEndpoints } from './areas/uploads';
 export const endpoints = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...chatEndpoints,
   ...cityEndpoints,
   ...relationEndpoints,
   ...uploadEndpoints,

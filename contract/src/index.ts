@@ -1,5 +1,6 @@
 export * from './areas/account';
 export * from './areas/auth';
+export * from './areas/chat';
 export * from './areas/cities';
 export * from './areas/memberSummary';
 export * from './areas/relations';

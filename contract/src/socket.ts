@@ -1,8 +1,10 @@
-export interface ServerToClientEvents {
+import type { ChatClientEvents, ChatServerEvents } from './areas/chat';
+
+export interface ServerToClientEvents extends ChatServerEvents {
   /** Status, role, premium or a review result changed: fetch `GET /me` again. */
   'account.changed': () => void;
   /** The session was revoked. The server closes the socket next. */
   'session.ended': () => void;
 }
 
-export type ClientToServerEvents = Record<never, never>;
+export type ClientToServerEvents = ChatClientEvents;

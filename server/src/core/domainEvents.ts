@@ -23,6 +23,18 @@ export interface DomainEvents {
     change: 'created' | 'updated' | 'cancelled';
     actorId: string | null;
   };
+  /** One event per group commit. All chat waits for its subscribers: use a fixed number of queries. */
+  'messages.created': {
+    messages: {
+      id: string;
+      conversationId: string;
+      senderId: string;
+      recipientId: string;
+      /** The recipient had no unread message in the conversation before this one. */
+      isFirstUnread: boolean;
+    }[];
+  };
+  /** No unread message is left: they were read, cleared, unsent or have expired. */
   'conversation.read': { conversationId: string; readerId: string };
 }
 

@@ -1,0 +1,23 @@
+import { endpoints } from '@carnation/contract';
+import { useEndpointMutation } from '@/api/hooks';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useRequireApproval } from './useRequireApproval';
+
+/** Returns the function that opens the conversation with `memberId`, or explains why it cannot. */
+export function useOpenConversation(memberId: string): () => void {
+  const navigation = useAppNavigation();
+  const requireApproval = useRequireApproval();
+  const { mutate } = useEndpointMutation(endpoints.openConversation, {
+    invalidates: [endpoints.listConversations],
+  });
+  return () =>
+    requireApproval(() =>
+      mutate(
+        { memberId },
+        {
+          onSuccess: ({ id }) =>
+            navigation.navigate('Conversation', { conversationId: id }, { pop: true }),
+        },
+      ),
+    );
+}
