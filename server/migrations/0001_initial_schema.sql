@@ -1,4 +1,5 @@
 CREATE TYPE "public"."account_role" AS ENUM('member', 'moderator');--> statement-breakpoint
+CREATE TYPE "public"."message_state" AS ENUM('sent', 'unsent', 'erased', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."attendance_state" AS ENUM('invited', 'going', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."host_type" AS ENUM('user', 'group', 'page');--> statement-breakpoint
 CREATE TYPE "public"."group_category" AS ENUM('interest', 'location', 'occupation', 'support');--> statement-breakpoint
@@ -41,6 +42,51 @@ CREATE TABLE "sign_in_codes" (
 	"language" text NOT NULL,
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"first_member_id" uuid,
+	"second_member_id" uuid,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"lifetime_hours" integer,
+	CONSTRAINT "conversations_pair_order" CHECK ("conversations"."first_member_id" < "conversations"."second_member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"change_sequence" integer,
+	"sender_id" uuid,
+	"sender_sequence" integer NOT NULL,
+	"client_id" uuid NOT NULL,
+	"state" "message_state" DEFAULT 'sent' NOT NULL,
+	"text" text NOT NULL,
+	"photo_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"is_read_shared" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "participants" (
+	"conversation_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"listed_at" timestamp (3) with time zone,
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	"read_sequence" integer DEFAULT 0 NOT NULL,
+	"cleared_sequence" integer DEFAULT 0 NOT NULL,
+	"has_written" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "participants_conversation_id_member_id_pk" PRIMARY KEY("conversation_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "unanswered_texts" (
+	"sender_id" uuid NOT NULL,
+	"text_hash" text NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "unanswered_texts_sender_id_text_hash_conversation_id_pk" PRIMARY KEY("sender_id","text_hash","conversation_id")
 );
 --> statement-breakpoint
 CREATE TABLE "cities" (
@@ -253,6 +299,14 @@ CREATE TABLE "uploads" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_member_id_members_id_fk" FOREIGN KEY ("first_member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_second_member_id_members_id_fk" FOREIGN KEY ("second_member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_photo_id_uploads_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participants" ADD CONSTRAINT "participants_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participants" ADD CONSTRAINT "participants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unanswered_texts" ADD CONSTRAINT "unanswered_texts_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_creator_id_members_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -296,6 +350,17 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_group_id_groups_id_fk" FOREIGN KEY
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_moderator_index" ON "accounts" USING btree ("id") WHERE "accounts"."role" = 'moderator';--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_pair_index" ON "conversations" USING btree ("first_member_id","second_member_id");--> statement-breakpoint
+CREATE INDEX "conversations_second_member_index" ON "conversations" USING btree ("second_member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sequence_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_change_index" ON "messages" USING btree ("conversation_id","change_sequence") WHERE "messages"."change_sequence" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_index" ON "messages" USING btree ("client_id","sender_id");--> statement-breakpoint
+CREATE INDEX "messages_sender_index" ON "messages" USING btree ("sender_id","sender_sequence");--> statement-breakpoint
+CREATE INDEX "messages_expiry_index" ON "messages" USING btree ("state","expires_at") WHERE "messages"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "messages_photo_index" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
+CREATE INDEX "participants_list_index" ON "participants" USING btree ("member_id","listed_at","conversation_id");--> statement-breakpoint
+CREATE INDEX "participants_unread_index" ON "participants" USING btree ("member_id") WHERE "participants"."unread_count" > 0;--> statement-breakpoint
+CREATE INDEX "unanswered_texts_sent_index" ON "unanswered_texts" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "cities_country_index" ON "cities" USING btree ("country_code");--> statement-breakpoint
 CREATE INDEX "event_attendees_event_index" ON "event_attendees" USING btree ("event_id","state","updated_at","member_id");--> statement-breakpoint
 CREATE INDEX "event_attendees_member_index" ON "event_attendees" USING btree ("member_id","state");--> statement-breakpoint
