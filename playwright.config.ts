@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/findChromium';
+import './e2e/support/preloadServer';
 
 export default defineConfig({
   testDir: 'e2e',

@@ -27,6 +27,8 @@ export function startApi(services: AppServices): () => void {
     }
   });
   void restoreSession(services);
+  // A data export from the previous run must not stay on the device.
+  void services.files.clearTemporaryFiles();
 
   return () => {
     unsubscribeFromNetwork();

@@ -1,0 +1,60 @@
+// `npm run dev`: the API with its database and mail inbox, and Metro for phones and the browser.
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { spawnExpoCli } from './expoCli';
+import { startDevServer } from './server/startDevServer';
+
+const host = process.env.HOST ?? '127.0.0.1';
+const apiPort = Number(process.env.PORT ?? 4000);
+const metroPort = Number(process.env.METRO_PORT ?? 8081);
+
+async function requireFreePort(port: number, variableName: string): Promise<void> {
+  const probe = createServer().listen(port, host);
+  await once(probe, 'listening').catch((error: Error) => {
+    throw new Error(`${error.message}. Set ${variableName} to a free port.`);
+  });
+  await once(probe.close(), 'close');
+}
+
+async function printAddresses(apiUrl: string): Promise<void> {
+  const response = await fetch(`${apiUrl}/dev/logins`);
+  const logins: { items: { label: string; email: string }[] } = await response.json();
+  console.log(
+    [
+      '',
+      `Browser preview  http://localhost:${metroPort} (the first load builds the app)`,
+      `Metro            http://localhost:${metroPort} (npm run android, npm run ios)`,
+      `API              ${apiUrl}`,
+      `Mail inbox       ${apiUrl}/dev/mail (also in the preview)`,
+      '',
+      'Test logins (one tap in the preview, or sign in with the code from the inbox):',
+      ...logins.items.map(({ label, email }) => `  ${label.padEnd(14)} ${email}`),
+      '',
+      'Press Ctrl-C to stop.',
+      '',
+    ].join('\n'),
+  );
+}
+
+async function runDevEnvironment(): Promise<void> {
+  await requireFreePort(apiPort, 'PORT');
+  await requireFreePort(metroPort, 'METRO_PORT');
+  const server = await startDevServer({ host, port: apiPort });
+  await printAddresses(server.url);
+  const metro = spawnExpoCli(['start', '--localhost', '--port', String(metroPort)], {
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: { EXPO_PUBLIC_API_PORT: new URL(server.url).port },
+  });
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => metro.kill());
+  }
+  process.on('exit', () => metro.kill());
+  const [exitCode] = await once(metro, 'exit');
+  await server.close();
+  process.exit(exitCode ?? 0);
+}
+
+runDevEnvironment().catch((error: Error) => {
+  console.error(error.message || error);
+  process.exit(1);
+});
