@@ -15,6 +15,7 @@ export * from './core/validation';
 export * from './endpoints';
 export * from './rules/age';
 export * from './rules/geo';
+export * from './rules/profilePhotos';
 export * from './rules/text';
 export * from './socket';
 export * from './operations';

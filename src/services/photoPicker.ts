@@ -1,3 +1,5 @@
+import type { Photo } from '@carnation/contract';
+
 /** Upper bound, in pixels, on the width and the height of a picked photo. */
 export const MAX_PHOTO_DIMENSION = 1600;
 
@@ -28,6 +30,8 @@ export class PhotoPickerError extends Error {
 export interface PhotoPicker {
   /** Resolves to null when the member cancels. Rejects with a `PhotoPickerError`. */
   pickPhoto(source: PhotoSource): Promise<LocalPhoto | null>;
+  /** Copies an uploaded photo to temporary storage, where the face check can read it. */
+  downloadPhoto(photo: Photo): Promise<LocalPhoto>;
   /** Returns the value to pass to `FormData.append` in order to upload `photo`. */
   createFormDataPart(photo: LocalPhoto): Promise<Blob>;
   /** Deletes the file of every `LocalPhoto`, including those that are not uploaded yet. */

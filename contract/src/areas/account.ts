@@ -4,6 +4,8 @@ import { defineEndpoint } from '../core/endpoint';
 import {
   cityIdSchema,
   coordinatesSchema,
+  idParamsSchema,
+  idSchema,
   languageSchema,
   timestampSchema,
 } from '../core/primitives';
@@ -29,10 +31,13 @@ export const displayNameSchema = createNameSchema(2, MAX_DISPLAY_NAME_LENGTH);
 export const interestSchema = createNameSchema(1, MAX_INTEREST_LENGTH);
 
 export const ownPhotoSchema = photoSchema.extend({
+  userId: z.string(),
   order: z.number(),
   isPrimary: z.boolean(),
   review: z.enum(REVIEW_STATES),
   rejectionReason: z.string().nullable(),
+  /** Hidden by reports until a moderator decides. */
+  isHidden: z.boolean(),
   /** The approved photo that stays up until this one is approved. */
   replacesPhotoId: z.string().nullable(),
 });
@@ -125,6 +130,40 @@ export const accountEndpoints = {
         language: languageSchema,
       })
       .partial(),
+    response: meSchema,
+  }),
+  addProfilePhoto: defineEndpoint({
+    summary: 'Add a profile photo for review. It returns a rejected profile to `pending`',
+    method: 'POST',
+    path: '/me/photos',
+    access: 'profileOwner',
+    body: z.object({ photoUrl: photoUrlSchema }),
+    isCreation: true,
+    response: ownPhotoSchema,
+  }),
+  replaceProfilePhoto: defineEndpoint({
+    summary: 'Replace a profile photo. An approved one stays up until the new one is approved',
+    method: 'PUT',
+    path: '/me/photos/:id',
+    access: 'profileOwner',
+    params: idParamsSchema,
+    body: z.object({ photoUrl: photoUrlSchema }),
+    response: ownPhotoSchema,
+  }),
+  deleteProfilePhoto: defineEndpoint({
+    summary: 'Delete a profile photo and its files, unless it is the last approved or only one',
+    method: 'DELETE',
+    path: '/me/photos/:id',
+    access: 'profileOwner',
+    params: idParamsSchema,
+    response: z.void(),
+  }),
+  reorderProfilePhotos: defineEndpoint({
+    summary: 'Order the profile photos. A replacement moves with the photo that it replaces',
+    method: 'PUT',
+    path: '/me/photo-order',
+    access: 'profileOwner',
+    body: z.object({ photoIds: z.array(idSchema).min(1).max(MAX_PREMIUM_PHOTO_COUNT) }),
     response: meSchema,
   }),
   setLocation: defineEndpoint({

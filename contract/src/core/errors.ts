@@ -20,12 +20,12 @@ export const ERROR_STATUSES = {
   owner_required: 403,
   membership_required: 403,
   birth_date_locked: 403,
+  photo_limit_reached: 403,
+  last_photo_required: 403,
 
   not_found: 404,
 
   conflict: 409,
-  photo_limit_reached: 409,
-  last_photo_required: 409,
 
   payload_too_large: 413,
   upload_too_large: 413,

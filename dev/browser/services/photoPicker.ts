@@ -50,6 +50,8 @@ export const photoPicker: PhotoPicker = {
       throw new PhotoPickerError('unreadable_photo', { cause });
     }
   },
+  // The cache entry of an <img> request has no CORS headers.
+  downloadPhoto: async photo => convertToJpeg(await fetchBlob(photo.url, { cache: 'no-store' })),
   createFormDataPart: photo => fetchBlob(photo.uri),
   async clearTemporaryFiles() {
     objectUrls.splice(0).forEach(url => URL.revokeObjectURL(url));

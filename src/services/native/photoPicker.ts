@@ -79,6 +79,12 @@ export const photoPicker: PhotoPicker = {
       deletePickerCopy(uri);
     }
   },
+  async downloadPhoto({ id, url, width, height }) {
+    const file = await File.downloadFileAsync(url, photoDirectory.prepareFile(`${id}.jpg`), {
+      idempotent: true,
+    });
+    return { uri: file.uri, width, height };
+  },
   // React Native's FormData takes a file descriptor where the DOM's takes a Blob.
   createFormDataPart: async ({ uri }) =>
     ({ uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob,

@@ -1,18 +1,22 @@
-import { getAge } from '@carnation/contract';
+import { getAge, getPrimaryPhoto } from '@carnation/contract';
 import type { Me, OwnPhoto, PrivacySettings } from '@carnation/contract';
 import { isPremiumActive } from '../../access/premium';
 import type { AccountContext } from '../../core/context';
 import { toPhoto } from '../../storage/photoUrls';
 import { getOptionalCity } from '../cities/directory';
 import { findProfilePhotos, getAccountRows } from './repository';
-import type { MemberRow, ProfilePhotoRows } from './repository';
+import type { MemberRow } from './repository';
 
-function toOwnPhotos(context: AccountContext, rows: ProfilePhotoRows[]): OwnPhoto[] {
+export async function getOwnPhotos(context: AccountContext): Promise<OwnPhoto[]> {
+  const rows = await findProfilePhotos(context, context.viewer.id);
+  const primaryPhoto = getPrimaryPhoto(rows.map(({ photo }) => photo));
   const sortOrders = [...new Set(rows.map(({ photo }) => photo.sortOrder))];
-  return rows.map(({ photo, upload }, index) => ({
+  return rows.map(({ photo, upload }) => ({
     ...toPhoto(context, upload),
     order: sortOrders.indexOf(photo.sortOrder),
-    isPrimary: index === 0,
+    userId: photo.memberId,
+    isPrimary: photo === primaryPhoto,
+    isHidden: photo.isHidden,
     review: photo.review,
     rejectionReason: photo.rejectionReason,
     replacesPhotoId: photo.replacesPhotoId,
@@ -58,7 +62,7 @@ export async function getMe(context: AccountContext): Promise<Me> {
     pronouns: member?.pronouns ?? '',
     bio: member?.bio ?? '',
     interests: member?.interests ?? [],
-    photos: toOwnPhotos(context, await findProfilePhotos(context, account.id)),
+    photos: await getOwnPhotos(context),
     homeCityId: homeCity?.id ?? null,
     homeCity,
     deviceCity,
