@@ -3,6 +3,7 @@ import { authEndpoints } from './areas/auth';
 import { chatEndpoints } from './areas/chat';
 import { cityEndpoints } from './areas/cities';
 import { relationEndpoints } from './areas/relations';
+import { reportEndpoints } from './areas/reports';
 import { uploadEndpoints } from './areas/uploads';
 
 export const endpoints = {
@@ -11,6 +12,7 @@ export const endpoints = {
   ...chatEndpoints,
   ...cityEndpoints,
   ...relationEndpoints,
+  ...reportEndpoints,
   ...uploadEndpoints,
 };
 

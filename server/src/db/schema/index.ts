@@ -8,3 +8,4 @@ export * from './pages';
 export * from './posts';
 export * from './relations';
 export * from './uploads';
+export * from './moderation';

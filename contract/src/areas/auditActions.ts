@@ -1,0 +1,27 @@
+/** What a moderator can do. The app has a label for each in `moderation.audit.actions`. */
+export const AUDIT_ACTIONS = [
+  'profile_approved',
+  'profile_rejected',
+  'photo_approved',
+  'photo_rejected',
+  'reports_dismissed',
+  'content_removed',
+  'member_banned',
+  'member_unbanned',
+  'appeal_accepted',
+  'appeal_declined',
+  'page_verified',
+  'page_unverified',
+  'ad_created',
+  'ad_updated',
+  'ad_deleted',
+  'rights_updated',
+  'article_created',
+  'article_updated',
+  'article_deleted',
+  'challenge_scheduled',
+  'challenge_deleted',
+  'feedback_resolved',
+  'feedback_reopened',
+] as const;
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];

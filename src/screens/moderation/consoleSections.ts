@@ -1,0 +1,22 @@
+import type { ParseKeys } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import type { RootStackParamList, RouteName } from '@/navigation/types';
+
+type ParameterlessRouteName = {
+  [Name in RouteName]: undefined extends RootStackParamList[Name] ? Name : never;
+}[RouteName];
+
+export const CONSOLE_GROUPS = ['community', 'content', 'records'] as const;
+
+interface ConsoleSection {
+  group: (typeof CONSOLE_GROUPS)[number];
+  /** A screen that is registered with `isModeratorOnly`. */
+  route: ParameterlessRouteName;
+  titleKey: ParseKeys;
+  icon: LucideIcon;
+}
+
+/** The rows below the queues on the console's first screen. */
+export const CONSOLE_SECTIONS: ConsoleSection[] = [
+  // Rows appear in this order within their group.
+];
