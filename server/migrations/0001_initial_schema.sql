@@ -10,6 +10,9 @@ CREATE TYPE "public"."page_type" AS ENUM('club', 'bar', 'blogger', 'organisation
 CREATE TYPE "public"."event_change" AS ENUM('created', 'updated', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."post_scope" AS ENUM('profile', 'group', 'page');--> statement-breakpoint
 CREATE TYPE "public"."follow_target_type" AS ENUM('user', 'page', 'group');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('fake_profile', 'underage', 'harassment', 'hate', 'outing', 'blackmail', 'sexual_content', 'spam', 'other');--> statement-breakpoint
+CREATE TYPE "public"."report_state" AS ENUM('open', 'actioned', 'dismissed');--> statement-breakpoint
+CREATE TYPE "public"."report_target_type" AS ENUM('user', 'photo', 'post', 'comment', 'message', 'group', 'page', 'event');--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -298,6 +301,64 @@ CREATE TABLE "uploads" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "appeals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"decline_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "appeals_member_unique" UNIQUE("member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"moderator_id" uuid,
+	"action" text NOT NULL,
+	"member_id" uuid,
+	"target_id" text,
+	"details" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bans" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"previous_status" "member_status" NOT NULL,
+	"previous_status_reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "report_cases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"target_type" "report_target_type" NOT NULL,
+	"target_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"is_owner_withheld" boolean NOT NULL,
+	"state" "report_state" DEFAULT 'open' NOT NULL,
+	"is_urgent" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_evidence" (
+	"report_id" uuid NOT NULL,
+	"sort_order" integer NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"text" text DEFAULT '' NOT NULL,
+	"photo_id" uuid,
+	"published_at" timestamp (3) with time zone,
+	CONSTRAINT "report_evidence_report_id_sort_order_pk" PRIMARY KEY("report_id","sort_order")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"subject_id" uuid NOT NULL,
+	"is_reporter_approved" boolean NOT NULL,
+	"reason" "report_reason" NOT NULL,
+	"note" text NOT NULL,
+	"state" "report_state" DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_member_id_members_id_fk" FOREIGN KEY ("first_member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_second_member_id_members_id_fk" FOREIGN KEY ("second_member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -348,6 +409,15 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_member_id_members_id_fk" FOREIGN K
 ALTER TABLE "follows" ADD CONSTRAINT "follows_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appeals" ADD CONSTRAINT "appeals_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_moderator_id_members_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bans" ADD CONSTRAINT "bans_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_cases" ADD CONSTRAINT "report_cases_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_evidence" ADD CONSTRAINT "report_evidence_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_evidence" ADD CONSTRAINT "report_evidence_photo_id_uploads_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_report_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."report_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_members_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_moderator_index" ON "accounts" USING btree ("id") WHERE "accounts"."role" = 'moderator';--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_pair_index" ON "conversations" USING btree ("first_member_id","second_member_id");--> statement-breakpoint
@@ -396,4 +466,15 @@ CREATE INDEX "follows_member_index" ON "follows" USING btree ("member_id","creat
 CREATE INDEX "follows_page_index" ON "follows" USING btree ("page_id") WHERE "follows"."page_id" is not null;--> statement-breakpoint
 CREATE INDEX "follows_group_index" ON "follows" USING btree ("group_id") WHERE "follows"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "uploads_created_index" ON "uploads" USING btree ("created_at");
+CREATE INDEX "uploads_created_index" ON "uploads" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "appeals_queue_index" ON "appeals" USING btree ("created_at","id") WHERE "appeals"."decline_reason" is null;--> statement-breakpoint
+CREATE INDEX "audit_entries_created_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_member_index" ON "audit_entries" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_moderator_index" ON "audit_entries" USING btree ("moderator_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "report_cases_open_target_index" ON "report_cases" USING btree ("target_id","target_type") WHERE "report_cases"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "report_cases_queue_index" ON "report_cases" USING btree ((not "is_urgent"),"created_at","id") WHERE "report_cases"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "report_cases_owner_index" ON "report_cases" USING btree ("owner_id","created_at");--> statement-breakpoint
+CREATE INDEX "report_evidence_photo_index" ON "report_evidence" USING btree ("photo_id") WHERE "report_evidence"."photo_id" is not null;--> statement-breakpoint
+CREATE INDEX "reports_case_index" ON "reports" USING btree ("case_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id","subject_id");--> statement-breakpoint
+CREATE INDEX "reports_open_subject_index" ON "reports" USING btree ("subject_id") WHERE "reports"."state" = 'open';
