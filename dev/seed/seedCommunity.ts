@@ -1,11 +1,13 @@
 import { MINUTE_MS } from '@carnation/contract';
 import type { LocalServer } from '../server/localServer';
+import { seedChats } from './seedChats';
 import type { SeedContext, Seeder } from './seedContext';
 import { createSeedMembers, seedFollows } from './seedMembers';
 
 const SEEDERS: Seeder[] = [
   // In order: a seeder can use what the earlier ones created.
   seedFollows,
+  seedChats,
 ];
 
 export async function seedCommunity(server: LocalServer): Promise<void> {

@@ -3,7 +3,7 @@ import type { AccountStatus, ErrorCode, SessionAccessLevel } from '@carnation/co
 import { ApiError } from '../core/errors';
 import type { AccountViewer } from './viewer';
 
-const REFUSAL_CODES: Record<AccountStatus, ErrorCode> = {
+export const REFUSAL_CODES: Record<AccountStatus, ErrorCode> = {
   new: 'onboarding_required',
   pending: 'profile_under_review',
   rejected: 'profile_rejected',

@@ -1,5 +1,7 @@
+import type { SQL } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { PgDialect } from 'drizzle-orm/pg-core';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Config } from '../core/config';
@@ -43,6 +45,18 @@ export function prepareQuery<Prepared>(
     const prepared = preparedByDatabase.get(db) ?? buildQuery(db).prepare(name);
     preparedByDatabase.set(db, prepared);
     return prepared;
+  };
+}
+
+/** `prepareQuery` for a statement written in SQL. It is built once, also for use in transactions. */
+export function prepareStatement<Row extends pg.QueryResultRow>(
+  name: string,
+  statement: SQL,
+): (db: Database, params: Record<string, unknown>) => Promise<Row[]> {
+  const query = new PgDialect({ casing: 'snake_case' }).sqlToQuery(statement);
+  return async (db, params) => {
+    const result = await db._.session.prepareQuery(query, undefined, name, false).execute(params);
+    return (result as pg.QueryResult<Row>).rows;
   };
 }
 

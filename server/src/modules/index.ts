@@ -1,6 +1,7 @@
 import type { ServerModule } from '../core/serverModule';
 import { accountModule } from './account';
 import { authModule } from './auth';
+import { chatModule } from './chat';
 import { citiesModule } from './cities';
 import { premiumModule } from './premium';
 import { relationsModule } from './relations';
@@ -13,5 +14,6 @@ export const serverModules: ServerModule[] = [
   uploadsModule,
   accountModule,
   relationsModule,
+  chatModule,
   premiumModule,
 ];

@@ -68,6 +68,7 @@ export const messages = pgTable(
     conversationId: uuid()
       .notNull()
       .references(() => conversations.id, { onDelete: 'cascade' }),
+    /** 0 once the message has expired, so that history scans never pass over it. */
     sequence: integer().notNull(),
     /** The sequence number of the latest change. Null while the message is unchanged. */
     changeSequence: integer(),
@@ -85,7 +86,7 @@ export const messages = pgTable(
     expiresAt: createTimeColumn(),
   },
   table => [
-    uniqueIndex('messages_sequence_index').on(table.conversationId, table.sequence),
+    index('messages_sequence_index').on(table.conversationId, table.sequence),
     index('messages_change_index')
       .on(table.conversationId, table.changeSequence)
       .where(sql`${table.changeSequence} is not null`),

@@ -1,8 +1,9 @@
 import type { BlockedMember, Input, Paged, PagingQuery } from '@carnation/contract';
-import { requireVisibleMember } from '../../access/memberVisibility';
+import { isConversationPartner } from '../../access/chatVisibility';
+import { findVisibleMember } from '../../access/memberVisibility';
 import { publishEvent } from '../../core/context';
 import type { RequestContext } from '../../core/context';
-import { InvalidFieldError } from '../../core/errors';
+import { InvalidFieldError, NotFoundError } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
 import {
@@ -27,8 +28,15 @@ export async function blockMember(
     if (await hasBlock(transaction, blockerId, blockedId)) {
       return;
     }
-    const member = await requireVisibleMember(transaction, blockedId);
-    await insertBlock(transaction, { blockerId, blockedId, blockedName: member.displayName });
+    const member = await findVisibleMember(transaction, blockedId);
+    if (!member && !(await isConversationPartner(transaction, blockedId))) {
+      throw new NotFoundError();
+    }
+    await insertBlock(transaction, {
+      blockerId,
+      blockedId,
+      blockedName: member?.displayName ?? '',
+    });
     await deleteFollow(transaction, blockerId, blockedId);
     await deleteFollow(transaction, blockedId, blockerId);
     await publishEvent(transaction, 'member.blocked', { blockerId, blockedId });

@@ -1,0 +1,117 @@
+import type { Message } from '@carnation/contract';
+import { and, between, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
+import type { RequestContext, ServerContext } from '../../core/context';
+import { accounts, messages, participants } from '../../db/schema';
+import { nestSql } from '../../db/sqlFragments';
+import { selectPhoto } from '../../storage/photoUrls';
+import type { StoredPhoto } from '../../storage/photoUrls';
+
+/** Times are ISO 8601 strings with an offset, as PostgreSQL writes them in JSON. */
+export interface MessageRow extends Omit<Message, 'photo' | 'photoUrl'> {
+  photo: StoredPhoto | null;
+  isReadShared: boolean;
+}
+
+interface ConversationLog {
+  id: string;
+  lastSequence: number;
+  readSequence: number;
+  clearedSequence: number;
+}
+
+const messageJson = nestSql(sql<MessageRow>`json_build_object(
+  'id', ${messages.id}, 'conversationId', ${messages.conversationId}, 'sequence', ${messages.sequence},
+  'senderId', ${messages.senderId}, 'clientId', ${messages.clientId}, 'state', ${messages.state},
+  'text', ${messages.text}, 'photo', ${selectPhoto(messages.photoId)}, 'sentAt', ${messages.sentAt},
+  'readAt', ${messages.readAt}, 'isReadShared', ${messages.isReadShared}, 'expiresAt', ${messages.expiresAt})`);
+
+/** The latest message that the member in the row of `participants` has not cleared. */
+export const lastMessageJson = nestSql(sql<MessageRow | null>`select ${messageJson} from ${messages}
+  where ${messages.conversationId} = ${participants.conversationId} and ${messages.sequence} > ${participants.clearedSequence}
+  order by ${messages.sequence} desc limit 1`);
+
+export const lastReceivedMessageId = nestSql(sql<
+  string | null
+>`select ${messages.id} from ${messages}
+  where ${messages.conversationId} = ${participants.conversationId} and ${messages.sequence} > 0
+    and ${messages.senderId} <> ${participants.memberId} and ${messages.state} = 'sent'
+  order by ${messages.sequence} desc limit 1`);
+
+/** Newest first. */
+export async function findMessagesBefore(
+  { db }: ServerContext,
+  { id, clearedSequence }: ConversationLog,
+  beforeSequence: number,
+  rowLimit: number,
+): Promise<MessageRow[]> {
+  const rows = await db
+    .select({ message: messageJson })
+    .from(messages)
+    .where(
+      and(
+        eq(messages.conversationId, id),
+        gt(messages.sequence, clearedSequence),
+        lt(messages.sequence, beforeSequence),
+      ),
+    )
+    .orderBy(desc(messages.sequence))
+    .limit(rowLimit);
+  return rows.map(row => row.message);
+}
+
+/** Finds the messages that were created or last changed in the inclusive range of sequence numbers. */
+export async function findChangedMessages(
+  { db }: ServerContext,
+  { id, clearedSequence }: ConversationLog,
+  ...range: [first: number, last: number]
+): Promise<MessageRow[]> {
+  const rows = await db
+    .select({ message: messageJson })
+    .from(messages)
+    .where(
+      and(
+        eq(messages.conversationId, id),
+        or(between(messages.sequence, ...range), between(messages.changeSequence, ...range)),
+        or(gt(messages.sequence, clearedSequence), eq(messages.state, 'expired')),
+      ),
+    )
+    .orderBy(messages.sequence);
+  return rows.map(row => row.message);
+}
+
+export async function findOwnMessage(
+  { db, viewer }: RequestContext,
+  id: string,
+): Promise<{ conversationId: string } | undefined> {
+  const [row] = await db
+    .select({ conversationId: messages.conversationId })
+    .from(messages)
+    .where(and(eq(messages.id, id), eq(messages.senderId, viewer.id)));
+  return row;
+}
+
+export async function findPremiumUntil(
+  { db }: ServerContext,
+  accountId: string,
+): Promise<Date | null> {
+  const [row] = await db
+    .select({ premiumUntil: accounts.premiumUntil })
+    .from(accounts)
+    .where(eq(accounts.id, accountId));
+  return row?.premiumUntil ?? null;
+}
+
+/** Returns the number of marked messages. With `isLogged`, each takes the next sequence number. */
+export async function markMessagesRead(
+  { db, viewer }: RequestContext,
+  { id, lastSequence, readSequence }: ConversationLog,
+  { readAt, isLogged }: { readAt: Date; isLogged: boolean },
+): Promise<number> {
+  const { rowCount } = await db.execute(sql`
+    update messages set read_at = ${readAt}, is_read_shared = ${viewer.shareReadReceipts},
+      change_sequence = case when ${isLogged} then ${lastSequence} + unread.ordinal else change_sequence end
+    from (select id, row_number() over (order by sequence) as ordinal from messages
+      where conversation_id = ${id} and sequence > ${readSequence} and sender_id <> ${viewer.id} and state = 'sent') unread
+    where messages.id = unread.id`);
+  return rowCount ?? 0;
+}

@@ -1,0 +1,81 @@
+import { messageSendSchema } from '@carnation/contract';
+import { z } from 'zod';
+import type { ServerContext } from '../../../core/context';
+import { ApiError, parseInput } from '../../../core/errors';
+import type { StopCallback } from '../../../core/serverModule';
+import { toApiError } from '../../../http/errorHandler';
+import type { MemberSocket } from '../../../realtime/types';
+import { parsePhotoUrl } from '../../../storage/photoUrls';
+import { toMessage } from '../mappers';
+import { commitBatch } from './commitBatch';
+import { FOREIGN_PHOTO_REFUSAL } from './decisions';
+import { createSendQueue } from './sendQueue';
+import type { FinalOutcome } from './sendQueue';
+import type { Refusal, SendRequest } from './types';
+
+/** Lets a client match the error to its request although the rest of the payload is invalid. */
+const echoedPayloadSchema = z.object({ clientId: z.string().max(100) });
+
+function parseRequest(context: ServerContext, socket: MemberSocket, payload: unknown): SendRequest {
+  const { conversationId, clientId, text, photoUrl } = parseInput(messageSendSchema, payload);
+  const photoId = photoUrl ? parsePhotoUrl(context, photoUrl) : null;
+  if (photoUrl && !photoId) {
+    throw new ApiError('invalid_input', FOREIGN_PHOTO_REFUSAL.message);
+  }
+  return {
+    socket,
+    senderId: socket.data.accountId,
+    conversationId,
+    clientId,
+    text: text ?? '',
+    photoId,
+  };
+}
+
+function emitRefusal(
+  socket: MemberSocket,
+  clientId: string | null,
+  { code, message, retryAfterMs }: Refusal,
+): void {
+  socket.emit('error', { code, clientId, message, retryAfterMs: retryAfterMs ?? null });
+}
+
+function deliverOutcome(context: ServerContext, outcome: FinalOutcome): void {
+  const { socket, senderId, clientId } = outcome.request;
+  if (outcome.type === 'refused') {
+    emitRefusal(socket, clientId, outcome.refusal);
+    return;
+  }
+  const { id, sequence, sentAt, expiresAt } = outcome.message;
+  socket.emit('message.ack', {
+    clientId,
+    id,
+    sequence,
+    sentAt: new Date(sentAt).toISOString(),
+    expiresAt: expiresAt && new Date(expiresAt).toISOString(),
+  });
+  if (outcome.type === 'created') {
+    for (const accountId of [outcome.recipientId, senderId]) {
+      const viewer = { id: accountId, canSeeReceipts: false };
+      socket.to(accountId).emit('message.new', toMessage(context, outcome.message, viewer));
+    }
+  }
+}
+
+export function listenForMessages(context: ServerContext): StopCallback {
+  const queue = createSendQueue({
+    commit: requests => commitBatch(context, requests),
+    deliver: outcome => deliverOutcome(context, outcome),
+  });
+  context.io.on('connection', socket => {
+    socket.on('message.send', (payload: unknown) => {
+      try {
+        queue.add(parseRequest(context, socket, payload));
+      } catch (error) {
+        const clientId = echoedPayloadSchema.safeParse(payload).data?.clientId ?? null;
+        emitRefusal(socket, clientId, toApiError(error, context.logger));
+      }
+    });
+  });
+  return queue.drain;
+}
