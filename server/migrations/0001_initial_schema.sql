@@ -422,7 +422,7 @@ CREATE INDEX "accounts_moderator_index" ON "accounts" USING btree ("id") WHERE "
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_pair_index" ON "conversations" USING btree ("first_member_id","second_member_id");--> statement-breakpoint
 CREATE INDEX "conversations_second_member_index" ON "conversations" USING btree ("second_member_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "messages_sequence_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_sequence_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
 CREATE INDEX "messages_change_index" ON "messages" USING btree ("conversation_id","change_sequence") WHERE "messages"."change_sequence" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_index" ON "messages" USING btree ("client_id","sender_id");--> statement-breakpoint
 CREATE INDEX "messages_sender_index" ON "messages" USING btree ("sender_id","sender_sequence");--> statement-breakpoint
