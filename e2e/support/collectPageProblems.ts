@@ -6,6 +6,8 @@ const FOREIGN_URL_PATTERN = /^(http|ws)s?:\/\/(?!127\.0\.0\.1[:/])/;
 const HANDLED_NETWORK_FAILURE_PATTERN =
   /^Failed to load resource: (net::|the server responded with a status of 4)|^WebSocket connection to/;
 const SOFTWARE_WEBGL_PATTERN = /GL Driver Message|GPU stall/;
+/** react-native-actions-sheet subscribes to Android's back button on every platform. */
+const BACK_HANDLER_MESSAGE = 'BackHandler is not supported on web and should not be used.';
 
 /** Appends console errors and warnings, uncaught errors and foreign requests to `problems`. */
 export async function collectPageProblems(context: BrowserContext, problems: string[]) {
@@ -14,7 +16,8 @@ export async function collectPageProblems(context: BrowserContext, problems: str
     if (
       ['error', 'warning'].includes(message.type()) &&
       !HANDLED_NETWORK_FAILURE_PATTERN.test(text) &&
-      !SOFTWARE_WEBGL_PATTERN.test(text)
+      !SOFTWARE_WEBGL_PATTERN.test(text) &&
+      text !== BACK_HANDLER_MESSAGE
     ) {
       problems.push(`console ${message.type()}: ${text}`);
     }
