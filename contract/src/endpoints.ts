@@ -2,6 +2,7 @@ import { accountEndpoints } from './areas/account';
 import { authEndpoints } from './areas/auth';
 import { chatEndpoints } from './areas/chat';
 import { cityEndpoints } from './areas/cities';
+import { memberEndpoints } from './areas/members';
 import { relationEndpoints } from './areas/relations';
 import { reportEndpoints } from './areas/reports';
 import { uploadEndpoints } from './areas/uploads';
@@ -11,6 +12,7 @@ export const endpoints = {
   ...authEndpoints,
   ...chatEndpoints,
   ...cityEndpoints,
+  ...memberEndpoints,
   ...relationEndpoints,
   ...reportEndpoints,
   ...uploadEndpoints,

@@ -3,6 +3,7 @@ export * from './areas/auditActions';
 export * from './areas/auth';
 export * from './areas/chat';
 export * from './areas/cities';
+export * from './areas/members';
 export * from './areas/memberSummary';
 export * from './areas/relations';
 export * from './areas/reports';
