@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import ParsedText from 'react-native-parsed-text';
 import { createStyles } from '@/theme';
 import { stripBidiControls, WEB_LINK_PATTERN } from '@/utils/formatUserText';
 import { AppText, type AppTextProps } from './AppText';
-import { showNotice } from './notices';
+import { openWebLink } from './openWebLink';
 
 interface UserTextProps extends AppTextProps {
   children: string;
@@ -33,20 +31,12 @@ export function UserText({
 }
 
 function LinkedText({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-
-  function openLink(url: string): void {
-    // Android matches URL schemes case-sensitively.
-    const normalizedUrl = url.replace(/^https?/i, scheme => scheme.toLowerCase());
-    Linking.openURL(normalizedUrl).catch(() =>
-      showNotice(t('common.linkFailed'), { variant: 'danger' }),
-    );
-  }
-
   return (
     <ParsedText
-      parse={[{ pattern: WEB_LINK_PATTERN, role: 'link', style: styles.link, onPress: openLink }]}
+      parse={[
+        { pattern: WEB_LINK_PATTERN, role: 'link', style: styles.link, onPress: openWebLink },
+      ]}
     >
       {text}
     </ParsedText>
