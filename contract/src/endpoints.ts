@@ -1,20 +1,24 @@
 import { accountEndpoints } from './areas/account';
+import { articleEndpoints } from './areas/articles';
 import { authEndpoints } from './areas/auth';
 import { chatEndpoints } from './areas/chat';
 import { cityEndpoints } from './areas/cities';
 import { memberEndpoints } from './areas/members';
 import { relationEndpoints } from './areas/relations';
 import { reportEndpoints } from './areas/reports';
+import { rightsEndpoints } from './areas/rights';
 import { uploadEndpoints } from './areas/uploads';
 
 export const endpoints = {
   ...accountEndpoints,
+  ...articleEndpoints,
   ...authEndpoints,
   ...chatEndpoints,
   ...cityEndpoints,
   ...memberEndpoints,
   ...relationEndpoints,
   ...reportEndpoints,
+  ...rightsEndpoints,
   ...uploadEndpoints,
 };
 

@@ -292,6 +292,21 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_distinct_members" CHECK ("follows"."follower_id" <> "follows"."target_id")
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"country_code" text,
+	"content" jsonb,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rights_overrides" (
+	"country_code" text PRIMARY KEY NOT NULL,
+	"fields" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,
@@ -465,6 +480,8 @@ CREATE INDEX "follows_follower_index" ON "follows" USING btree ("follower_id","c
 CREATE INDEX "follows_member_index" ON "follows" USING btree ("member_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "follows_page_index" ON "follows" USING btree ("page_id") WHERE "follows"."page_id" is not null;--> statement-breakpoint
 CREATE INDEX "follows_group_index" ON "follows" USING btree ("group_id") WHERE "follows"."group_id" is not null;--> statement-breakpoint
+CREATE INDEX "articles_time_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "articles_country_index" ON "articles" USING btree ("country_code","kind","published_at","id");--> statement-breakpoint
 CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "uploads_created_index" ON "uploads" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "appeals_queue_index" ON "appeals" USING btree ("created_at","id") WHERE "appeals"."decline_reason" is null;--> statement-breakpoint

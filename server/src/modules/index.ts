@@ -1,15 +1,19 @@
 import type { ServerModule } from '../core/serverModule';
 import { accountModule } from './account';
+import { articlesModule } from './articles';
 import { authModule } from './auth';
 import { chatModule } from './chat';
 import { citiesModule } from './cities';
 import { premiumModule } from './premium';
 import { relationsModule } from './relations';
+import { rightsModule } from './rights';
 import { uploadsModule } from './uploads';
 
 /** Reference data loads, and subscribers run, in this order. */
 export const serverModules: ServerModule[] = [
   citiesModule,
+  rightsModule,
+  articlesModule,
   authModule,
   uploadsModule,
   accountModule,

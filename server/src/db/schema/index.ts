@@ -7,5 +7,6 @@ export * from './members';
 export * from './pages';
 export * from './posts';
 export * from './relations';
+export * from './rights';
 export * from './uploads';
 export * from './moderation';

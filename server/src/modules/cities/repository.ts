@@ -26,25 +26,28 @@ export function findCountries({
     .from(cities);
 }
 
-/** Makes `countryCodes` the complete set of high-risk countries, and updates the affected members. */
+/** Makes `countryCodes` the complete set of high-risk countries, and returns the updated members' ids. */
 export async function setHighRiskCountries(
   { db }: ServerContext,
   countryCodes: string[],
-): Promise<void> {
+): Promise<string[]> {
   const isListed = sql`(${cities.countryCode} = any(${sql.param(countryCodes)}::text[]))`;
   const changedCities = await db
     .update(cities)
     .set({ isHighRisk: isListed })
     .where(sql`${cities.isHighRisk} <> ${isListed}`)
     .returning({ id: cities.id });
-  if (changedCities.length > 0) {
-    const changedIds = sql.param(changedCities.map(city => city.id));
-    // Assigning the column fires the trigger derive_member_location.
-    await db
-      .update(members)
-      .set({ homeCityId: members.homeCityId })
-      .where(
-        sql`array[${members.homeCityId}, ${members.currentCityId}, ${members.nearestCityId}] && ${changedIds}::text[]`,
-      );
+  if (changedCities.length === 0) {
+    return [];
   }
+  const changedIds = sql.param(changedCities.map(city => city.id));
+  // Assigning the column fires the trigger derive_member_location.
+  const changedMembers = await db
+    .update(members)
+    .set({ homeCityId: members.homeCityId })
+    .where(
+      sql`array[${members.homeCityId}, ${members.currentCityId}, ${members.nearestCityId}] && ${changedIds}::text[]`,
+    )
+    .returning({ id: members.id });
+  return changedMembers.map(member => member.id);
 }

@@ -1,5 +1,5 @@
-import { normalizeSearchText } from '@carnation/contract';
-import type { Input, Output } from '@carnation/contract';
+import { LANGUAGES, normalizeSearchText } from '@carnation/contract';
+import type { Input, Language, Output } from '@carnation/contract';
 import { z } from 'zod';
 import type { ServerContext } from '../../core/context';
 import { createPage, decodeCursor } from '../../db/paging';
@@ -48,16 +48,23 @@ export function listCities({
   return createPage(matches.slice(offset, offset + limit + 1), limit, () => offset + limit);
 }
 
+const COUNTRY_NAMES = new Map(
+  LANGUAGES.map(language => [language, new Intl.DisplayNames(language, { type: 'region' })]),
+);
+
+export function getCountryName(countryCode: string, language: Language): string {
+  return COUNTRY_NAMES.get(language)?.of(countryCode) ?? countryCode;
+}
+
 export async function listCountries(
   context: ServerContext,
   { language }: Input<'listCountries'>,
 ): Promise<Output<'listCountries'>> {
-  const countryNames = new Intl.DisplayNames(language, { type: 'region' });
   const collator = new Intl.Collator(language);
   const items = (await findCountries(context))
     .map(country => ({
       ...country,
-      name: countryNames.of(country.countryCode) ?? country.countryCode,
+      name: getCountryName(country.countryCode, language),
     }))
     .sort((first, second) => collator.compare(first.name, second.name));
   return { items, nextCursor: null };
