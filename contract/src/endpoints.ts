@@ -1,9 +1,11 @@
 import { accountEndpoints } from './areas/account';
 import { articleEndpoints } from './areas/articles';
+import { adEndpoints } from './areas/ads';
 import { authEndpoints } from './areas/auth';
 import { chatEndpoints } from './areas/chat';
 import { cityEndpoints } from './areas/cities';
 import { memberEndpoints } from './areas/members';
+import { postEndpoints } from './areas/posts';
 import { relationEndpoints } from './areas/relations';
 import { reportEndpoints } from './areas/reports';
 import { rightsEndpoints } from './areas/rights';
@@ -12,10 +14,12 @@ import { uploadEndpoints } from './areas/uploads';
 export const endpoints = {
   ...accountEndpoints,
   ...articleEndpoints,
+  ...adEndpoints,
   ...authEndpoints,
   ...chatEndpoints,
   ...cityEndpoints,
   ...memberEndpoints,
+  ...postEndpoints,
   ...relationEndpoints,
   ...reportEndpoints,
   ...rightsEndpoints,

@@ -1,4 +1,5 @@
 export * from './areas/account';
+export * from './areas/ads';
 export * from './areas/auditActions';
 export * from './areas/articles';
 export * from './areas/auth';
@@ -6,6 +7,7 @@ export * from './areas/chat';
 export * from './areas/cities';
 export * from './areas/members';
 export * from './areas/memberSummary';
+export * from './areas/posts';
 export * from './areas/relations';
 export * from './areas/reports';
 export * from './areas/rights';

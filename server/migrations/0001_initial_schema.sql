@@ -47,6 +47,18 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"advertiser" text NOT NULL,
+	"title" text NOT NULL,
+	"text" text NOT NULL,
+	"link_url" text NOT NULL,
+	"photo_id" uuid,
+	"country_code" text,
+	"is_active" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "conversations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"first_member_id" uuid,
@@ -262,6 +274,9 @@ CREATE TABLE "posts" (
 	"lat" double precision,
 	"lng" double precision,
 	"is_coming_out_story" boolean DEFAULT false NOT NULL,
+	"is_pinned" boolean DEFAULT false NOT NULL,
+	"is_support_post" boolean DEFAULT false NOT NULL,
+	"profile_id" uuid GENERATED ALWAYS AS (case when scope <> 'page' and event_id is null and (is_pinned or not is_support_post) then author_id end) STORED,
 	"event_id" uuid,
 	"event_change" "event_change",
 	"like_count" integer DEFAULT 0 NOT NULL,
@@ -375,6 +390,7 @@ CREATE TABLE "reports" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ads" ADD CONSTRAINT "ads_photo_id_uploads_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_member_id_members_id_fk" FOREIGN KEY ("first_member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_second_member_id_members_id_fk" FOREIGN KEY ("second_member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -435,6 +451,9 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_report_cases_id_fk" FOREIG
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_members_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_moderator_index" ON "accounts" USING btree ("id") WHERE "accounts"."role" = 'moderator';--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "ads_created_index" ON "ads" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "ads_active_index" ON "ads" USING btree ("country_code") WHERE "ads"."is_active";--> statement-breakpoint
+CREATE INDEX "ads_photo_index" ON "ads" USING btree ("photo_id") WHERE "ads"."photo_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_pair_index" ON "conversations" USING btree ("first_member_id","second_member_id");--> statement-breakpoint
 CREATE INDEX "conversations_second_member_index" ON "conversations" USING btree ("second_member_id");--> statement-breakpoint
 CREATE INDEX "messages_sequence_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
@@ -470,7 +489,9 @@ CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");-->
 CREATE INDEX "post_likes_member_index" ON "post_likes" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "posts_scope_index" ON "posts" USING btree ("scope_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_profile_index" ON "posts" USING btree ("profile_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_city_index" ON "posts" USING btree ("city_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_newest_index" ON "posts" USING btree ("created_at","id","scope_id","profile_id","author_id");--> statement-breakpoint
 CREATE INDEX "posts_group_index" ON "posts" USING btree ("group_id") WHERE "posts"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "posts_page_index" ON "posts" USING btree ("page_id") WHERE "posts"."page_id" is not null;--> statement-breakpoint
 CREATE INDEX "posts_photo_index" ON "posts" USING btree ("photo_id") WHERE "posts"."photo_id" is not null;--> statement-breakpoint

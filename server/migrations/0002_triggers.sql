@@ -56,6 +56,34 @@ CREATE TRIGGER derive_member_location
 BEFORE INSERT OR UPDATE OF home_city_id, device_city_id, nearest_city_id, city_override_id, cell_lat, cell_lng, hide_distance
 ON members FOR EACH ROW EXECUTE FUNCTION derive_member_location();
 --> statement-breakpoint
+CREATE FUNCTION derive_support_post() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  -- The lock orders this insert with a concurrent change of the category.
+  NEW.is_support_post := coalesce((SELECT category = 'support' FROM groups WHERE id = NEW.scope_id FOR SHARE), false);
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER derive_support_post BEFORE INSERT ON posts
+FOR EACH ROW WHEN (NEW.scope = 'group') EXECUTE FUNCTION derive_support_post();
+--> statement-breakpoint
+CREATE FUNCTION mark_support_posts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE posts SET is_support_post = true, lat = NULL, lng = NULL WHERE group_id = NEW.id;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER mark_support_posts AFTER UPDATE OF category ON groups
+FOR EACH ROW WHEN (NEW.category = 'support' AND OLD.category <> 'support') EXECUTE FUNCTION mark_support_posts();
+--> statement-breakpoint
+CREATE FUNCTION derive_pinned_post() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE posts SET is_pinned = id IS NOT DISTINCT FROM NEW.post_id WHERE id IN (OLD.post_id, NEW.post_id);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER derive_pinned_post AFTER INSERT OR UPDATE OR DELETE ON pinned_stories
+FOR EACH ROW EXECUTE FUNCTION derive_pinned_post();
+--> statement-breakpoint
 CREATE FUNCTION derive_member_avatar() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE members SET avatar_id = (

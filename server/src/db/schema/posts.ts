@@ -1,3 +1,5 @@
+import { ANNOUNCED_CHANGES, POST_SCOPES } from '@carnation/contract';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -17,8 +19,8 @@ import { groups } from './groups';
 import { pages } from './pages';
 import { uploads } from './uploads';
 
-export const postScopeEnum = pgEnum('post_scope', ['profile', 'group', 'page']);
-export const eventChangeEnum = pgEnum('event_change', ['created', 'updated', 'cancelled']);
+export const postScopeEnum = pgEnum('post_scope', POST_SCOPES);
+export const eventChangeEnum = pgEnum('event_change', ANNOUNCED_CHANGES);
 
 export const posts = pgTable(
   'posts',
@@ -43,6 +45,14 @@ export const posts = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     isComingOutStory: boolean().notNull().default(false),
+    /** A row of `pinned_stories` refers to the post. Maintained by a trigger. */
+    isPinned: boolean().notNull().default(false),
+    /** The post's group is a support group, or was one since the post exists. Maintained by triggers. */
+    isSupportPost: boolean().notNull().default(false),
+    /** The author, if the post appears on their profile and in their followers' feeds. */
+    profileId: uuid().generatedAlwaysAs(
+      sql`case when scope <> 'page' and event_id is null and (is_pinned or not is_support_post) then author_id end`,
+    ),
     /** Set on a post that announces a new, changed or cancelled event. */
     eventId: uuid().references(() => events.id, { onDelete: 'cascade' }),
     eventChange: eventChangeEnum(),
@@ -55,7 +65,16 @@ export const posts = pgTable(
   table => [
     index('posts_scope_index').on(table.scopeId, table.createdAt, table.id),
     index('posts_author_index').on(table.authorId, table.createdAt, table.id),
+    index('posts_profile_index').on(table.profileId, table.createdAt, table.id),
     index('posts_city_index').on(table.cityId, table.createdAt, table.id),
+    // The last three columns make the scan of the newest posts index-only.
+    index('posts_newest_index').on(
+      table.createdAt,
+      table.id,
+      table.scopeId,
+      table.profileId,
+      table.authorId,
+    ),
     createSparseIndex('posts_group_index', table.groupId),
     createSparseIndex('posts_page_index', table.pageId),
     createSparseIndex('posts_photo_index', table.photoId),
