@@ -13,6 +13,8 @@ import { createTextSchema } from '../core/validation';
 import { memberSummarySchema } from './memberSummary';
 import { photoSchema, photoUrlSchema } from './uploads';
 
+/** The fixed support group that holds the coming-out stories. It has no owner and no city. */
+export const COMING_OUT_GROUP_ID = '7c0a9e52-3b1d-4f6e-9a47-c5d2e8b10f34';
 export const MAX_POST_LENGTH = 2000;
 export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_PHOTO_DESCRIPTION_LENGTH = 500;
@@ -94,6 +96,14 @@ const postContentSchema = z.object({
 });
 export type PostContent = z.infer<typeof postContentSchema>;
 
+export const postDestinationSchema = z.object({
+  id: z.string(),
+  scope: z.enum(['group', 'page']),
+  name: z.string(),
+  isSupportGroup: z.boolean(),
+});
+export type PostDestination = z.infer<typeof postDestinationSchema>;
+
 const postListRoute = {
   method: 'GET',
   access: 'reader',
@@ -107,13 +117,6 @@ export const postEndpoints = {
     ...postListRoute,
     summary: "List the viewer's posts and those of followed members, groups and pages",
     path: '/feed',
-  }),
-  listFollowSuggestions: defineEndpoint({
-    summary: 'Suggest members who posted recently, on one page',
-    method: 'GET',
-    path: '/feed/suggestions',
-    access: 'reader',
-    response: createPagedSchema(memberSummarySchema.extend({ cityName: z.string() })),
   }),
   listCityPosts: defineEndpoint({
     ...postListRoute,
@@ -138,6 +141,13 @@ export const postEndpoints = {
     summary: "List a member's pinned story and posts, except those of pages and support groups",
     path: '/members/:id/posts',
     params: idParamsSchema,
+  }),
+  listPostDestinations: defineEndpoint({
+    summary: "List the viewer's pages and joined groups on one page",
+    method: 'GET',
+    path: '/posts/destinations',
+    access: 'reader',
+    response: createPagedSchema(postDestinationSchema),
   }),
   createPost: defineEndpoint({
     summary: "Publish a post on the viewer's profile, in a joined group or as an owned page",
