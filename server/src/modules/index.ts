@@ -1,9 +1,11 @@
 import type { ServerModule } from '../core/serverModule';
 import { accountModule } from './account';
 import { articlesModule } from './articles';
+import { adsModule } from './ads';
 import { authModule } from './auth';
 import { chatModule } from './chat';
 import { citiesModule } from './cities';
+import { postsModule } from './posts';
 import { premiumModule } from './premium';
 import { relationsModule } from './relations';
 import { rightsModule } from './rights';
@@ -20,4 +22,6 @@ export const serverModules: ServerModule[] = [
   relationsModule,
   chatModule,
   premiumModule,
+  postsModule,
+  adsModule,
 ];
