@@ -322,6 +322,13 @@ CREATE TABLE "rights_overrides" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "search_points" (
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"vector" "cube" GENERATED ALWAYS AS (cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)])) STORED NOT NULL,
+	CONSTRAINT "search_points_lat_lng_pk" PRIMARY KEY("lat","lng")
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,
@@ -329,6 +336,13 @@ CREATE TABLE "uploads" (
 	"height" integer NOT NULL,
 	"thumbhash" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "visits" (
+	"viewer_id" uuid NOT NULL,
+	"viewed_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "visits_viewer_id_viewed_id_pk" PRIMARY KEY("viewer_id","viewed_id")
 );
 --> statement-breakpoint
 CREATE TABLE "appeals" (
@@ -415,6 +429,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_home_city_id_cities_id_fk" FOREIGN
 ALTER TABLE "members" ADD CONSTRAINT "members_device_city_id_cities_id_fk" FOREIGN KEY ("device_city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_nearest_city_id_cities_id_fk" FOREIGN KEY ("nearest_city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_city_override_id_cities_id_fk" FOREIGN KEY ("city_override_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_search_point_fk" FOREIGN KEY ("search_lat","search_lng") REFERENCES "public"."search_points"("lat","lng") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "online_members" ADD CONSTRAINT "online_members_member_id_accounts_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_photos" ADD CONSTRAINT "profile_photos_id_uploads_id_fk" FOREIGN KEY ("id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_photos" ADD CONSTRAINT "profile_photos_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -440,6 +455,8 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_member_id_members_id_fk" FOREIGN K
 ALTER TABLE "follows" ADD CONSTRAINT "follows_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_viewer_id_members_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_viewed_id_members_id_fk" FOREIGN KEY ("viewed_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appeals" ADD CONSTRAINT "appeals_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_moderator_id_members_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -478,6 +495,11 @@ CREATE INDEX "group_members_member_index" ON "group_members" USING btree ("membe
 CREATE INDEX "groups_owner_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "groups_city_index" ON "groups" USING btree ("city_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "members_review_queue_index" ON "members" USING btree ("status_changed_at","id") WHERE "members"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "members_search_point_index" ON "members" USING btree ("search_lat","search_lng","id");--> statement-breakpoint
+CREATE INDEX "members_search_name_index" ON "members" USING gin ((list_ngrams(search_name, 1, 3) collate "C")) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "members_search_interests_index" ON "members" USING gin ("search_interests") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "members_birth_date_index" ON "members" USING btree ("birth_date");--> statement-breakpoint
+CREATE INDEX "members_newest_index" ON "members" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "members_avatar_index" ON "members" USING btree ("avatar_id");--> statement-breakpoint
 CREATE INDEX "profile_photos_member_index" ON "profile_photos" USING btree ("member_id","sort_order");--> statement-breakpoint
 CREATE INDEX "profile_photos_replaced_index" ON "profile_photos" USING btree ("replaces_photo_id") WHERE "profile_photos"."replaces_photo_id" is not null;--> statement-breakpoint
@@ -503,8 +525,11 @@ CREATE INDEX "follows_page_index" ON "follows" USING btree ("page_id") WHERE "fo
 CREATE INDEX "follows_group_index" ON "follows" USING btree ("group_id") WHERE "follows"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "articles_time_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_country_index" ON "articles" USING btree ("country_code","kind","published_at","id");--> statement-breakpoint
+CREATE INDEX "search_points_vector_index" ON "search_points" USING gist ("vector");--> statement-breakpoint
 CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "uploads_created_index" ON "uploads" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "visits_viewed_index" ON "visits" USING btree ("viewed_id","at","viewer_id");--> statement-breakpoint
+CREATE INDEX "visits_retention_index" ON "visits" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "appeals_queue_index" ON "appeals" USING btree ("created_at","id") WHERE "appeals"."decline_reason" is null;--> statement-breakpoint
 CREATE INDEX "audit_entries_created_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_member_index" ON "audit_entries" USING btree ("member_id","created_at","id");--> statement-breakpoint

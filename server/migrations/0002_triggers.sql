@@ -49,6 +49,12 @@ BEGIN
     AND NOT coalesce(NEW.hide_distance, NEW.is_protected);
   NEW.search_lat := CASE WHEN NEW.has_distance THEN NEW.cell_lat ELSE current_city.lat END;
   NEW.search_lng := CASE WHEN NEW.has_distance THEN NEW.cell_lng ELSE current_city.lng END;
+  -- The row lock keeps the cleanup job from deleting the point before this transaction commits.
+  LOOP
+    PERFORM FROM search_points WHERE lat = NEW.search_lat AND lng = NEW.search_lng FOR KEY SHARE;
+    EXIT WHEN FOUND OR NEW.search_lat IS NULL;
+    INSERT INTO search_points (lat, lng) VALUES (NEW.search_lat, NEW.search_lng) ON CONFLICT DO NOTHING;
+  END LOOP;
   RETURN NEW;
 END $$;
 --> statement-breakpoint

@@ -15,7 +15,7 @@ export function useMemberSearch(
   return useEndpointPagedQuery(
     endpoints.searchMembers,
     { ...filters, query: query || undefined },
-    { keepsPreviousData: true, isPersisted: false },
+    { keepsPreviousData: true },
   );
 }
 

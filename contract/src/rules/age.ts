@@ -17,3 +17,15 @@ export function getAge(birthDate: string, now: Date): number {
   const yearCount = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
   return today.slice(5) < birthDate.slice(5) ? yearCount - 1 : yearCount;
 }
+
+/** Returns the latest birth date (YYYY-MM-DD) for which `getAge` is at least `age`. */
+export function getLatestBirthDate(age: number, now: Date): string {
+  const date = new Date(getAgeReferenceDate(now));
+  const month = date.getUTCMonth();
+  date.setUTCFullYear(date.getUTCFullYear() - age);
+  // In a common year, 29 February has overflowed into March.
+  if (date.getUTCMonth() !== month) {
+    date.setUTCDate(0);
+  }
+  return date.toISOString().slice(0, 10);
+}

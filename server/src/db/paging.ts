@@ -6,6 +6,12 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { InvalidFieldError } from '../core/errors';
 
+export class InvalidCursorError extends InvalidFieldError {
+  constructor() {
+    super('cursor', 'must be the nextCursor of an earlier page of this list');
+  }
+}
+
 export function encodeCursor(values: unknown): string {
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
@@ -14,7 +20,7 @@ export function decodeCursor<Values>(cursor: string, schema: z.ZodType<Values>):
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new InvalidFieldError('cursor', 'must be the nextCursor of an earlier page of this list');
+    throw new InvalidCursorError();
   }
 }
 
@@ -57,7 +63,7 @@ export interface Keyset {
   ): Promise<Paged<Row>>;
 }
 
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+export const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const keysetCursorSchema = z.tuple([z.int().min(0).max(Date.UTC(9999)), idSchema]);
 
 export function createKeyset(

@@ -6,6 +6,7 @@ import { authModule } from './auth';
 import { chatModule } from './chat';
 import { citiesModule } from './cities';
 import { postsModule } from './posts';
+import { membersModule } from './members';
 import { premiumModule } from './premium';
 import { relationsModule } from './relations';
 import { rightsModule } from './rights';
@@ -20,6 +21,7 @@ export const serverModules: ServerModule[] = [
   uploadsModule,
   accountModule,
   relationsModule,
+  membersModule,
   chatModule,
   premiumModule,
   postsModule,

@@ -9,5 +9,7 @@ export * from './pages';
 export * from './posts';
 export * from './relations';
 export * from './rights';
+export * from './search';
 export * from './uploads';
+export * from './visits';
 export * from './moderation';

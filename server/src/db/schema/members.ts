@@ -5,6 +5,7 @@ import {
   check,
   date,
   doublePrecision,
+  foreignKey,
   index,
   integer,
   pgEnum,
@@ -17,6 +18,7 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { createTimeColumn } from '../columns';
 import { accounts } from './accounts';
 import { cities } from './cities';
+import { searchPoints, selectNameNgrams } from './search';
 import { uploads } from './uploads';
 
 export const memberStatusEnum = pgEnum('member_status', [
@@ -93,6 +95,20 @@ export const members = pgTable(
     index('members_review_queue_index')
       .on(table.statusChangedAt, table.id)
       .where(sql`${table.status} = 'pending'`),
+    foreignKey({
+      name: 'members_search_point_fk',
+      columns: [table.searchLat, table.searchLng],
+      foreignColumns: [searchPoints.lat, searchPoints.lng],
+    }),
+    index('members_search_point_index').on(table.searchLat, table.searchLng, table.id),
+    index('members_search_name_index')
+      .using('gin', selectNameNgrams(sql`search_name`))
+      .with({ fastupdate: false }),
+    index('members_search_interests_index')
+      .using('gin', table.searchInterests)
+      .with({ fastupdate: false }),
+    index('members_birth_date_index').on(table.birthDate),
+    index('members_newest_index').on(table.createdAt),
     index('members_avatar_index').on(table.avatarId),
     check('members_cell_complete', sql`(${table.cellLat} is null) = (${table.cellLng} is null)`),
   ],

@@ -1,0 +1,39 @@
+import { MAX_FREE_PHOTO_COUNT, MAX_PREMIUM_PHOTO_COUNT } from '@carnation/contract';
+import type { Input, MemberProfile } from '@carnation/contract';
+import { isPremiumActive } from '../../access/premium';
+import type { RequestContext } from '../../core/context';
+import { requireFound } from '../../core/errors';
+import { toPhoto } from '../../storage/photoUrls';
+import { getCity } from '../cities/directory';
+import { getSearchOrigin, toNearbyMember } from './nearbyMember';
+import { findVisibleProfile } from './profileRepository';
+import type { ProfileRow } from './profileRepository';
+import { recordVisit } from './visits';
+
+function toMemberProfile(
+  context: RequestContext,
+  row: ProfileRow,
+  rank: number | null,
+): MemberProfile {
+  const maxPhotoCount = isPremiumActive(row.premiumUntil, context.clock.now())
+    ? MAX_PREMIUM_PHOTO_COUNT
+    : MAX_FREE_PHOTO_COUNT;
+  return {
+    ...toNearbyMember(context, row, getSearchOrigin(context.viewer)),
+    ...row.details,
+    photos: row.approvedPhotos
+      .slice(0, maxPhotoCount)
+      .map(photo => toPhoto(context, photo, row.isBlurred)),
+    city: getCity(row.currentCityId),
+    rank,
+  };
+}
+
+export async function getMember(
+  context: RequestContext,
+  { id }: Input<'getMember'>,
+): Promise<MemberProfile> {
+  const row = requireFound(await findVisibleProfile(context, id));
+  await recordVisit(context, id);
+  return toMemberProfile(context, row, null);
+}
