@@ -4,6 +4,11 @@ import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 /** In UTF-16 code units, so at most 1.8 MB of UTF-8. Android cannot read a value above 2 MB. */
 export const MAX_PERSISTED_LENGTH = 600_000;
 const MAX_PERSISTED_PAGE_COUNT = 2;
+const PINNED_PATHS: unknown[] = [
+  endpoints.getMe.path,
+  endpoints.listHighRiskCountries.path,
+  endpoints.getRights.path,
+];
 
 type PersistedQuery = DehydratedState['queries'][number];
 
@@ -33,10 +38,10 @@ function trimQuery(query: PersistedQuery): PersistedQuery {
 }
 
 function getPriority({ queryKey, state }: PersistedQuery): number {
-  return queryKey[0] === endpoints.getMe.path ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
+  return PINNED_PATHS.includes(queryKey[0]) ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
 }
 
-/** Keeps the account and then the most recent `queries` that fit in `MAX_PERSISTED_LENGTH`. */
+/** Keeps `PINNED_PATHS` and then the most recent `queries` that fit in `MAX_PERSISTED_LENGTH`. */
 export function boundPersistedCache(queries: PersistedQuery[]): PersistedQuery[] {
   let remainingLength = MAX_PERSISTED_LENGTH;
   return queries

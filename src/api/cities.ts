@@ -1,6 +1,5 @@
 import { endpoints, HOUR_MS, type EndpointInput } from '@carnation/contract';
-import { useTranslation } from 'react-i18next';
-import { resolveLanguage } from '@/i18n/languages';
+import { useLanguage } from '@/i18n/useLanguage';
 import {
   useEndpointPagedQuery,
   useEndpointQuery,
@@ -9,8 +8,7 @@ import {
 } from './hooks';
 
 export function useCountries(): ApiQuery<'listCountries'> {
-  const { i18n } = useTranslation();
-  const language = resolveLanguage('system', [i18n.language]);
+  const language = useLanguage();
   return useEndpointQuery(endpoints.listCountries, { language }, { staleTime: HOUR_MS });
 }
 

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { useCities, useCountries, useGetCountryName } from '@/api/cities';
 import { createStyles } from '@/theme';
+import { findCountries } from '@/utils/findCountries';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -56,16 +57,6 @@ export function CityPickerSheet({
   );
 }
 
-/** Returns the best matches for `query`: the earlier it occurs in a name, the better. */
-function findCountries(countries: readonly Country[], query: string): Country[] {
-  return countries
-    .map(country => ({ country, matchIndex: normalizeSearchText(country.name).indexOf(query) }))
-    .filter(({ matchIndex }) => matchIndex >= 0)
-    .sort((first, second) => first.matchIndex - second.matchIndex)
-    .slice(0, MAX_COUNTRY_MATCH_COUNT)
-    .map(({ country }) => country);
-}
-
 function CityPicker({ onSelect, header }: CityPickerProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'navigation.cityPicker' });
   const styles = useStyles();
@@ -78,7 +69,9 @@ function CityPicker({ onSelect, header }: CityPickerProps): ReactElement {
   const showsCities = country !== null || query !== '';
   const cities = useCities({ countryCode: country?.countryCode, query }, showsCities);
   const matchingCountries =
-    country || !query ? [] : findCountries(countries.data?.items ?? [], query);
+    country || !query
+      ? []
+      : findCountries(countries.data?.items ?? [], query).slice(0, MAX_COUNTRY_MATCH_COUNT);
 
   const selectCountry = (nextCountry: Country | null): void => {
     setCountry(nextCountry);

@@ -92,7 +92,7 @@ export function PagedList<Item>({
   );
 }
 
-function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
+export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (!query.hasNextPage || query.isPaused) {

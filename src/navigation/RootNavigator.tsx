@@ -7,6 +7,7 @@ import { useOptionalMe } from '@/api/me';
 import { SignInCodeScreen } from '@/screens/auth/SignInCodeScreen';
 import { SignInEmailScreen } from '@/screens/auth/SignInEmailScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { ArrivalWarning } from '@/screens/rights/ArrivalWarning';
 import { getDefaultStates, INITIAL_ROUTES } from './accountStates';
 import { MainDrawer } from './MainDrawer';
 import { navigationRef, openPendingRoute } from './navigationRef';
@@ -56,6 +57,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
+      {initialRouteName === 'Tabs' && <ArrivalWarning />}
     </NavigationContainer>
   );
 }

@@ -105,6 +105,8 @@ export type CountryRights = z.infer<typeof countryRightsSchema>;
 const highRiskCountrySchema = legalSituationSchema.extend({
   countryCode: z.string(),
   countryName: z.string(),
+  /** The IANA time zones that only this country's cities use. */
+  timeZones: z.array(z.string()),
 });
 export type HighRiskCountry = z.infer<typeof highRiskCountrySchema>;
 

@@ -1,9 +1,28 @@
+import { ArticleScreen } from '@/screens/rights/ArticleScreen';
+import { ArticleFormScreen } from '@/screens/rights/editor/ArticleFormScreen';
+import { ArticlesScreen } from '@/screens/rights/editor/ArticlesScreen';
+import { RightsCountriesScreen } from '@/screens/rights/editor/RightsCountriesScreen';
+import { RightsFormScreen } from '@/screens/rights/editor/RightsFormScreen';
+import { RightsScreen } from '@/screens/rights/RightsScreen';
+import { getDefaultStates } from '../accountStates';
 import type { AreaRoutes } from '../types';
 
 export type RightsParamList = {
   Rights: { countryCode?: string } | undefined;
+  Article: { articleId: string };
+  RightsCountries: undefined;
+  RightsForm: { countryCode: string };
+  Articles: undefined;
+  ArticleForm: { articleId: string } | undefined;
 };
 
 export const rightsRoutes: AreaRoutes = {
-  screens: {},
+  screens: {
+    Rights: { component: RightsScreen },
+    Article: { component: ArticleScreen, states: getDefaultStates('Rights') },
+    RightsCountries: { component: RightsCountriesScreen, isModeratorOnly: true },
+    RightsForm: { component: RightsFormScreen, isModeratorOnly: true },
+    Articles: { component: ArticlesScreen, isModeratorOnly: true },
+    ArticleForm: { component: ArticleFormScreen, isModeratorOnly: true },
+  },
 };

@@ -1,5 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Scale from 'lucide-react-native/icons/scale';
 import type { RootStackParamList, RouteName } from '@/navigation/types';
 
 type ParameterlessRouteName = {
@@ -19,4 +21,6 @@ interface ConsoleSection {
 /** The rows below the queues on the console's first screen. */
 export const CONSOLE_SECTIONS: ConsoleSection[] = [
   // Rows appear in this order within their group.
+  { group: 'content', route: 'RightsCountries', titleKey: 'rights.editor.title', icon: Scale },
+  { group: 'content', route: 'Articles', titleKey: 'rights.articles.title', icon: Newspaper },
 ];

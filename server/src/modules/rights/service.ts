@@ -21,6 +21,7 @@ import { recordAuditEntry } from '../moderation/auditLog';
 import { getRightsReference, REFERENCE_DATE, RIGHTS_REFERENCES } from './referenceData';
 import { findAllOverrides, findOverride, lockOverrides, upsertOverride } from './repository';
 import { getSources } from './sources';
+import { getExclusiveTimeZones } from './timeZones';
 
 export async function getRights(
   context: ServerContext,
@@ -69,6 +70,7 @@ export async function listHighRiskCountries(
   const items = (await findHighRiskCountries(context)).map(country => ({
     ...country,
     countryName: getCountryName(country.countryCode, language),
+    timeZones: getExclusiveTimeZones(country.countryCode),
   }));
   return { items, nextCursor: null };
 }
