@@ -1,8 +1,9 @@
 import { useFocusEffect, useLocale } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createStyles } from '@/theme';
 import { OpenDrawerContext } from './drawerContext';
 import { DrawerMenu } from './DrawerMenu';
@@ -22,16 +23,7 @@ export function MainDrawer(): ReactElement {
 
   useFocusEffect(useCallback(() => closeDrawer, [closeDrawer]));
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeDrawer();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, closeDrawer]);
+  useHardwareBack(isOpen ? closeDrawer : null);
 
   return (
     <Drawer

@@ -1,10 +1,26 @@
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { PendingReviewScreen } from '@/screens/onboarding/PendingReviewScreen';
+import { RejectedScreen } from '@/screens/onboarding/RejectedScreen';
+import { ReviewStatusObserver } from '@/screens/onboarding/ReviewStatusObserver';
 import type { AreaRoutes } from '../types';
 
 export type OnboardingParamList = {
   Onboarding: undefined;
+  PendingReview: undefined;
   Rejected: undefined;
 };
 
 export const onboardingRoutes: AreaRoutes = {
-  screens: {},
+  screens: {
+    Onboarding: { component: OnboardingScreen },
+    PendingReview: {
+      component: PendingReviewScreen,
+      states: ['pending'],
+      options: { animation: 'none' },
+    },
+    Rejected: { component: RejectedScreen },
+  },
+  sessionComponents: [
+    { component: ReviewStatusObserver, states: ['new', 'pending', 'rejected', 'approved'] },
+  ],
 };

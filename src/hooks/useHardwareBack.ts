@@ -1,0 +1,19 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Handles Android's back button while the screen is focused. Null keeps the default behaviour. */
+export function useHardwareBack(onBack: (() => void) | null): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (onBack === null || Platform.OS !== 'android') {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+}
