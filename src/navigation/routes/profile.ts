@@ -1,3 +1,6 @@
+import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
+import { LocationReporter } from '@/screens/profile/LocationReporter';
+import { MyProfileScreen } from '@/screens/profile/MyProfileScreen';
 import type { AreaRoutes } from '../types';
 
 export type ProfileParamList = {
@@ -5,5 +8,7 @@ export type ProfileParamList = {
 };
 
 export const profileRoutes: AreaRoutes = {
-  screens: {},
+  screens: { EditProfile: { component: EditProfileScreen } },
+  tabs: { Profile: { component: MyProfileScreen } },
+  sessionComponents: [{ component: LocationReporter, states: ['pending', 'rejected', 'approved'] }],
 };

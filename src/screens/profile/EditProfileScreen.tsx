@@ -1,0 +1,81 @@
+import { MAX_BIO_LENGTH, MAX_PRONOUNS_LENGTH } from '@carnation/contract';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useMe, useUpdateMe } from '@/api/me';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { showNotice } from '@/components/notices';
+import {
+  BirthDateField,
+  DisplayNameField,
+  HomeCityField,
+  IdentityField,
+} from '@/components/profile/ProfileFields';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useZodForm } from '@/hooks/useZodForm';
+import type { ScreenProps } from '@/navigation/types';
+import { commitInterestDraft, editProfileSchema, getDefaultValues } from './editProfileForm';
+import { InterestsField } from './InterestsField';
+import { PhotoGrid } from './PhotoGrid';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const updateMe = useUpdateMe();
+  const form = useZodForm(editProfileSchema, getDefaultValues(me));
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const isApproved = me.status === 'approved';
+
+  const submitForm = form.handleSubmit(async values => {
+    await updateMe.mutateAsync(values);
+    showNotice(t('profile.edit.saved'));
+    disableGuard();
+    navigation.goBack();
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        isScrollable
+        header={<ScreenHeader title={t('profile.edit.title')} />}
+        footer={
+          <Button
+            label={t('common.save')}
+            isLoading={updateMe.isPending}
+            onPress={() => commitInterestDraft(form) && submitForm()}
+          />
+        }
+      >
+        {/* A new photo resubmits a rejected profile, which would close this form unsaved. */}
+        {me.status !== 'rejected' && <PhotoGrid />}
+        <DisplayNameField />
+        <FormTextField
+          control={form.control}
+          name="pronouns"
+          label={t('profile.fields.pronouns')}
+          placeholder={t('profile.fields.pronounsPlaceholder')}
+          characterLimit={MAX_PRONOUNS_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        {!isApproved && <BirthDateField />}
+        <IdentityField />
+        <FormTextField
+          control={form.control}
+          name="bio"
+          label={t('profile.fields.bio')}
+          placeholder={t('profile.fields.bioPlaceholder')}
+          characterLimit={MAX_BIO_LENGTH}
+          multiline
+        />
+        <InterestsField />
+        <HomeCityField
+          hint={isApproved && !me.isPremium ? t('profile.fields.homeCityHint') : undefined}
+        />
+      </Screen>
+    </FormProvider>
+  );
+}
