@@ -1,12 +1,27 @@
+import type { Ad, PostScope } from '@carnation/contract';
+import { AdEditorScreen } from '@/screens/ads/AdEditorScreen';
+import { AdListScreen } from '@/screens/ads/AdListScreen';
+import { HomeScreen } from '@/screens/feed/HomeScreen';
+import { PostComposerScreen } from '@/screens/feed/PostComposerScreen';
+import { PostDetailScreen } from '@/screens/feed/PostDetailScreen';
+import { StoriesScreen } from '@/screens/feed/StoriesScreen';
 import type { AreaRoutes } from '../types';
 
 export type FeedParamList = {
   PostDetail: { postId: string };
-  PostComposer:
-    { scope?: 'profile' | 'group' | 'page'; scopeId?: string; postId?: string } | undefined;
+  PostComposer: { scope?: PostScope; scopeId?: string; postId?: string } | undefined;
   Stories: undefined;
+  AdList: undefined;
+  AdEditor: { ad: Ad } | undefined;
 };
 
 export const feedRoutes: AreaRoutes = {
-  screens: {},
+  tabs: { Home: { component: HomeScreen } },
+  screens: {
+    PostDetail: { component: PostDetailScreen },
+    PostComposer: { component: PostComposerScreen, options: { animation: 'slide_from_bottom' } },
+    Stories: { component: StoriesScreen },
+    AdList: { component: AdListScreen, isModeratorOnly: true },
+    AdEditor: { component: AdEditorScreen, isModeratorOnly: true },
+  },
 };

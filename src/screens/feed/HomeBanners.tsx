@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ReviewBanner } from '@/components/ReviewBanner';
+import { createStyles } from '@/theme';
+
+/** Each banner renders nothing when it does not apply. */
+export function HomeBanners(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.banners}>
+      <ReviewBanner />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  banners: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 10,
+    paddingBottom: spacing.xs,
+  },
+}));

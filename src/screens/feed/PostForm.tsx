@@ -1,0 +1,128 @@
+import {
+  coordinatesSchema,
+  MAX_PHOTO_DESCRIPTION_LENGTH,
+  MAX_POST_LENGTH,
+  photoDescriptionSchema,
+  postTextSchema,
+  type Post,
+} from '@carnation/contract';
+import { useState, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useCreatePost, usePostDestinations, useUpdatePost } from '@/api/posts';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { showNotice } from '@/components/notices';
+import { PhotoField } from '@/components/PhotoField';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { usePhotoAttachment } from '@/hooks/usePhotoAttachment';
+import { useZodForm } from '@/hooks/useZodForm';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { DestinationField, type Destination } from './DestinationField';
+import { PositionSwitch } from './PositionSwitch';
+
+const postFormSchema = z.object({
+  text: postTextSchema,
+  photoDescription: photoDescriptionSchema,
+  position: coordinatesSchema.nullable(),
+});
+
+interface PostFormProps {
+  /** The post to edit. */
+  post?: Post;
+  initialDestination: Destination;
+}
+
+export function PostForm({ post, initialDestination }: PostFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const createPost = useCreatePost();
+  const updatePost = useUpdatePost();
+  const attachment = usePhotoAttachment();
+  const [destination, setDestination] = useState(initialDestination);
+  const [savedPhoto, setSavedPhoto] = useState(post?.photo ?? null);
+  const { control, formState, handleSubmit, setError } = useZodForm(postFormSchema, {
+    text: post?.text ?? '',
+    photoDescription: post?.photoDescription ?? '',
+    position: coordinatesSchema.safeParse(post).data ?? null,
+  });
+  const hasPhoto = !!(attachment.photo ?? savedPhoto);
+  const disableGuard = useDiscardGuard(
+    formState.isDirty || !!attachment.photo || hasPhoto !== !!post?.photo,
+  );
+  // The map shows no post of a support group.
+  const canHavePosition = !usePostDestinations().data?.items.some(
+    ({ id, isSupportGroup }) => id === destination.scopeId && isSupportGroup,
+  );
+
+  const submitPost = handleSubmit(async ({ position, ...texts }) => {
+    if (texts.text === '' && !hasPhoto) {
+      setError('text', { message: t('feed.composer.contentRequired') }, { shouldFocus: true });
+      return;
+    }
+    const content = {
+      ...texts,
+      ...(position && canHavePosition ? position : { lat: null, lng: null }),
+      photoUrl: (await attachment.uploadPhoto()) ?? savedPhoto?.url ?? null,
+    };
+    await (post
+      ? updatePost.mutateAsync({ ...content, id: post.id })
+      : createPost.mutateAsync({ ...content, ...destination }));
+    showNotice(t(post ? 'feed.composer.saved' : 'feed.composer.published'));
+    disableGuard();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <ScreenHeader
+          variant="modal"
+          title={t(post ? 'feed.composer.editTitle' : 'feed.composer.title')}
+        />
+      }
+      footer={
+        <Button
+          label={t(post ? 'common.save' : 'feed.composer.submit')}
+          isLoading={formState.isSubmitting}
+          onPress={submitPost}
+        />
+      }
+    >
+      <DestinationField value={destination} onChange={setDestination} isDisabled={!!post} />
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('feed.composer.text')}
+        placeholder={t('feed.composer.placeholder')}
+        multiline
+        characterLimit={MAX_POST_LENGTH}
+      />
+      <PhotoField
+        attachment={attachment}
+        savedPhoto={savedPhoto}
+        onRemoveSavedPhoto={() => setSavedPhoto(null)}
+      />
+      {(hasPhoto || formState.errors.photoDescription) && (
+        <FormTextField
+          control={control}
+          name="photoDescription"
+          label={t('feed.composer.photoDescription')}
+          hint={t('feed.composer.photoDescriptionHint')}
+          characterLimit={MAX_PHOTO_DESCRIPTION_LENGTH}
+        />
+      )}
+      {canHavePosition && (
+        <Controller
+          control={control}
+          name="position"
+          render={({ field }) => <PositionSwitch value={field.value} onChange={field.onChange} />}
+        />
+      )}
+    </Screen>
+  );
+}
