@@ -20,6 +20,7 @@ const MEMBER_LIST_ENDPOINTS = [
   endpoints.listFollowSuggestions,
 ];
 const FOLLOW_DEPENDENT_ENDPOINTS = [
+  endpoints.getFeed,
   endpoints.getMe,
   endpoints.listFollowers,
   endpoints.listFollowing,

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import type { PostListQuery } from '@/api/posts';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { FollowSuggestions } from '@/components/members/FollowSuggestions';
 import { createStyles } from '@/theme';
 
 interface FeedIntroductionProps {
@@ -44,7 +43,6 @@ export function FeedIntroduction({
         action={{ label: t('feed.home.browseCity', { city: cityName }), onPress: onBrowseCity }}
         style={styles.banner}
       />
-      <FollowSuggestions />
       {!isFeedEmpty && (
         <Button
           label={t('feed.home.hideSuggestions')}

@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Scale from 'lucide-react-native/icons/scale';
 import type { RootStackParamList, RouteName } from '@/navigation/types';
@@ -23,4 +24,5 @@ export const CONSOLE_SECTIONS: ConsoleSection[] = [
   // Rows appear in this order within their group.
   { group: 'content', route: 'RightsCountries', titleKey: 'rights.editor.title', icon: Scale },
   { group: 'content', route: 'Articles', titleKey: 'rights.articles.title', icon: Newspaper },
+  { group: 'content', route: 'AdList', titleKey: 'feed.ads.title', icon: Megaphone },
 ];
