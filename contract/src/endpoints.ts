@@ -6,6 +6,7 @@ import { chatEndpoints } from './areas/chat';
 import { cityEndpoints } from './areas/cities';
 import { memberEndpoints } from './areas/members';
 import { postEndpoints } from './areas/posts';
+import { moderationEndpoints } from './areas/moderation';
 import { relationEndpoints } from './areas/relations';
 import { reportEndpoints } from './areas/reports';
 import { rightsEndpoints } from './areas/rights';
@@ -20,6 +21,7 @@ export const endpoints = {
   ...cityEndpoints,
   ...memberEndpoints,
   ...postEndpoints,
+  ...moderationEndpoints,
   ...relationEndpoints,
   ...reportEndpoints,
   ...rightsEndpoints,

@@ -8,6 +8,8 @@ export * from './areas/cities';
 export * from './areas/members';
 export * from './areas/memberSummary';
 export * from './areas/posts';
+export * from './areas/moderation';
+export * from './areas/moderationSchemas';
 export * from './areas/relations';
 export * from './areas/reports';
 export * from './areas/rights';

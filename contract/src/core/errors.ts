@@ -26,6 +26,9 @@ export const ERROR_STATUSES = {
   not_found: 404,
 
   conflict: 409,
+  already_decided: 409,
+  review_outdated: 409,
+  already_appealed: 409,
 
   payload_too_large: 413,
   upload_too_large: 413,

@@ -8,7 +8,9 @@ import { citiesModule } from './cities';
 import { postsModule } from './posts';
 import { membersModule } from './members';
 import { premiumModule } from './premium';
+import { moderationModule } from './moderation';
 import { relationsModule } from './relations';
+import { reportsModule } from './reports';
 import { rightsModule } from './rights';
 import { uploadsModule } from './uploads';
 
@@ -22,6 +24,8 @@ export const serverModules: ServerModule[] = [
   accountModule,
   relationsModule,
   membersModule,
+  reportsModule,
+  moderationModule,
   chatModule,
   premiumModule,
   postsModule,

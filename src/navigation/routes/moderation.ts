@@ -1,10 +1,31 @@
+import type { QueueName } from '@carnation/contract';
+import { BannedScreen } from '@/screens/banned/BannedScreen';
+import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
+import { ModerationQueueScreen } from '@/screens/moderation/queues/ModerationQueueScreen';
+import { AuditLogScreen } from '@/screens/moderation/records/AuditLogScreen';
+import { MemberHistoryScreen } from '@/screens/moderation/records/MemberHistoryScreen';
+import { MemberLookUpScreen } from '@/screens/moderation/records/MemberLookUpScreen';
+import { PageVerificationScreen } from '@/screens/moderation/records/PageVerificationScreen';
 import type { AreaRoutes } from '../types';
 
 export type ModerationParamList = {
   Moderation: undefined;
+  ModerationQueue: { queueName: QueueName };
+  MemberLookUp: undefined;
+  MemberHistory: { memberId: string };
+  PageVerification: undefined;
+  AuditLog: undefined;
   Banned: undefined;
 };
 
 export const moderationRoutes: AreaRoutes = {
-  screens: {},
+  screens: {
+    Moderation: { component: ModerationScreen, isModeratorOnly: true },
+    ModerationQueue: { component: ModerationQueueScreen, isModeratorOnly: true },
+    MemberLookUp: { component: MemberLookUpScreen, isModeratorOnly: true },
+    MemberHistory: { component: MemberHistoryScreen, isModeratorOnly: true },
+    PageVerification: { component: PageVerificationScreen, isModeratorOnly: true },
+    AuditLog: { component: AuditLogScreen, isModeratorOnly: true },
+    Banned: { component: BannedScreen },
+  },
 };

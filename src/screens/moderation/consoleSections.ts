@@ -3,6 +3,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Scale from 'lucide-react-native/icons/scale';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import type { RootStackParamList, RouteName } from '@/navigation/types';
 
 type ParameterlessRouteName = {
@@ -22,6 +25,19 @@ interface ConsoleSection {
 /** The rows below the queues on the console's first screen. */
 export const CONSOLE_SECTIONS: ConsoleSection[] = [
   // Rows appear in this order within their group.
+  {
+    group: 'community',
+    route: 'MemberLookUp',
+    titleKey: 'moderation.members.title',
+    icon: UserRoundSearch,
+  },
+  {
+    group: 'community',
+    route: 'PageVerification',
+    titleKey: 'moderation.pages.title',
+    icon: BadgeCheck,
+  },
+  { group: 'records', route: 'AuditLog', titleKey: 'moderation.audit.title', icon: ScrollText },
   { group: 'content', route: 'RightsCountries', titleKey: 'rights.editor.title', icon: Scale },
   { group: 'content', route: 'Articles', titleKey: 'rights.articles.title', icon: Newspaper },
   { group: 'content', route: 'AdList', titleKey: 'feed.ads.title', icon: Megaphone },

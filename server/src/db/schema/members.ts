@@ -109,6 +109,10 @@ export const members = pgTable(
       .with({ fastupdate: false }),
     index('members_birth_date_index').on(table.birthDate),
     index('members_newest_index').on(table.createdAt),
+    index('members_banned_index')
+      .on(table.statusChangedAt, table.id)
+      .where(sql`${table.status} = 'banned'`),
+    index('members_status_change_index').on(table.statusChangedAt, table.id),
     index('members_avatar_index').on(table.avatarId),
     check('members_cell_complete', sql`(${table.cellLat} is null) = (${table.cellLng} is null)`),
   ],

@@ -27,6 +27,9 @@ export const errors = {
     not_found: 'This isn’t available.',
 
     conflict: 'Something changed in the meantime. Refresh and try again.',
+    already_decided: 'Another moderator has already decided this.',
+    review_outdated: 'This changed while you were reviewing it. Please take another look.',
+    already_appealed: 'You’ve already appealed against this ban.',
     photo_limit_reached: 'A profile holds up to 9 photos. Delete or replace one to add another.',
     last_photo_required: 'Your profile needs this photo. You can replace it instead.',
 

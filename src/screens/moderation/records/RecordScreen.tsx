@@ -1,0 +1,18 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { CENTERED_COLUMN } from '../ListDetailScreen';
+
+export function RecordScreen({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Screen header={<ScreenHeader title={title} />} contentStyle={CENTERED_COLUMN}>
+      {children}
+    </Screen>
+  );
+}
