@@ -5,13 +5,16 @@ import {
   type ReportReason,
   type ReportTarget,
 } from '@carnation/contract';
+import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBlockMutation } from '@/api/relations';
 import { useCreateReport } from '@/api/reports';
 import { useZodForm } from '@/hooks/useZodForm';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';
+import { showNotice } from '../notices';
 import { SelectField } from '../SelectField';
 import { SettingsGroup } from '../SettingsGroup';
 import { SettingsRow } from '../SettingsRow';
@@ -29,9 +32,10 @@ interface ReportSheetProps {
 }
 
 /** The report flow: a reason, an optional note, then a confirmation that offers to block. */
-export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement {
+export function ReportSheet({ target, onClose, onBlocked }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const createReport = useCreateReport();
+  const block = useBlockMutation();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const { control, formState, handleSubmit, reset } = useZodForm(noteSchema, { note: '' });
   const report = createReport.data;
@@ -43,6 +47,13 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
     createReport.reset();
   }
 
+  async function blockMember(memberId: string): Promise<void> {
+    await block.mutateAsync({ memberId });
+    closeSheet();
+    showNotice(t('reports.sent.blocked'));
+    onBlocked?.();
+  }
+
   const sheetProps = {
     isOpen: target !== null,
     isDirty: formState.isDirty && !report,
@@ -51,8 +62,25 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
   };
 
   if (report) {
+    const { blockableMemberId } = report;
     return (
-      <Sheet {...sheetProps} footer={<Button label={t('common.done')} onPress={closeSheet} />}>
+      <Sheet
+        {...sheetProps}
+        footer={
+          <>
+            {blockableMemberId !== null && (
+              <Button
+                label={t('reports.sent.block')}
+                variant="outline"
+                icon={Ban}
+                isLoading={block.isPending}
+                onPress={() => blockMember(blockableMemberId)}
+              />
+            )}
+            <Button label={t('common.done')} onPress={closeSheet} />
+          </>
+        }
+      >
         <ReportConfirmation report={report} />
       </Sheet>
     );

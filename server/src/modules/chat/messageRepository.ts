@@ -90,6 +90,17 @@ export async function findOwnMessage(
   return row;
 }
 
+export async function findConversationIdOfSentMessage(
+  { db }: ServerContext,
+  id: string,
+): Promise<string | undefined> {
+  const [row] = await db
+    .select({ conversationId: messages.conversationId })
+    .from(messages)
+    .where(and(eq(messages.id, id), eq(messages.state, 'sent')));
+  return row?.conversationId;
+}
+
 export async function findPremiumUntil(
   { db }: ServerContext,
   accountId: string,

@@ -15,7 +15,7 @@ import {
   updateOwnParticipant,
 } from './conversationRepository';
 import { announceChanges, withLockedConversation } from './conversations';
-import { findOwnMessage } from './messageRepository';
+import { findConversationIdOfSentMessage, findOwnMessage } from './messageRepository';
 import {
   blankMessages,
   deleteTombstones,
@@ -53,6 +53,18 @@ export async function unsendMessage(
   await withLockedConversation(context, conversationId, async transaction => {
     await removeContent(transaction, [conversationId], selectUnsent(id));
     await announceChanges(transaction, [conversationId]);
+  });
+}
+
+/** Removes the content of a message for both members, without an access check. */
+export function removeMessage(context: ServerContext, id: string): Promise<void> {
+  return withTransaction(context, async transaction => {
+    const conversationId = await findConversationIdOfSentMessage(transaction, id);
+    if (conversationId) {
+      await lockConversations(transaction, [conversationId]);
+      await removeContent(transaction, [conversationId], selectUnsent(id));
+      await announceChanges(transaction, [conversationId]);
+    }
   });
 }
 

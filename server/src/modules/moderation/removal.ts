@@ -5,7 +5,9 @@ import { ApiError, InvalidFieldError } from '../../core/errors';
 import { emitToAccount } from '../../realtime/emit';
 import { lockMemberStatus } from '../account/photoRepository';
 import { findProfilePhotos } from '../account/repository';
+import { removeMessage } from '../chat/removal';
 import type { ReportCaseRow } from '../reports/repository';
+import { deleteTarget } from '../reports/targetRepository';
 import { upsertBan } from './banRepository';
 import { updatePhotoReview } from './reviewRepository';
 import { setMemberStatus } from './reviews';
@@ -75,19 +77,19 @@ export async function removeTarget(
         ? removeProfilePhoto(context, ownerId, targetId, requireReason(reason))
         : undefined;
     case 'post':
-      return removePost(context, targetId);
+      return deleteTarget(context, targetType, targetId);
     case 'comment':
-      return removeComment(context, targetId);
+      return deleteTarget(context, targetType, targetId);
     case 'message':
       return removeMessage(context, targetId);
     case 'group':
       if (targetId === COMING_OUT_GROUP_ID) {
         throw new ApiError('forbidden', 'the coming-out group cannot be removed');
       }
-      return removeGroup(context, targetId);
+      return deleteTarget(context, targetType, targetId);
     case 'page':
-      return removePage(context, targetId);
+      return deleteTarget(context, targetType, targetId);
     case 'event':
-      return removeEvent(context, targetId);
+      return deleteTarget(context, targetType, targetId);
   }
 }

@@ -1,6 +1,7 @@
 import type { BlockedMember, Input, Paged, PagingQuery } from '@carnation/contract';
 import { isConversationPartner } from '../../access/chatVisibility';
 import { findVisibleMember } from '../../access/memberVisibility';
+import { hasReportedMember } from '../../access/reportVisibility';
 import { publishEvent } from '../../core/context';
 import type { RequestContext } from '../../core/context';
 import { InvalidFieldError, NotFoundError } from '../../core/errors';
@@ -29,7 +30,11 @@ export async function blockMember(
       return;
     }
     const member = await findVisibleMember(transaction, blockedId);
-    if (!member && !(await isConversationPartner(transaction, blockedId))) {
+    if (
+      !member &&
+      !(await isConversationPartner(transaction, blockedId)) &&
+      !(await hasReportedMember(transaction, blockedId))
+    ) {
       throw new NotFoundError();
     }
     await insertBlock(transaction, {
