@@ -6,6 +6,7 @@ import { emitToAccount } from '../../realtime/emit';
 import { lockMemberStatus } from '../account/photoRepository';
 import { findProfilePhotos } from '../account/repository';
 import { removeMessage } from '../chat/removal';
+import { removeComment, removePost } from '../posts/removal';
 import type { ReportCaseRow } from '../reports/repository';
 import { deleteTarget } from '../reports/targetRepository';
 import { upsertBan } from './banRepository';
@@ -77,9 +78,9 @@ export async function removeTarget(
         ? removeProfilePhoto(context, ownerId, targetId, requireReason(reason))
         : undefined;
     case 'post':
-      return deleteTarget(context, targetType, targetId);
+      return removePost(context, targetId);
     case 'comment':
-      return deleteTarget(context, targetType, targetId);
+      return removeComment(context, targetId);
     case 'message':
       return removeMessage(context, targetId);
     case 'group':

@@ -59,7 +59,7 @@ export async function isSubjectHidden(
 
 export async function deleteTarget(
   { db }: ServerContext,
-  targetType: 'post' | 'comment' | 'group' | 'page' | 'event',
+  targetType: 'group' | 'page' | 'event',
   targetId: string,
 ): Promise<void> {
   const table = SUBJECT_TABLES[targetType];
