@@ -8,6 +8,7 @@ import type { AccountContext, ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
 import { createKeyset } from '../../db/paging';
 import { auditEntries, members, pages } from '../../db/schema';
+import { MAX_NGRAM_LENGTH, selectNameNgrams } from '../../db/schema/search';
 import { createContainsPattern, nestSql } from '../../db/sqlFragments';
 import { moderatedMemberColumns, selectNamedMember } from './moderatedMember';
 import type { ModeratedMemberRow } from './moderatedMember';
@@ -16,9 +17,12 @@ function matchesLookUp(query: string | undefined): SQL {
   if (!query) {
     return eq(members.status, 'banned');
   }
-  return idSchema.safeParse(query).success
-    ? eq(members.id, query)
-    : like(members.searchName, createContainsPattern(query));
+  if (idSchema.safeParse(query).success) {
+    return eq(members.id, query);
+  }
+  const ngramLength = Math.min([...query].length, MAX_NGRAM_LENGTH);
+  return sql`${like(members.searchName, createContainsPattern(query))}
+    and ${selectNameNgrams(members.searchName)} @> list_ngrams(${query}, ${ngramLength}, ${ngramLength})`;
 }
 
 const memberKeyset = createKeyset(members.statusChangedAt, members.id);

@@ -1,17 +1,17 @@
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { useMemberLookUp } from '@/api/moderation';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useFormat } from '@/hooks/useFormat';
 import { ListDetailScreen } from '../ListDetailScreen';
 import { MemberHistory } from './MemberHistory';
-import { SearchHeader } from './SearchHeader';
+import { SEARCH_DEBOUNCE_MS, SearchHeader } from './SearchHeader';
 import { StatusBadge } from './StatusBadge';
 
 export function MemberLookUpScreen(): ReactElement {
@@ -19,7 +19,7 @@ export function MemberLookUpScreen(): ReactElement {
   const { formatDate } = useFormat();
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const query = useDebouncedValue(searchText.trim());
+  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const members = useMemberLookUp(query);
   return (
     <ListDetailScreen

@@ -2,6 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { useDecision, useModeratedPages } from '@/api/moderation';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,17 +10,17 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Switch } from '@/components/Switch';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { ScreenProps } from '@/navigation/types';
 import { RecordScreen } from './RecordScreen';
-import { SearchHeader } from './SearchHeader';
+import { SEARCH_DEBOUNCE_MS, SearchHeader } from './SearchHeader';
 
 export function PageVerificationScreen({
   navigation,
 }: ScreenProps<'PageVerification'>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const pages = useModeratedPages(useDebouncedValue(searchText.trim()));
+  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const pages = useModeratedPages(query);
   const verification = useDecision('verifyPage');
   const revocation = useDecision('unverifyPage');
   return (

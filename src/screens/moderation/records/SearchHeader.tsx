@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { SearchField } from '@/components/SearchField';
 import { createStyles } from '@/theme';
 
+export const SEARCH_DEBOUNCE_MS = 250;
+
 export function SearchHeader({
   children,
   ...fieldProps
