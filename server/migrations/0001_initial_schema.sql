@@ -500,6 +500,8 @@ CREATE INDEX "members_search_name_index" ON "members" USING gin ((list_ngrams(se
 CREATE INDEX "members_search_interests_index" ON "members" USING gin ("search_interests") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "members_birth_date_index" ON "members" USING btree ("birth_date");--> statement-breakpoint
 CREATE INDEX "members_newest_index" ON "members" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "members_banned_index" ON "members" USING btree ("status_changed_at","id") WHERE "members"."status" = 'banned';--> statement-breakpoint
+CREATE INDEX "members_status_change_index" ON "members" USING btree ("status_changed_at","id");--> statement-breakpoint
 CREATE INDEX "members_avatar_index" ON "members" USING btree ("avatar_id");--> statement-breakpoint
 CREATE INDEX "profile_photos_member_index" ON "profile_photos" USING btree ("member_id","sort_order");--> statement-breakpoint
 CREATE INDEX "profile_photos_replaced_index" ON "profile_photos" USING btree ("replaces_photo_id") WHERE "profile_photos"."replaces_photo_id" is not null;--> statement-breakpoint
