@@ -1,3 +1,4 @@
+import type { ImageProps } from 'expo-image';
 import type { Photo } from '@carnation/contract';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -11,7 +12,7 @@ import { QueuedModal } from './QueuedModal';
 import { RemotePhoto } from './RemotePhoto';
 import { ZoomableView } from './ZoomableView';
 
-interface PhotoViewerProps {
+interface PhotoViewerProps extends Pick<ImageProps, 'cachePolicy'> {
   /** The viewer is open while this is not null. */
   photo: Photo | null;
   /** The accessible description of the photo. */
@@ -19,7 +20,12 @@ interface PhotoViewerProps {
   onClose: () => void;
 }
 
-export function PhotoViewer({ photo, label, onClose }: PhotoViewerProps): ReactElement | null {
+export function PhotoViewer({
+  photo,
+  label,
+  cachePolicy,
+  onClose,
+}: PhotoViewerProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -34,6 +40,7 @@ export function PhotoViewer({ photo, label, onClose }: PhotoViewerProps): ReactE
           <RemotePhoto
             photo={photo}
             label={label || t('common.photo')}
+            cachePolicy={cachePolicy}
             contentFit="contain"
             style={styles.photo}
           />

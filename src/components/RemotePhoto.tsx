@@ -2,7 +2,7 @@ import type { Photo } from '@carnation/contract';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 
-interface RemotePhotoProps extends Pick<ImageProps, 'contentFit' | 'style'> {
+interface RemotePhotoProps extends Pick<ImageProps, 'cachePolicy' | 'contentFit' | 'style'> {
   photo: Photo;
   size?: 'thumbnail' | 'full';
   /** The accessible description. Without it, the photo is decorative. */
@@ -13,6 +13,7 @@ export function RemotePhoto({
   photo,
   size = 'full',
   label = '',
+  cachePolicy = 'memory-disk',
   contentFit = 'cover',
   style,
 }: RemotePhotoProps): ReactElement {
@@ -22,7 +23,7 @@ export function RemotePhoto({
     <Image
       source={{ uri: size === 'full' ? photo.url : photo.thumbnailUrl, cacheKey }}
       recyclingKey={cacheKey}
-      cachePolicy="memory-disk"
+      cachePolicy={cachePolicy}
       placeholder={{ thumbhash: photo.thumbhash }}
       placeholderContentFit={contentFit}
       contentFit={contentFit}

@@ -1,3 +1,7 @@
+import { useUnreadMessageCount } from '@/api/chat';
+import { ChatSession } from '@/screens/chat/ChatSession';
+import { ChatsScreen } from '@/screens/chat/ChatsScreen';
+import { ConversationScreen } from '@/screens/chat/ConversationScreen';
 import type { AreaRoutes } from '../types';
 
 export type ChatParamList = {
@@ -5,5 +9,7 @@ export type ChatParamList = {
 };
 
 export const chatRoutes: AreaRoutes = {
-  screens: {},
+  screens: { Conversation: { component: ConversationScreen } },
+  tabs: { Chats: { component: ChatsScreen, useBadgeCount: useUnreadMessageCount } },
+  sessionComponents: [{ component: ChatSession, states: ['approved'] }],
 };

@@ -1,8 +1,6 @@
 import type { NetworkService } from '../network';
+import { getRetryDelayMs } from './retryDelay';
 import type { AppSocket } from './socket';
-
-const MIN_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 15_000;
 
 export type ConnectionRefusal = 'unauthenticated' | 'account_banned';
 
@@ -23,9 +21,8 @@ export function maintainConnection(
 
   // Socket.IO retries transport failures itself, but not a refusal or a disconnect by the server.
   const scheduleRetry = (): void => {
-    const delayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** retryCount);
+    retryTimer = setTimeout(() => socket.connect(), getRetryDelayMs(retryCount));
     retryCount += 1;
-    retryTimer = setTimeout(() => socket.connect(), delayMs * (0.5 + Math.random()));
   };
   const handleConnect = (): void => {
     retryCount = 0;

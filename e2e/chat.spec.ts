@@ -1,0 +1,157 @@
+import { endpoints } from '@carnation/contract';
+import type { Page } from '@playwright/test';
+import { createChatPair } from '../dev/testing/chatActions';
+import type { ChatSide } from '../dev/testing/chatActions';
+import { openTab, setPreviewControls, tapButton, waitForPersistedText } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const getComposer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+const getText = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+const getChatRow = (page: Page, name: string) =>
+  page.getByRole('button', { name: new RegExp(`^${name}, `) });
+
+async function openThread(page: Page, partner: Pick<ChatSide, 'displayName'>) {
+  await openTab(page, 'Chats');
+  await getChatRow(page, partner.displayName).click();
+}
+
+async function sendText(page: Page, text: string) {
+  await getComposer(page).fill(text);
+  await tapButton(page, 'Send');
+}
+
+async function confirmDialog(page: Page, title: RegExp, label: string) {
+  await page
+    .getByRole('dialog', { name: title })
+    .getByRole('button', { name: label, exact: true })
+    .click();
+}
+
+test('acceptance 7: a premium sender sees a read tick until the reader turns receipts off', async ({
+  openApp,
+  server,
+}) => {
+  const [sender, reader] = await createChatPair(server, { isPremium: true });
+  const [senderPage, readerPage] = [await openApp(sender), await openApp(reader)];
+  const ticks = senderPage.getByRole('img', { name: 'Read', exact: true });
+  await openThread(senderPage, reader);
+  await sendText(senderPage, 'First message');
+  await expect.poll(reader.listMessages).toHaveLength(1);
+  await expect(ticks).toHaveCount(0);
+  await openThread(readerPage, sender);
+  await expect(ticks).toHaveCount(1);
+
+  await tapButton(readerPage, 'Back');
+  await reader.api.call(endpoints.updateMe, { shareReadReceipts: false });
+
+  await sendText(senderPage, 'Second message');
+  await openThread(readerPage, sender);
+  await expect.poll(async () => (await reader.listMessages())[1]?.readAt).toBeTruthy();
+  await sendText(readerPage, 'Reply');
+  await expect(getText(senderPage, 'Reply')).toBeVisible();
+  await expect(getText(senderPage, 'Second message').locator('../..').getByRole('img')).toHaveCount(
+    0,
+  );
+  expect((await sender.listMessages())[1]?.readAt).toBeNull();
+});
+
+test('acceptance 11: a message sent offline is pending, and is delivered on reconnect', async ({
+  openApp,
+  server,
+}) => {
+  const [sam, malik] = await createChatPair(server);
+  await malik.sendText('Where are you?');
+  const page = await openApp(sam);
+  await openThread(page, malik);
+  await waitForPersistedText(page, 'Where are you?');
+  await page.waitForFunction(() =>
+    Object.keys(sessionStorage).some(key => key.includes('.thread.')),
+  );
+  await setPreviewControls(page, { isOffline: true });
+  await expect(getText(page, 'You’re offline. Messages will send later.')).toBeVisible();
+  await sendText(page, 'In the tunnel');
+  await expect(getText(page, 'Pending')).toBeVisible();
+  await getComposer(page).fill('Almost th');
+
+  await page.reload();
+  await openThread(page, malik);
+  await expect(getText(page, 'Where are you?')).toBeVisible();
+  await expect(getText(page, 'Pending')).toBeVisible();
+  await expect(getComposer(page)).toHaveValue('Almost th');
+  expect(await malik.listMessages()).toHaveLength(1);
+
+  await setPreviewControls(page, { isOffline: false });
+  expect((await malik.client.waitForEvent('message.new')).text).toBe('In the tunnel');
+  await expect(getText(page, 'Pending')).toHaveCount(0);
+  await expect(getText(page, 'In the tunnel')).toHaveCount(1);
+});
+
+test('two members exchange texts and a photo, unsend, set a lifetime and clear', async ({
+  openApp,
+  server,
+}) => {
+  const [sam, malik] = await createChatPair(server);
+  const [samPage, malikPage] = [await openApp(sam), await openApp(malik)];
+  await openThread(samPage, malik);
+  await expect(samPage.locator('body[data-screenshots-blocked]')).toBeVisible();
+  await sendText(samPage, 'x'.repeat(4001));
+  await expect(samPage.getByRole('alert')).toContainText('up to 4,000 characters');
+  await expect(getComposer(samPage)).toHaveValue('x'.repeat(4001));
+
+  await tapButton(samPage, 'Add a photo');
+  const chooser = samPage.waitForEvent('filechooser');
+  await tapButton(samPage, 'Choose from gallery');
+  await (await chooser).setFiles('dev/fixtures/faces/no-face.jpg');
+  await expect(samPage.getByRole('button', { name: 'Remove the photo' })).toBeVisible();
+  await sendText(samPage, 'Menu at https://cafe.example/menu');
+
+  await expect(malikPage.getByRole('tab', { name: 'Chats, 1 new' })).toBeVisible();
+  await openThread(malikPage, sam);
+  await expect(malikPage.getByRole('link', { name: 'https://cafe.example/menu' })).toBeVisible();
+  await tapButton(malikPage, /Photo from someone new/);
+  await tapButton(malikPage, 'Open the photo');
+  await tapButton(malikPage, 'Close');
+  await sendText(malikPage, 'Wrong chat');
+  await expect(getText(samPage, 'Wrong chat')).toBeVisible();
+
+  await getText(malikPage, 'Wrong chat').click();
+  await tapButton(malikPage, 'Unsend');
+  await confirmDialog(malikPage, /^Unsend/, 'Unsend');
+  await expect(getText(samPage, 'Message unsent')).toBeVisible();
+  await expect(getText(samPage, 'Wrong chat')).toHaveCount(0);
+
+  await tapButton(samPage, 'More options');
+  await tapButton(samPage, /^Disappearing messages/);
+  await samPage.getByRole('radio', { name: '24 hours' }).click();
+  await expect(getText(malikPage, 'New messages disappear after 24 hours.')).toBeVisible();
+
+  await tapButton(malikPage, 'More options');
+  await tapButton(malikPage, 'Clear chat');
+  await confirmDialog(malikPage, /^Clear/, 'Clear chat');
+  await expect(getText(malikPage, 'No chats yet')).toBeVisible();
+  await expect(malikPage.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
+  await expect(samPage.getByRole('button', { name: 'Open the photo' })).toBeVisible();
+});
+
+test('a long thread opens at its end, follows new messages and pages back to its start', async ({
+  openApp,
+  server,
+}) => {
+  const [sam, malik] = await createChatPair(server);
+  for (let index = 0; index < 110; index += 1) {
+    await (index % 2 ? sam : malik).sendText(`Message ${index}`);
+  }
+  const page = await openApp(sam);
+  await openThread(page, malik);
+  await expect(getText(page, 'Message 109')).toBeInViewport();
+  await malik.sendText('Newest');
+  await expect(getText(page, 'Newest')).toBeInViewport();
+  await getText(page, 'Newest').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -3000);
+    await expect(getText(page, 'Message 0')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await tapButton(page, 'Go to the latest message');
+  await expect(getText(page, 'Newest')).toBeInViewport();
+});

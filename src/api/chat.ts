@@ -1,0 +1,55 @@
+import { endpoints } from '@carnation/contract';
+import { invalidateEndpoints, patchEntity, removeEntity } from './cache';
+import {
+  useEndpointMutation,
+  useEndpointPagedQuery,
+  useEndpointQuery,
+  type ApiMutation,
+  type ApiPagedQuery,
+} from './hooks';
+import { useMe } from './me';
+
+/** Socket events keep the list current. Only the online state needs polling. */
+const ONLINE_STATE_INTERVAL_MS = 30_000;
+const SUMMARY_ENDPOINTS = [endpoints.listConversations, endpoints.getUnreadMessageCount];
+
+export function useConversationList({ isPolled = false } = {}): ApiPagedQuery<'listConversations'> {
+  return useEndpointPagedQuery(
+    endpoints.listConversations,
+    {},
+    { refetchInterval: isPolled && ONLINE_STATE_INTERVAL_MS },
+  );
+}
+
+export function useUnreadMessageCount(): number {
+  const enabled = useMe().status === 'approved';
+  return useEndpointQuery(endpoints.getUnreadMessageCount, {}, { enabled }).data?.unreadCount ?? 0;
+}
+
+export function refreshConversations(): Promise<void> {
+  return invalidateEndpoints(...SUMMARY_ENDPOINTS);
+}
+
+/** A failure shows no notice: the next synchronisation of the thread repeats the request. */
+export function useMarkConversationRead(): ApiMutation<'markConversationRead'> {
+  return useEndpointMutation(endpoints.markConversationRead, {
+    isErrorShownInline: true,
+    onSuccess: (_response, { id }) =>
+      patchEntity([endpoints.listConversations], id, () => ({ unreadCount: 0 })),
+  });
+}
+
+export function useClearConversation(): ApiMutation<'clearConversation'> {
+  return useEndpointMutation(endpoints.clearConversation, {
+    onSuccess: (_response, { id }) => removeEntity([endpoints.listConversations], id),
+    invalidates: SUMMARY_ENDPOINTS,
+  });
+}
+
+export function useSetMessageLifetime(): ApiMutation<'setMessageLifetime'> {
+  return useEndpointMutation(endpoints.setMessageLifetime);
+}
+
+export function useUnsendMessage(): ApiMutation<'unsendMessage'> {
+  return useEndpointMutation(endpoints.unsendMessage);
+}

@@ -1,0 +1,65 @@
+import { useEffect, useRef } from 'react';
+import { useThrottledCallback } from 'use-debounce';
+import { refreshConversations, useConversationList } from '@/api/chat';
+import { callEndpoint } from '@/api/client';
+import { useMe } from '@/api/me';
+import { uploadPhoto } from '@/api/uploads';
+import { useSocketEvent } from '@/hooks/useSocketEvent';
+import { startChatClient } from '@/services/chat/chatClient';
+import type { ChatOptions } from '@/services/chat/types';
+import { getSocket } from '@/services/realtime/socket';
+import { useServices } from '@/services/ServicesContext';
+import { useChatSession } from '@/stores/chat';
+import { registerSignOutCleanup } from '@/stores/session';
+
+const LIST_REFRESH_INTERVAL_MS = 1000;
+
+/** Runs the chat client and keeps the conversation list current while a member is signed in. */
+export function ChatSession(): null {
+  const { storage, photoPicker, device } = useServices();
+  const { id: memberId, isPremium } = useMe();
+  const client = useChatSession(session => session.client);
+  const wasPremium = useRef(isPremium);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const options: ChatOptions = {
+      memberId,
+      storage,
+      callEndpoint,
+      socket: getSocket(),
+      uploadPhoto: photo => uploadPhoto(photoPicker, photo),
+      createUuid: () => device.createUuid(),
+    };
+    function stopClient(): void {
+      controller.abort();
+      useChatSession.setState({ client: null });
+    }
+    void startChatClient(options, controller.signal).then(startedClient => {
+      if (!controller.signal.aborted) {
+        useChatSession.setState({ client: startedClient });
+      }
+    });
+    const unregisterCleanup = registerSignOutCleanup(stopClient);
+    return () => {
+      unregisterCleanup();
+      stopClient();
+    };
+  }, [memberId, storage, photoPicker, device]);
+
+  useEffect(() => {
+    if (client && wasPremium.current !== isPremium) {
+      wasPremium.current = isPremium;
+      client.invalidateThreads();
+    }
+  }, [client, isPremium]);
+
+  // Observed here, so that an unsent text leaves the stored list before the tab is ever opened.
+  useConversationList();
+  const refreshList = useThrottledCallback(refreshConversations, LIST_REFRESH_INTERVAL_MS);
+  useSocketEvent('connect', refreshList);
+  useSocketEvent('message.ack', refreshList);
+  useSocketEvent('message.new', refreshList);
+  useSocketEvent('conversation.changed', refreshList);
+  return null;
+}

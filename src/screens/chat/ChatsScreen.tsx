@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConversationList } from '@/api/chat';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { ChatClient } from '@/services/chat/chatClient';
+import { useChatSession } from '@/stores/chat';
+import { ChatFallback } from './ChatFallback';
+import { ConversationRow } from './ConversationRow';
+
+export function ChatsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const client = useChatSession(session => session.client);
+  useScreenshotBlocking();
+  return (
+    <Screen header={<ScreenHeader variant="large" title={t('chat.title')} />}>
+      {client ? <ConversationList client={client} /> : <ChatFallback />}
+    </Screen>
+  );
+}
+
+function ConversationList({ client }: { client: ChatClient }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  // Regaining focus renders the list again, which also picks up changed drafts.
+  const conversations = useConversationList({ isPolled: useIsFocused() });
+  return (
+    <PagedList
+      query={conversations}
+      getKey={conversation => conversation.id}
+      renderItem={conversation => (
+        <ConversationRow
+          client={client}
+          conversation={conversation}
+          draft={client.getDraft(conversation.id)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon={MessageCircle}
+          title={t('chat.empty.title')}
+          message={t('chat.empty.message')}
+          action={{
+            label: t('chat.findMembers'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Members' }),
+          }}
+        />
+      }
+    />
+  );
+}

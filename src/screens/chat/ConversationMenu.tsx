@@ -1,0 +1,143 @@
+import {
+  MESSAGE_LIFETIME_HOURS,
+  type Conversation,
+  type MessageLifetimeHours,
+  type ReportTarget,
+} from '@carnation/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Flag from 'lucide-react-native/icons/flag';
+import Timer from 'lucide-react-native/icons/timer';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClearConversation, useSetMessageLifetime } from '@/api/chat';
+import { ActionMenu } from '@/components/ActionMenu';
+import { confirmAction } from '@/components/confirmAction';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { Sheet } from '@/components/Sheet';
+import { useBlockMember } from '@/hooks/useBlockMember';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { ChatClient } from '@/services/chat/chatClient';
+
+interface ConversationMenuProps {
+  client: ChatClient;
+  conversation: Conversation;
+  isOpen: boolean;
+  onClose: () => void;
+  onReport: () => void;
+}
+
+/** Returns null when the partner is gone, or is unavailable and no message was ever exchanged. */
+export function getReportTarget({
+  reportableMessageId,
+  partner,
+  partnerId,
+  lastSequence,
+}: Conversation): ReportTarget | null {
+  if (reportableMessageId) {
+    return { targetType: 'message', targetId: reportableMessageId };
+  }
+  return partnerId && (partner || lastSequence > 0)
+    ? { targetType: 'user', targetId: partnerId }
+    : null;
+}
+
+export function ConversationMenu({
+  client,
+  conversation,
+  onReport,
+  ...menuProps
+}: ConversationMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const blockMember = useBlockMember();
+  const clearConversation = useClearConversation();
+  const setLifetime = useSetMessageLifetime();
+  const [isLifetimeSheetOpen, setIsLifetimeSheetOpen] = useState(false);
+  const { id, partner, partnerId, lifetimeHours } = conversation;
+  const isReportable = getReportTarget(conversation) !== null;
+
+  function leaveClearedConversation(): void {
+    client.setDraft(id, '');
+    client.store
+      .getState()
+      .outbox.filter(entry => entry.conversationId === id)
+      .reverse()
+      .forEach(entry => client.discardMessage(entry.clientId));
+    void client.synchronizeThread(id);
+    navigation.goBack();
+  }
+
+  async function confirmClear(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('chat.clear.title'),
+      message: t('chat.clear.message'),
+      confirmLabel: t('chat.clear.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      clearConversation.mutate({ id }, { onSuccess: leaveClearedConversation });
+    }
+  }
+
+  function chooseLifetime(hours: MessageLifetimeHours): void {
+    setIsLifetimeSheetOpen(false);
+    setLifetime.mutate(
+      { id, lifetimeHours: hours },
+      { onSuccess: () => client.synchronizeThread(id) },
+    );
+  }
+
+  return (
+    <>
+      <ActionMenu
+        {...menuProps}
+        actions={[
+          partner && {
+            label: t('chat.menu.viewProfile'),
+            icon: UserRound,
+            onPress: () => navigation.navigate('MemberProfile', { memberId: partner.id }),
+          },
+          partner && {
+            label: t('chat.lifetime.title'),
+            description: t(`chat.lifetime.options.hours${lifetimeHours ?? 0}`),
+            icon: Timer,
+            onPress: () => setIsLifetimeSheetOpen(true),
+          },
+          { label: t('chat.clear.action'), icon: Eraser, onPress: confirmClear },
+          isReportable && { label: t('chat.menu.report'), icon: Flag, onPress: onReport },
+          isReportable &&
+            partnerId !== null && {
+              label: t('chat.menu.block'),
+              icon: Ban,
+              isDestructive: true,
+              onPress: () =>
+                blockMember({
+                  id: partnerId,
+                  displayName: partner?.displayName ?? t('chat.names.withheld'),
+                }),
+            },
+        ]}
+      />
+      <Sheet
+        isOpen={isLifetimeSheetOpen}
+        onClose={() => setIsLifetimeSheetOpen(false)}
+        title={t('chat.lifetime.title')}
+      >
+        <SettingsGroup footnote={t('chat.lifetime.footnote')}>
+          {[null, ...MESSAGE_LIFETIME_HOURS].map(hours => (
+            <SettingsRow
+              key={hours}
+              type="radio"
+              title={t(`chat.lifetime.options.hours${hours ?? 0}`)}
+              isSelected={hours === lifetimeHours}
+              onPress={() => chooseLifetime(hours)}
+            />
+          ))}
+        </SettingsGroup>
+      </Sheet>
+    </>
+  );
+}

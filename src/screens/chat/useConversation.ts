@@ -1,0 +1,41 @@
+import type { Conversation } from '@carnation/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { useConversationList, useMarkConversationRead } from '@/api/chat';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import type { ChatClient } from '@/services/chat/chatClient';
+import type { Thread } from '@/services/chat/types';
+
+interface OpenConversation {
+  /** Comes from the conversation list until `thread` has loaded. */
+  conversation: Conversation | undefined;
+  thread: Thread | undefined;
+  error: unknown;
+  isRateLimited: boolean;
+}
+
+/** Keeps the thread `id` open, and marks it as read while it is on screen. */
+export function useConversation(client: ChatClient, id: string): OpenConversation {
+  const thread = useStore(client.store, state => state.threads[id]);
+  const error = useStore(client.store, state => state.errors[id]);
+  const isRateLimited = useStore(client.store, state => state.isRateLimited);
+  const listedConversation = useConversationList()
+    .data?.pages.flatMap(page => page.items)
+    .find(item => item.id === id);
+  const { mutate: markRead } = useMarkConversationRead();
+  const unreadConversation =
+    useIsFocused() && thread?.conversation.unreadCount ? thread.conversation : null;
+
+  useEffect(() => client.openThread(id), [client, id]);
+  useForegroundEffect(
+    useCallback(() => {
+      if (unreadConversation && AppState.currentState === 'active') {
+        markRead({ id: unreadConversation.id });
+      }
+    }, [unreadConversation, markRead]),
+  );
+
+  return { conversation: thread?.conversation ?? listedConversation, thread, error, isRateLimited };
+}
