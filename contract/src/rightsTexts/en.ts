@@ -2,12 +2,14 @@ export const en = {
   /** Headlines, without final punctuation. */
   statuses: {
     legal: 'Same-sex relationships are legal',
+    legalWithHighRisk: 'Same-sex acts are legal, but there are serious risks',
     criminalised: 'Same-sex acts are a crime',
     de_facto_criminalised: 'Same-sex acts are prosecuted in practice',
     varies_by_region: 'Same-sex acts are a crime in some regions',
     unknown: 'No data on the legal situation',
   },
   penalties: {
+    otherCharges: 'Penalties depend on the charge that is brought.',
     prison: 'The maximum penalty is a prison sentence.',
     life: 'The maximum penalty is life in prison.',
     corporal: 'The maximum penalty is corporal punishment, with or instead of prison.',

@@ -16,8 +16,11 @@ export function isHighRisk(situation: LegalSituation): boolean {
 function describePenalty(situation: LegalSituation, texts: RightsTexts): string | null {
   const { maximumPenalty } = situation;
   if (maximumPenalty === 'none' || maximumPenalty === 'unknown') {
+    if (isCriminalised(situation)) {
+      return texts.penalties.unknown;
+    }
     // "none" covers only the statute on same-sex acts, so it must not reassure where other laws apply.
-    return isHighRisk(situation) ? texts.penalties.unknown : null;
+    return isHighRisk(situation) ? texts.penalties.otherCharges : null;
   }
   return texts.penalties[maximumPenalty];
 }
@@ -27,12 +30,13 @@ export function describeLegalSituation(
   situation: LegalSituation,
   texts: RightsTexts,
 ): { headline: string; details: string[] } {
+  const isLegalWithHighRisk = situation.sameSexActs === 'legal' && isHighRisk(situation);
   const details = [
     situation.warning && texts.warnings[situation.warning],
     describePenalty(situation, texts),
   ];
   return {
-    headline: texts.statuses[situation.sameSexActs],
+    headline: texts.statuses[isLegalWithHighRisk ? 'legalWithHighRisk' : situation.sameSexActs],
     details: details.filter(sentence => sentence !== null),
   };
 }

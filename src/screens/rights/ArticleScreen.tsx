@@ -15,6 +15,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactElement {
       isScrollable
       header={<ScreenHeader title={t('rights.title')} />}
       onRefresh={query.refetch}
+      offlineMessage={t('rights.offline')}
     >
       <QueryView query={query} skeleton="text" isPadded={false}>
         {article => <ArticleContent article={article} />}

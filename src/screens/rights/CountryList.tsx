@@ -32,6 +32,8 @@ export function CountryList({ selectedCode, onSelect, header }: CountryListProps
       <QueryView query={countries} skeleton="rows">
         {({ items }) => (
           <FlashList
+            // Returns to the top, where the best match is, after each change of the search.
+            key={searchText}
             data={findCountries(items, searchText)}
             keyExtractor={country => country.countryCode}
             renderItem={({ item: { name, countryCode } }) => (

@@ -39,7 +39,12 @@ export function RightsScreen({ route, navigation }: ScreenProps<'Rights'>): Reac
     Promise.all([rights.refetch(), articles.news.refetch(), articles.guide.refetch()]);
 
   return (
-    <Screen isScrollable header={<ScreenHeader title={t('rights.title')} />} onRefresh={refetchAll}>
+    <Screen
+      isScrollable
+      header={<ScreenHeader title={t('rights.title')} />}
+      onRefresh={refetchAll}
+      offlineMessage={t('rights.offline')}
+    >
       <CountryField
         isLabelHidden
         countryCode={countryCode}

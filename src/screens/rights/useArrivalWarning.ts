@@ -20,7 +20,9 @@ export function useArrivalWarning(): ArrivalWarningState {
   const [{ timeZone }] = useCalendars();
   const { data, refetch } = useHighRiskCountries();
   const { countryCodes, setCountryCodes } = useAcknowledgedCountries('arrival');
-  useSocketEvent('account.changed', () => void refetch());
+  useSocketEvent('account.changed', () => {
+    void refetch();
+  });
 
   const memberCodes = [deviceCountryCode, currentCity?.countryCode, homeCity?.countryCode];
   const currentCountries = data?.items.filter(

@@ -1,6 +1,7 @@
 export const rights = {
   title: 'Rights',
   country: 'Country',
+  offline: 'You’re offline. You can still read what you’ve opened before.',
   picker: {
     title: 'Choose a country',
     search: 'Search countries',

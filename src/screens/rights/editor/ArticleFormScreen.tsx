@@ -139,6 +139,7 @@ function ArticleForm({ article }: { article?: Article }): ReactElement {
         label={t('rights.articleEditor.body')}
         hint={t('rights.articleEditor.bodyHint')}
         multiline
+        numberOfLines={10}
         characterLimit={MAX_ARTICLE_BODY_LENGTH}
       />
       <Button

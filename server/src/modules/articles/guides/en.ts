@@ -1,20 +1,20 @@
 export const en = {
   meeting: {
     title: 'Meeting someone safely',
-    body: `Most first meetings go well. A few habits help with the ones that don't.
+    body: `Most first meetings go well. A few habits help with the ones that don’t.
 
 ## Before you meet
 
-- Ask for a short video call. "Photo reviewed" means that a moderator looked at a photo. It doesn't prove who is writing to you.
+- Ask for a short video call. “Photo reviewed” means that a moderator looked at a photo. It doesn’t prove who is writing to you.
 - Keep your surname, address and workplace to yourself for now.
 - Leave your face, tattoos and home out of intimate photos. Any screen can be photographed.
-- Tell someone you trust where you'll be, and agree on a time to check in.
+- Tell someone you trust where you’ll be, and agree on a time to check in.
 
 ## When you meet
 
 - Choose a busy place that you know, and arrange your own way there and back.
 - Keep your drink and your phone with you.
-- Leave if the place changes at the last minute or other people turn up. You don't owe anyone a reason.
+- Leave if the place changes at the last minute or other people turn up. You don’t owe anyone a reason.
 
 ## If someone threatens to out you
 
@@ -36,29 +36,29 @@ If you may have been exposed to HIV, ask a clinic for PEP straight away. It has 
 ## Before you go
 
 - Open each country on your route in Rights, so that you can read it offline.
-- Read your government's travel advice, and write your embassy's number on paper.
-- Your marriage, parenthood or gender marker may not be recognised. Carry the documents you'd need in a hospital.
+- Read your government’s travel advice, and write your embassy’s number on paper.
+- Your marriage, parenthood or gender marker may not be recognised. Carry the documents you’d need in a hospital.
 - Check the rules for your medicines, including PrEP, HIV treatment and hormones.
 
 ## Your phone
 
 - In Privacy and safety, set a PIN and choose a neutral app icon.
-- These stop a casual look. They won't stop an official who makes you unlock the phone.
+- These stop a casual look. They won’t stop an official who makes you unlock the phone.
 - If a search is possible, **sign out and remove the app before the border**. Check your photos, e-mail and other chats too. Your account will be there when you sign in again.
 
-## While you're there
+## While you’re there
 
 - In some countries, police and criminals use fake profiles to arrange meetings. Be wary of anyone in a hurry.
 - Think twice before you show yourself on the map or name your hotel.
 - Ask before you photograph or mention local people. They stay after you leave.
 
-## If you're detained
+## If you’re detained
 
-Stay calm. Ask for a lawyer and for your consulate. Say as little as you can, and avoid signing anything that you can't read.`,
+Stay calm. Ask for a lawyer and for your consulate. Say as little as you can, and avoid signing anything that you can’t read.`,
   },
   reading: {
     title: 'How to read this section',
-    body: `Rights tells you what the law says. It can't tell you how you'll be treated.
+    body: `Rights tells you what the law says. It can’t tell you how you’ll be treated.
 
 ## The status
 
@@ -68,7 +68,7 @@ The **penalty** is the harshest one possible anywhere in the country, even if it
 
 ## The topics
 
-- **No data** means that we don't know. It doesn't mean no.
+- **No data** means that we don’t know. It doesn’t mean no.
 - **Varies by region** means that it depends on the state or province.
 - **Civil unions** can show No where marriage has replaced them.
 - **Limits on expression** shows No when we know of none.
