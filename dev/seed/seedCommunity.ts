@@ -3,10 +3,12 @@ import type { LocalServer } from '../server/localServer';
 import { seedChats } from './seedChats';
 import type { SeedContext, Seeder } from './seedContext';
 import { createSeedMembers, seedFollows } from './seedMembers';
+import { seedVisits } from './seedVisits';
 
 const SEEDERS: Seeder[] = [
   // In order: a seeder can use what the earlier ones created.
   seedFollows,
+  seedVisits,
   seedChats,
 ];
 
