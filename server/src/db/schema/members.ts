@@ -108,6 +108,7 @@ export const members = pgTable(
       .using('gin', table.searchInterests)
       .with({ fastupdate: false }),
     index('members_birth_date_index').on(table.birthDate),
+    index('members_identity_index').on(table.identity),
     index('members_newest_index').on(table.createdAt),
     index('members_banned_index')
       .on(table.statusChangedAt, table.id)

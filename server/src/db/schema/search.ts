@@ -15,6 +15,9 @@ export function selectNameNgrams(searchName: SQLWrapper): SQL {
   return sql`(list_ngrams(${searchName}, 1, ${sql.raw(String(MAX_NGRAM_LENGTH))}) collate "C")`;
 }
 
+/** In the index of `search_points`, it orders points at equal distances by latitude and longitude. */
+export const pointCoordinates = sql`cube(array[lat, lng])`;
+
 /** The distinct search positions of members. The trigger derive_member_location inserts them. */
 export const searchPoints = pgTable(
   'search_points',
@@ -27,6 +30,6 @@ export const searchPoints = pgTable(
   },
   table => [
     primaryKey({ columns: [table.lat, table.lng] }),
-    index('search_points_vector_index').using('gist', table.vector),
+    index('search_points_vector_index').using('gist', table.vector, pointCoordinates),
   ],
 );

@@ -9,6 +9,7 @@ import {
   members,
   onlineMembers,
   pinnedStories,
+  pointCoordinates,
   searchPoints,
   selectNameNgrams,
   selectUnitVector,
@@ -59,9 +60,15 @@ const cursorPoint = sql.join(
   ['cursorChord', 'cursorLat', 'cursorLng'].map(name => castPlaceholder(name, 'float8')),
   sql`, `,
 );
-const isPointInRange = sql`vector <@ cube_enlarge(${origin}, ${maxChord}, 3)
-  and vector <-> ${origin} < ${maxChord} and (vector <-> ${origin}, lat, lng) >= (${cursorPoint})`;
 const isResult = sql`${members.id} <> ${viewerId} and ${isMemberListed}`;
+
+/** The index supplies the whole order. The unknown limit makes the planner prefer that to a sort. */
+const nearestPoints = sql`select * from (
+    select vector <-> ${origin} as chord, lat, lng from ${searchPoints}
+    where vector <@ cube_enlarge(${origin}, ${maxChord}, 3)
+    order by chord, ${pointCoordinates} ~> 1, ${pointCoordinates} ~> 3 limit (select null::bigint)
+  ) point
+  where chord < ${maxChord} and (chord, lat, lng) >= (${cursorPoint})`;
 
 /**
  * Reads search points nearest first, and the members of each by id, until the page is full or
@@ -69,14 +76,7 @@ const isResult = sql`${members.id} <> ${viewerId} and ${isMemberListed}`;
  */
 export function buildScanQuery(conditionNames: ConditionName[]): SQL {
   return sql`select members.id, members.chord, false as is_truncated from (
-      select members.*, point.chord from (
-        select * from (
-          select vector <-> ${origin} as chord, lat, lng from ${searchPoints}
-          where ${isPointInRange}
-          order by chord limit ${candidateLimit}
-        ) point
-        order by chord, lat, lng limit ${candidateLimit}
-      ) point
+      select members.*, point.chord from (${nearestPoints}) point
       cross join lateral (
         select * from ${members}
         where ${members.searchLat} = point.lat and ${members.searchLng} = point.lng
