@@ -17,7 +17,7 @@ export interface ValidationParams {
 
 /** Caps stacked combining marks. The longest emoji sequence has 15 UTF-16 code units. */
 const MAX_CODE_UNITS_PER_CHARACTER = 20;
-const MAX_SEARCH_LENGTH = 100;
+export const MAX_SEARCH_LENGTH = 100;
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s@<>()[\],;:"\\]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u;
 export const SIGN_IN_CODE_LENGTH = 6;

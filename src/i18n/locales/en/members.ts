@@ -106,6 +106,7 @@ export const members = {
   },
   blocked: {
     title: 'Blocked members',
+    unnamed: 'Member',
     since: 'Blocked on {{date}}',
     emptyTitle: 'You haven’t blocked anyone',
     emptyMessage: 'You can block a member from the menu on their profile or in a chat.',
