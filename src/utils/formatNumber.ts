@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 const KILOMETERS_PER_MILE = 1.609344;
 
 export interface NumberFormatters {
+  usesMiles: boolean;
   formatNumber: (value: number) => string;
   /** "999", "1.2K", "34K", "1.2M". Rounds down. */
   formatCount: (count: number) => string;
@@ -24,6 +25,7 @@ export function createNumberFormatters(
   }
 
   return {
+    usesMiles,
     formatNumber: value => numberFormat.format(value),
     formatCount: count => {
       if (count < 1000) {

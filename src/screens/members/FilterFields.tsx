@@ -10,18 +10,21 @@ import { createStyles } from '@/theme';
 import { FilterToggle } from './FilterToggle';
 import type { FilterControls } from './useMemberFilters';
 
-const DISTANCES_KM = [2, 5, 10, 25, 50, 100];
+const METRIC_DISTANCES_KM = [2, 5, 10, 25, 50, 100];
+/** 1, 3, 5, 10, 25 and 50 miles. */
+const IMPERIAL_DISTANCES_KM = [2, 5, 8, 16, 40, 80];
 /** The end of the age sliders, which stands for no upper limit. */
 const MAX_SLIDER_AGE = 80;
 
 export function DistanceFilter({ filters, updateFilters }: FilterControls): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormat();
+  const { formatDistance, usesMiles } = useFormat();
+  const distancesKm = usesMiles ? IMPERIAL_DISTANCES_KM : METRIC_DISTANCES_KM;
   return (
     <ChipSelect<number | null>
       label={t('members.filters.maxDistance')}
       options={[
-        ...DISTANCES_KM.map(value => ({ value, label: formatDistance(value) })),
+        ...distancesKm.map(value => ({ value, label: formatDistance(value) })),
         { value: null, label: t('members.filters.anyDistance') },
       ]}
       value={filters.maxDistanceKm ?? null}
@@ -43,7 +46,7 @@ export function AgeFilter({ filters, updateFilters }: FilterControls): ReactElem
   }
 
   return (
-    <View>
+    <>
       <SliderField
         label={t('members.filters.minAge')}
         value={minAge}
@@ -64,7 +67,7 @@ export function AgeFilter({ filters, updateFilters }: FilterControls): ReactElem
         max={MAX_SLIDER_AGE}
         onChange={age => setAgeRange(Math.min(age, minAge), age)}
       />
-    </View>
+    </>
   );
 }
 

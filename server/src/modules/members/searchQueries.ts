@@ -43,9 +43,9 @@ const LOOKUP_CONDITIONS = {
   query: sql`${SEARCH_CONDITIONS.query}
     and ${selectNameNgrams(members.searchName)} @> list_ngrams(${queryText}, ${ngramLength}, ${ngramLength})`,
   isOnline: sql`not ${members.hideOnlineState}
-    and ${members.id} in (select ${onlineMembers.memberId} from ${onlineMembers})`,
+    and ${members.id} = any(array(select ${onlineMembers.memberId} from ${onlineMembers}))`,
   hasStory: sql`${SEARCH_CONDITIONS.hasStory}
-    and ${members.id} in (select ${pinnedStories.memberId} from ${pinnedStories})`,
+    and ${members.id} = any(array(select ${pinnedStories.memberId} from ${pinnedStories}))`,
 };
 
 // A scalar subquery is evaluated once and hides its value from the planner, which then keeps one
