@@ -499,6 +499,7 @@ CREATE INDEX "members_search_point_index" ON "members" USING btree ("search_lat"
 CREATE INDEX "members_search_name_index" ON "members" USING gin ((list_ngrams(search_name, 1, 3) collate "C")) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "members_search_interests_index" ON "members" USING gin ("search_interests") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "members_birth_date_index" ON "members" USING btree ("birth_date");--> statement-breakpoint
+CREATE INDEX "members_identity_index" ON "members" USING btree ("identity");--> statement-breakpoint
 CREATE INDEX "members_newest_index" ON "members" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "members_banned_index" ON "members" USING btree ("status_changed_at","id") WHERE "members"."status" = 'banned';--> statement-breakpoint
 CREATE INDEX "members_status_change_index" ON "members" USING btree ("status_changed_at","id");--> statement-breakpoint
@@ -527,7 +528,7 @@ CREATE INDEX "follows_page_index" ON "follows" USING btree ("page_id") WHERE "fo
 CREATE INDEX "follows_group_index" ON "follows" USING btree ("group_id") WHERE "follows"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "articles_time_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_country_index" ON "articles" USING btree ("country_code","kind","published_at","id");--> statement-breakpoint
-CREATE INDEX "search_points_vector_index" ON "search_points" USING gist ("vector");--> statement-breakpoint
+CREATE INDEX "search_points_vector_index" ON "search_points" USING gist ("vector",cube(array[lat, lng]));--> statement-breakpoint
 CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "uploads_created_index" ON "uploads" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "visits_viewed_index" ON "visits" USING btree ("viewed_id","at","viewer_id");--> statement-breakpoint
