@@ -4,11 +4,13 @@ import { seedChats } from './seedChats';
 import type { SeedContext, Seeder } from './seedContext';
 import { createSeedMembers, seedFollows } from './seedMembers';
 import { seedVisits } from './seedVisits';
+import { seedPosts } from './seedPosts';
 
 const SEEDERS: Seeder[] = [
   // In order: a seeder can use what the earlier ones created.
   seedFollows,
   seedVisits,
+  seedPosts,
   seedChats,
 ];
 

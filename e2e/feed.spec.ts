@@ -1,0 +1,120 @@
+import { endpoints } from '@carnation/contract';
+import { createPostFixtures } from '../dev/testing/postFixtures';
+import {
+  openDrawerEntry,
+  setPreviewControls,
+  tapButton,
+  waitForPersistedText,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+import { pickPhoto } from './support/pickPhoto';
+
+test('a post is published, liked, commented on, edited and deleted', async ({
+  openApp,
+  server,
+}) => {
+  const [author, follower] = [await server.createMember(), await server.createMember()];
+  await createPostFixtures(server).followSource(follower, author);
+  const authorPage = await openApp(author, { position: { lat: 41.92149, lng: -87.65181 } });
+  await tapButton(authorPage, 'Write a post');
+  await tapButton(authorPage, 'Post');
+  await expect(authorPage.getByText('Write something or add a photo.')).toBeVisible();
+  await authorPage.getByRole('textbox', { name: 'Your post' }).fill('Morning walk');
+  await tapButton(authorPage, 'Add a photo');
+  await pickPhoto(authorPage, 'faces/no-face.jpg');
+  await authorPage.getByRole('textbox', { name: 'Photo description' }).fill('The lake');
+  await authorPage.getByRole('switch', { name: /Show on the map/ }).click();
+  await expect(authorPage.getByRole('switch', { name: /Show on the map/ })).toBeChecked();
+  await tapButton(authorPage, 'Post');
+  await expect(authorPage.getByRole('article')).toContainText(/Morning walk.*On the map/);
+
+  const followerPage = await openApp(follower);
+  await tapButton(followerPage, 'Like, 0 likes');
+  await tapButton(followerPage, 'Morning walk');
+  await tapButton(followerPage, 'Open photo: The lake');
+  await tapButton(followerPage, 'Close');
+  await followerPage.getByRole('textbox', { name: 'Write a comment' }).fill('Beautiful');
+  await tapButton(followerPage, 'Send comment');
+  await expect(followerPage.getByRole('button', { name: 'Comment options' })).toBeVisible();
+  await tapButton(followerPage, 'Back');
+  await expect(followerPage.getByRole('button', { name: 'Remove like, 1 like' })).toBeVisible();
+  await expect(followerPage.getByRole('button', { name: '1 comment' })).toBeVisible();
+
+  await tapButton(authorPage, 'Morning walk');
+  await tapButton(authorPage, 'Comment options');
+  await tapButton(authorPage, 'Delete');
+  await authorPage
+    .getByRole('dialog', { name: 'Delete this comment?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect(authorPage.getByText('No comments yet.')).toBeVisible();
+  await tapButton(authorPage, 'Post options');
+  await tapButton(authorPage, 'Edit');
+  await authorPage.getByRole('textbox', { name: 'Your post' }).fill('Evening walk');
+  await tapButton(authorPage, 'Save');
+  await expect(authorPage.getByRole('article')).toContainText(/Edited.*Evening walk/);
+  await tapButton(authorPage, 'Post options');
+  await tapButton(authorPage, 'Delete');
+  await authorPage
+    .getByRole('dialog', { name: 'Delete this post?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect(authorPage.getByText('Make this feed yours')).toBeVisible();
+});
+
+test('a story is published, pinned and unpinned', async ({ openApp, server }) => {
+  const page = await openApp(await server.createMember());
+  await tapButton(page, 'Stories');
+  await tapButton(page, 'Share your story');
+  await expect(page.getByText('Every approved member can read it')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Your story' }).fill('I told my brother first.');
+  await tapButton(page, 'Publish and pin');
+
+  const story = page.getByRole('article').filter({ hasText: 'I told my brother first.' });
+  await expect(story).toContainText('Pinned on your profile');
+  await story.getByRole('button', { name: 'Post options' }).click();
+  await tapButton(page, /^Unpin from my profile/);
+  await expect(story).not.toContainText('Pinned on your profile');
+});
+
+test('an ad follows every 8th post across pages, and the feed is cached offline', async ({
+  openApp,
+  server,
+}) => {
+  const member = await server.createMember();
+  for (let position = 25; position > 0; position -= 1) {
+    await member.api.call(endpoints.createPost, { scope: 'profile', text: `Entry ${position}.` });
+  }
+  const page = await openApp(member, { size: { width: 390, height: 5000 } });
+  await expect(page.getByRole('article')).toHaveCount(25);
+  const cellsWithAd = page.getByRole('complementary', { name: 'Ad' }).locator('..');
+  await expect
+    .poll(async () => (await cellsWithAd.getByText(/^Entry/).allTextContents()).sort())
+    .toEqual(['Entry 16.', 'Entry 24.', 'Entry 8.']);
+
+  await waitForPersistedText(page, 'Entry 1.');
+  await setPreviewControls(page, { isOffline: true });
+  await page.reload();
+  await expect(page.getByText('Entry 1.')).toBeVisible();
+});
+
+test('a moderator previews, saves and deletes an ad', async ({ openApp, server }) => {
+  const page = await openApp(await server.createMember({ role: 'moderator' }));
+  await openDrawerEntry(page, 'Moderator console');
+  await tapButton(page, 'Ads');
+  await tapButton(page, 'New ad');
+  for (const [name, value] of Object.entries({
+    Headline: 'Winter sale',
+    Advertiser: 'Books',
+    Text: 'Half price',
+    Link: 'https://books.example',
+  })) {
+    await page.getByRole('textbox', { name }).fill(value);
+  }
+  await expect(page.getByRole('complementary', { name: 'Ad' })).toContainText('Winter sale');
+  await tapButton(page, 'Save');
+  await tapButton(page, /Winter sale.*Running/);
+  await tapButton(page, 'Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('No ads yet')).toBeVisible();
+});
