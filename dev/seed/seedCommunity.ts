@@ -5,6 +5,7 @@ import type { SeedContext, Seeder } from './seedContext';
 import { createSeedMembers, seedFollows } from './seedMembers';
 import { seedVisits } from './seedVisits';
 import { seedPosts } from './seedPosts';
+import { seedModeration } from './seedModeration';
 
 const SEEDERS: Seeder[] = [
   // In order: a seeder can use what the earlier ones created.
@@ -12,6 +13,7 @@ const SEEDERS: Seeder[] = [
   seedVisits,
   seedPosts,
   seedChats,
+  seedModeration,
 ];
 
 export async function seedCommunity(server: LocalServer): Promise<void> {
