@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import { createStyles } from '@/theme';
 
 const MIN_TWO_PANE_WIDTH = 760;
@@ -38,6 +39,7 @@ export function ListDetailScreen({
   const isListReplaced = detail !== null && !hasTwoPanes;
   const secondPane = detail ?? (hasTwoPanes ? placeholder : undefined);
 
+  useScreenshotBlocking();
   usePreventRemove(isListReplaced, ({ data: { action } }) =>
     ['GO_BACK', 'POP'].includes(action.type) ? onCloseDetail() : navigation.dispatch(action),
   );

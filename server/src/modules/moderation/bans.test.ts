@@ -130,3 +130,13 @@ test('allows one appeal per ban, shows why it was declined, and lifts the ban wh
   expect((await member.api.call(endpoints.getMe)).status).toBe('approved');
   expect(await moderator.api.listAll(endpoints.listQueuedAppeals)).toEqual([]);
 });
+
+test("dismisses a banned member's reports, except those about the banning moderator", async () => {
+  const [reporter, target] = await createMembers(2);
+  const reportedModerator = await server.createMember({ role: 'moderator' });
+  await sendReport(reporter, 'user', target);
+  await sendReport(reporter, 'user', reportedModerator);
+  await reportedModerator.api.call(endpoints.banMember, { memberId: reporter.id, reason: 'Spam' });
+  expect(await findCase(target)).toBeUndefined();
+  expect(await findCase(reportedModerator)).toMatchObject({ reportCount: 1 });
+});

@@ -29,7 +29,12 @@ export async function applyBan(
   }
   await setMemberStatus(transaction, memberId, 'banned', reason);
   disconnectAccount(transaction, memberId);
-  await closeReports(transaction, { reporterId: memberId }, 'dismissed');
+  // A moderator must not dismiss a report about themselves by banning its reporter.
+  await closeReports(
+    transaction,
+    { reporterId: memberId, excludedOwnerId: transaction.viewer.id },
+    'dismissed',
+  );
   // Cases about the member's content stay open: an unban would publish that content again.
   const profileCaseId = await findOpenProfileCaseId(transaction, memberId);
   if (profileCaseId) {

@@ -55,12 +55,12 @@ export async function findIdenticalReport(
 
 /** Returns the open case of the target, which it creates if there is none. */
 export async function upsertOpenCase(
-  { db, clock }: ServerContext,
-  values: Omit<ReportCaseRow, 'id' | 'state' | 'createdAt'>,
+  { db }: ServerContext,
+  values: Omit<ReportCaseRow, 'id' | 'state'>,
 ): Promise<ReportCaseRow> {
   const [reportCase] = await db
     .insert(reportCases)
-    .values({ ...values, createdAt: clock.now() })
+    .values(values)
     .onConflictDoUpdate({
       target: [reportCases.targetId, reportCases.targetType],
       targetWhere: sql`${reportCases.state} = 'open'`,
@@ -71,14 +71,11 @@ export async function upsertOpenCase(
 }
 
 export async function insertReport(
-  { db, clock }: ServerContext,
-  values: Omit<ReportRow, 'id' | 'state' | 'createdAt'>,
+  { db }: ServerContext,
+  values: Omit<ReportRow, 'id' | 'state'>,
   evidence: NewEvidence[],
 ): Promise<ReportRow> {
-  const rows = await db
-    .insert(reports)
-    .values({ ...values, createdAt: clock.now() })
-    .returning();
+  const rows = await db.insert(reports).values(values).returning();
   const report = requireFound(rows[0]);
   await db
     .insert(reportEvidence)
@@ -107,7 +104,7 @@ export async function countEffectiveReporters(
   return row?.reporterCount ?? 0;
 }
 
-export type ReportFilter = { caseId: string } | { reporterId: string };
+export type ReportFilter = { caseId: string } | { reporterId: string; excludedOwnerId: string };
 
 /** Closes the open reports that match `filter` and erases their notes. */
 export function updateOpenReports(
@@ -118,7 +115,8 @@ export function updateOpenReports(
   const condition =
     'caseId' in filter
       ? eq(reports.caseId, filter.caseId)
-      : eq(reports.reporterId, filter.reporterId);
+      : sql`${reports.reporterId} = ${filter.reporterId}
+          and ${reportCases.ownerId} is distinct from ${filter.excludedOwnerId}`;
   return db
     .update(reports)
     .set({ state, note: '' })

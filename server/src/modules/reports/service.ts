@@ -43,6 +43,7 @@ async function fileReport(
   if (ownerId === viewer.id) {
     throw new InvalidFieldError('targetId', "must not be the viewer or the viewer's content");
   }
+  const createdAt = transaction.clock.now();
   const isUrgent = URGENT_REPORT_REASONS.includes(reason);
   const reportCase = await upsertOpenCase(transaction, {
     targetType,
@@ -50,6 +51,7 @@ async function fileReport(
     ownerId,
     isOwnerWithheld,
     isUrgent,
+    createdAt,
   });
   const subject = getReportSubject(reportCase);
   const report = await insertReport(
@@ -61,6 +63,7 @@ async function fileReport(
       isReporterApproved: status === 'approved',
       reason,
       note,
+      createdAt,
     },
     evidence,
   );
