@@ -1,4 +1,5 @@
 import { endpoints } from '@carnation/contract';
+import { CITY_IDS } from '../dev/seed/cityIds';
 import { createPostFixtures } from '../dev/testing/postFixtures';
 import {
   openDrawerEntry,
@@ -60,6 +61,21 @@ test('a post is published, liked, commented on, edited and deleted', async ({
     .getByRole('button', { name: 'Delete' })
     .click();
   await expect(authorPage.getByText('Make this feed yours')).toBeVisible();
+});
+
+test('an empty feed suggests members, and a follow fills it', async ({ openApp, server }) => {
+  const options = { cityId: CITY_IDS.montevideo };
+  const author = await server.createMember(options);
+  await createPostFixtures(server).createPost(author, { text: 'Hola a todos' });
+  const page = await openApp(await server.createMember(options));
+  await tapButton(page, 'See posts in Montevideo');
+  await expect(page.getByText('Hola a todos')).toBeVisible();
+  await page.getByRole('radio', { name: 'Following' }).click();
+  await expect(page.getByText('Hola a todos')).toBeHidden();
+  await tapButton(page, new RegExp(`^Follow.*${author.displayName}`));
+  await expect(page.getByText('Hola a todos')).toBeVisible();
+  await tapButton(page, 'Hide suggestions');
+  await expect(page.getByText('Make this feed yours')).toBeHidden();
 });
 
 test('a story is published, pinned and unpinned', async ({ openApp, server }) => {

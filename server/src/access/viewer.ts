@@ -26,7 +26,8 @@ export interface MemberViewer extends AccountViewer {
 // The predicates in this directory are constants that refer to the viewer through these
 // placeholders, so that any query that uses them can be prepared.
 export const viewerId = sql<string>`${sql.placeholder('viewerId')}::uuid`;
-export const isViewerApproved = sql<boolean>`${sql.placeholder('isViewerApproved')}::boolean`;
+/** A subquery, because PostgreSQL replans every execution if the bare value lets it drop branches. */
+export const isViewerApproved = sql<boolean>`(select ${sql.placeholder('isViewerApproved')}::boolean)`;
 
 export type ViewerParams = { viewerId: string; isViewerApproved: boolean };
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { PostListQuery } from '@/api/posts';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { FollowSuggestions } from '@/components/members/FollowSuggestions';
 import { createStyles } from '@/theme';
 
 interface FeedIntroductionProps {
@@ -43,6 +44,7 @@ export function FeedIntroduction({
         action={{ label: t('feed.home.browseCity', { city: cityName }), onPress: onBrowseCity }}
         style={styles.banner}
       />
+      <FollowSuggestions />
       {!isFeedEmpty && (
         <Button
           label={t('feed.home.hideSuggestions')}
