@@ -28,6 +28,26 @@ async function confirmDialog(page: Page, title: RegExp, label: string) {
     .click();
 }
 
+async function searchMember(page: Page, { displayName }: Pick<ChatSide, 'displayName'>) {
+  await openTab(page, 'Members');
+  const response = page.waitForResponse(/\/members\?.*query=/);
+  await page.getByRole('searchbox').fill(displayName);
+  await response;
+  return page.getByRole('button', { name: displayName });
+}
+
+test('acceptance 3: a pending member who taps Message is told that the profile is under review', async ({
+  openApp,
+  server,
+}) => {
+  const member = await server.createMember();
+  const page = await openApp(await server.createMember({ status: 'pending' }));
+  await (await searchMember(page, member)).click();
+  await tapButton(page, 'Message');
+  await expect(getText(page, /^Your profile is under review\. You can do this/)).toBeVisible();
+  await expect(getComposer(page)).toHaveCount(0);
+});
+
 test('acceptance 7: a premium sender sees a read tick until the reader turns receipts off', async ({
   openApp,
   server,
@@ -54,6 +74,32 @@ test('acceptance 7: a premium sender sees a read tick until the reader turns rec
     0,
   );
   expect((await sender.listMessages())[1]?.readAt).toBeNull();
+});
+
+test('acceptance 9: a blocked member cannot find the blocker, and their chat is unavailable', async ({
+  openApp,
+  server,
+}) => {
+  const [blocker, blocked] = await createChatPair(server);
+  await blocker.sendText('Goodbye');
+  const [blockerPage, blockedPage] = [await openApp(blocker), await openApp(blocked)];
+  await openThread(blockedPage, blocker);
+  await expect(getComposer(blockedPage)).toBeVisible();
+  await openThread(blockerPage, blocked);
+  await tapButton(blockerPage, 'More options');
+  await tapButton(blockerPage, 'Block');
+  await confirmDialog(blockerPage, /^Block/, 'Block');
+
+  await expect(
+    blockedPage.getByRole('heading', { name: 'This conversation is unavailable' }),
+  ).toBeVisible();
+  await expect(getComposer(blockedPage)).toHaveCount(0);
+  await expect(getText(blockedPage, blocker.displayName)).toHaveCount(0);
+  for (const label of ['Report', 'Spam or scam', 'Send report', 'Done', 'Back']) {
+    await tapButton(blockedPage, label);
+  }
+  await searchMember(blockedPage, blocker);
+  await expect(getText(blockedPage, 'No members found')).toBeVisible();
 });
 
 test('acceptance 11: a message sent offline is pending, and is delivered on reconnect', async ({

@@ -10,7 +10,9 @@ export function useScreenshotBlocking(): void {
     useCallback(() => {
       // Both calls reject while the app has no window.
       screenProtection.blockScreenshots(key).catch(() => undefined);
-      return () => void screenProtection.allowScreenshots(key).catch(() => undefined);
+      return () => {
+        screenProtection.allowScreenshots(key).catch(() => undefined);
+      };
     }, [screenProtection, key]),
   );
 }

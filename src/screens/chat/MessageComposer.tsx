@@ -10,20 +10,16 @@ import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
-import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
+import { PillInput } from '@/components/PillInput';
 import { useFormat } from '@/hooks/useFormat';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
-import { useTextInputDefaults } from '@/hooks/useTextInputDefaults';
 import type { ChatClient } from '@/services/chat/chatClient';
 import type { LocalPhoto } from '@/services/photoPicker';
 import { createStyles } from '@/theme';
-
-/** More than the input shows at its greatest height. */
-const MAX_MEASURED_LENGTH = 400;
 
 interface MessageComposerProps {
   client: ChatClient;
@@ -36,7 +32,6 @@ export const MessageComposer = memo(
     const { t } = useTranslation();
     const styles = useStyles();
     const { formatNumber } = useFormat();
-    const inputDefaults = useTextInputDefaults();
     const [text, setText] = useState(() => client.getDraft(conversationId));
     const [localPhoto, setLocalPhoto] = useState<LocalPhoto>();
     const [errorText, setErrorText] = useState('');
@@ -93,21 +88,11 @@ export const MessageComposer = memo(
             label={t('chat.composer.addPhoto')}
             onPress={picker.openMenu}
           />
-          <View style={styles.field}>
-            {/* An invisible copy of the text gives the input the same height on every platform. */}
-            <AppText aria-hidden style={[styles.input, styles.sizer]}>
-              {`${text.slice(0, MAX_MEASURED_LENGTH)}\u200b`}
-            </AppText>
-            <TextInput
-              {...inputDefaults}
-              multiline
-              aria-label={t('chat.composer.placeholder')}
-              placeholder={t('chat.composer.placeholder')}
-              value={text}
-              onChangeText={changeText}
-              style={[styles.input, StyleSheet.absoluteFill]}
-            />
-          </View>
+          <PillInput
+            label={t('chat.composer.placeholder')}
+            value={text}
+            onChangeText={changeText}
+          />
           <IconButton
             icon={Send}
             variant="filled"
@@ -124,7 +109,7 @@ export const MessageComposer = memo(
   },
 );
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing, typography }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   composer: {
     gap: spacing.sm,
     paddingHorizontal: 6,
@@ -135,22 +120,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing, typography }) =
   attachment: { flexDirection: 'row', paddingHorizontal: 10 },
   attachedPhoto: { width: 88, height: 88, borderRadius: radii.tile },
   controls: { flexDirection: 'row', alignItems: 'flex-end' },
-  field: {
-    flex: 1,
-    maxHeight: 130,
-    overflow: 'hidden',
-    borderRadius: sizes.touchTarget / 2,
-    backgroundColor: colors.field,
-  },
-  input: {
-    ...typography.body,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-    borderRadius: sizes.touchTarget / 2,
-    color: colors.text,
-    textAlignVertical: 'top',
-  },
-  sizer: { opacity: 0 },
   sendButton: { marginHorizontal: 10 },
 }));

@@ -52,7 +52,7 @@ export function startSynchronizer(context: ChatContext, cache: ThreadCache): Syn
 
   function scheduleRetry(): void {
     if (!timers.has('retry')) {
-      timers.start('retry', getRetryDelayMs(retryCount), () => void synchronizeAll());
+      timers.start('retry', getRetryDelayMs(retryCount), () => synchronizeAll());
       retryCount += 1;
     }
   }
@@ -142,7 +142,7 @@ export function startSynchronizer(context: ChatContext, cache: ThreadCache): Syn
       const latestById = new Map(items.map(conversation => [conversation.id, conversation]));
       ids
         .filter(id => failedIds.has(id) || isBehind(cache.getThread(id), latestById.get(id)))
-        .forEach(id => void synchronizeThread(id));
+        .forEach(id => synchronizeThread(id));
     } catch {
       scheduleRetry();
     }
@@ -150,7 +150,7 @@ export function startSynchronizer(context: ChatContext, cache: ThreadCache): Syn
 
   function refreshOpenThreads(): void {
     if (socket.connected) {
-      cache.getOpenIds().forEach(id => void synchronizeThread(id));
+      cache.getOpenIds().forEach(id => synchronizeThread(id));
     }
     timers.start('refresh', REFRESH_INTERVAL_MS, refreshOpenThreads);
   }

@@ -168,7 +168,9 @@ describe('message.send', () => {
   test('publishes each message once, and marks the first unread one of each side', async () => {
     const created: DomainEvents['messages.created']['messages'] = [];
     server.context.subscriptions.push({
-      'messages.created': (_, event) => void created.push(...event.messages),
+      'messages.created': (_, event) => {
+        created.push(...event.messages);
+      },
     });
     const [sam, malik] = await createChatPair(server);
     const clientId = randomUUID();
