@@ -93,7 +93,7 @@ export const seedModeration: Seeder = async ({ server, getMember, setMinutesAgo 
 
   const kenji = getMember('Kenji');
   const [currentPhoto] = (await kenji.api.call(endpoints.getMe)).photos;
-  const { url: photoUrl } = await kenji.createUpload(await renderAvatar('Kenji after a haircut'));
+  const { url: photoUrl } = await kenji.createUpload(await renderAvatar('Not Kenji'));
   if (currentPhoto) {
     await kenji.api.call(endpoints.replaceProfilePhoto, { id: currentPhoto.id, photoUrl });
   }

@@ -1,4 +1,5 @@
 import type { ImageProps } from 'expo-image';
+import type { ImageProps } from 'expo-image';
 import type { Photo } from '@carnation/contract';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -17,6 +18,7 @@ interface PhotoViewerProps extends Pick<ImageProps, 'cachePolicy'> {
   photo: Photo | null;
   /** The accessible description of the photo. */
   label?: string;
+  cachePolicy?: ImageProps['cachePolicy'];
   onClose: () => void;
 }
 
@@ -42,6 +44,7 @@ export function PhotoViewer({
             label={label || t('common.photo')}
             cachePolicy={cachePolicy}
             contentFit="contain"
+            cachePolicy={cachePolicy}
             style={styles.photo}
           />
         </ZoomableView>

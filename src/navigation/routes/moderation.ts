@@ -6,6 +6,7 @@ import { AuditLogScreen } from '@/screens/moderation/records/AuditLogScreen';
 import { MemberHistoryScreen } from '@/screens/moderation/records/MemberHistoryScreen';
 import { MemberLookUpScreen } from '@/screens/moderation/records/MemberLookUpScreen';
 import { PageVerificationScreen } from '@/screens/moderation/records/PageVerificationScreen';
+import { ReportCaseScreen } from '@/screens/moderation/records/ReportCaseScreen';
 import type { AreaRoutes } from '../types';
 
 export type ModerationParamList = {
@@ -14,6 +15,7 @@ export type ModerationParamList = {
   MemberLookUp: undefined;
   MemberHistory: { memberId: string };
   PageVerification: undefined;
+  ReportCase: { caseId: string };
   AuditLog: undefined;
   Banned: undefined;
 };
@@ -26,6 +28,7 @@ export const moderationRoutes: AreaRoutes = {
     MemberHistory: { component: MemberHistoryScreen, isModeratorOnly: true },
     PageVerification: { component: PageVerificationScreen, isModeratorOnly: true },
     AuditLog: { component: AuditLogScreen, isModeratorOnly: true },
+    ReportCase: { component: ReportCaseScreen, isModeratorOnly: true },
     Banned: { component: BannedScreen },
   },
 };

@@ -178,3 +178,10 @@ test.each(['Zephyrin', 'Z(e)*[p+', '王小明'])(
     expect((await target.api.call(endpoints.getMe)).statusReason).toBe('Insulted … twice');
   },
 );
+
+test("a report of a comment does not single out the page's owner among the commenters", async () => {
+  const [owner, reporter] = await createMembers(2);
+  const { id } = await createPost(owner, await createPage(owner));
+  const comment = await owner.api.call(endpoints.createComment, { id, text: 'See you there' });
+  expect((await sendReport(reporter, 'comment', comment)).body.blockableMemberId).toBe(owner.id);
+});

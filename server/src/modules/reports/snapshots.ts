@@ -78,11 +78,9 @@ const SNAPSHOT_READERS: Record<ReportTargetType, SnapshotReader> = {
     };
   },
   async comment(context, id) {
-    const { authorId, postId, text, createdAt } = await requireVisibleComment(context, id);
-    const post = await requireVisiblePost(context, postId);
+    const { authorId, text, createdAt } = await requireVisibleComment(context, id);
     return {
       ownerId: authorId,
-      isOwnerWithheld: post.scope === 'page' && post.authorId === authorId,
       evidence: [{ text, publishedAt: createdAt }],
     };
   },

@@ -42,7 +42,10 @@ function ReportCard({
   );
 }
 
-export function ReportCaseReview({ item, onSettled }: QueueDetailProps<ReportCase>): ReactElement {
+export function ReportCaseReview({
+  item,
+  onSettled,
+}: QueueDetailProps<Pick<ReportCase, 'id'>>): ReactElement {
   const { t } = useTranslation();
   const query = useReportCase(item.id);
   if (!query.data) {

@@ -11,7 +11,7 @@ interface ReviewPhotoProps {
   label: string;
 }
 
-/** Never cropped, because a moderator must see every part of the photo. */
+/** Uncropped, so that no part escapes review, and never written to the moderator's disk cache. */
 export function ReviewPhoto({ photo, label }: ReviewPhotoProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -23,9 +23,10 @@ export function ReviewPhoto({ photo, label }: ReviewPhotoProps): ReactElement {
         onPress={() => setIsEnlarged(true)}
         style={styles.frame}
       >
-        <RemotePhoto photo={photo} contentFit="contain" style={styles.photo} />
+        <RemotePhoto photo={photo} contentFit="contain" cachePolicy="memory" style={styles.photo} />
       </AppPressable>
       <PhotoViewer
+        cachePolicy="memory"
         photo={isEnlarged ? photo : null}
         label={label}
         onClose={() => setIsEnlarged(false)}

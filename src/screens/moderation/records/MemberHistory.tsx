@@ -8,6 +8,7 @@ import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { QueryFallback } from '@/components/QueryView';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { BanButton } from '../decisions/BanButton';
 import { DecisionBar } from '../decisions/DecisionBar';
 import { UnbanButton } from '../decisions/UnbanButton';
@@ -17,6 +18,7 @@ import { MemberOverview } from './MemberOverview';
 
 export function MemberHistory({ memberId }: { memberId: string }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const me = useMe();
   const query = useModeratedMember(memberId);
   const reportCases = useMemberReportCases(memberId);
@@ -57,7 +59,16 @@ export function MemberHistory({ memberId }: { memberId: string }): ReactElement 
           header={header}
           onRefresh={query.refetch}
           getKey={reportCase => reportCase.id}
-          renderItem={reportCase => <ReportCaseRow reportCase={reportCase} />}
+          renderItem={reportCase => (
+            <ReportCaseRow
+              reportCase={reportCase}
+              onPress={
+                reportCase.state === 'open'
+                  ? () => navigation.push('ReportCase', { caseId: reportCase.id })
+                  : undefined
+              }
+            />
+          )}
           empty={<EmptyState icon={Flag} title={t('moderation.members.noReports')} />}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import { CENTERED_COLUMN } from '../ListDetailScreen';
 
 export function RecordScreen({
@@ -10,6 +11,7 @@ export function RecordScreen({
   title: string;
   children: ReactNode;
 }): ReactElement {
+  useScreenshotBlocking();
   return (
     <Screen header={<ScreenHeader title={title} />} contentStyle={CENTERED_COLUMN}>
       {children}
