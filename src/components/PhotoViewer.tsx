@@ -1,5 +1,4 @@
 import type { ImageProps } from 'expo-image';
-import type { ImageProps } from 'expo-image';
 import type { Photo } from '@carnation/contract';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -18,7 +17,6 @@ interface PhotoViewerProps extends Pick<ImageProps, 'cachePolicy'> {
   photo: Photo | null;
   /** The accessible description of the photo. */
   label?: string;
-  cachePolicy?: ImageProps['cachePolicy'];
   onClose: () => void;
 }
 
@@ -44,7 +42,6 @@ export function PhotoViewer({
             label={label || t('common.photo')}
             cachePolicy={cachePolicy}
             contentFit="contain"
-            cachePolicy={cachePolicy}
             style={styles.photo}
           />
         </ZoomableView>

@@ -39,7 +39,7 @@ test('a ban from a report removes the content for good and publishes its events'
     Object.fromEntries(
       ['report.created', 'report.decided', 'member.visibilityChanged'].map(name => [
         name,
-        (_context, event) => void events.push({ name, ...event }),
+        (_context, event) => events.push({ name, ...event }),
       ]),
     ),
   );
