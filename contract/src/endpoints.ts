@@ -3,6 +3,7 @@ import { articleEndpoints } from './areas/articles';
 import { adEndpoints } from './areas/ads';
 import { authEndpoints } from './areas/auth';
 import { chatEndpoints } from './areas/chat';
+import { challengeEndpoints } from './areas/challenge';
 import { cityEndpoints } from './areas/cities';
 import { memberEndpoints } from './areas/members';
 import { postEndpoints } from './areas/posts';
@@ -18,6 +19,7 @@ export const endpoints = {
   ...adEndpoints,
   ...authEndpoints,
   ...chatEndpoints,
+  ...challengeEndpoints,
   ...cityEndpoints,
   ...memberEndpoints,
   ...postEndpoints,

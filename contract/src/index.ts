@@ -30,3 +30,5 @@ export * from './rightsTexts';
 export * from './rules/text';
 export * from './socket';
 export * from './operations';
+export * from './areas/challenge';
+export * from './rules/challenge';

@@ -14,7 +14,7 @@ export function renderAvatar(seed: string): Promise<Buffer> {
   const avatar = createAvatar(openPeeps, {
     seed,
     size: AVATAR_SIZE,
-    face: ['smile', 'calm', 'smileBig', 'cute', 'cheeky'],
+    face: ['smile', 'smile', 'calm'],
     head: [
       'afro',
       'dreads2',

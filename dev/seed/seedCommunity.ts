@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@carnation/contract';
 import type { LocalServer } from '../server/localServer';
 import { seedChats } from './seedChats';
+import { seedChallenges } from './seedChallenges';
 import type { SeedContext, Seeder } from './seedContext';
 import { createSeedMembers, seedFollows } from './seedMembers';
 import { seedVisits } from './seedVisits';
@@ -10,6 +11,7 @@ import { seedModeration } from './seedModeration';
 const SEEDERS: Seeder[] = [
   // In order: a seeder can use what the earlier ones created.
   seedFollows,
+  seedChallenges,
   seedVisits,
   seedPosts,
   seedChats,

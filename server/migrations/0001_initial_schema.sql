@@ -403,6 +403,44 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "challenge_entries" (
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"challenge_id" uuid NOT NULL,
+	"answer" text NOT NULL,
+	"points" integer NOT NULL,
+	"streak" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "challenge_entries_member_id_date_pk" PRIMARY KEY("member_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"date" date NOT NULL,
+	"prompt" jsonb NOT NULL,
+	"choices" text[],
+	"correct_answer" text,
+	"points" integer NOT NULL,
+	CONSTRAINT "challenges_date_unique" UNIQUE("date")
+);
+--> statement-breakpoint
+CREATE TABLE "score_buckets" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"board" text NOT NULL,
+	"points" integer NOT NULL,
+	"score_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "scores" (
+	"member_id" uuid NOT NULL,
+	"board" text NOT NULL,
+	"points" integer NOT NULL,
+	"negated_points" integer GENERATED ALWAYS AS (-points) STORED NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"bucket_id" bigint NOT NULL,
+	CONSTRAINT "scores_member_id_board_pk" PRIMARY KEY("member_id","board")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ads" ADD CONSTRAINT "ads_photo_id_uploads_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_member_id_members_id_fk" FOREIGN KEY ("first_member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -466,6 +504,10 @@ ALTER TABLE "report_evidence" ADD CONSTRAINT "report_evidence_report_id_reports_
 ALTER TABLE "report_evidence" ADD CONSTRAINT "report_evidence_photo_id_uploads_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_report_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."report_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_members_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_entries" ADD CONSTRAINT "challenge_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_entries" ADD CONSTRAINT "challenge_entries_challenge_id_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."challenges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scores" ADD CONSTRAINT "scores_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scores" ADD CONSTRAINT "scores_bucket_id_score_buckets_id_fk" FOREIGN KEY ("bucket_id") REFERENCES "public"."score_buckets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_moderator_index" ON "accounts" USING btree ("id") WHERE "accounts"."role" = 'moderator';--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "ads_created_index" ON "ads" USING btree ("created_at","id");--> statement-breakpoint
@@ -543,4 +585,8 @@ CREATE INDEX "report_cases_owner_index" ON "report_cases" USING btree ("owner_id
 CREATE INDEX "report_evidence_photo_index" ON "report_evidence" USING btree ("photo_id") WHERE "report_evidence"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "reports_case_index" ON "reports" USING btree ("case_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id","subject_id");--> statement-breakpoint
-CREATE INDEX "reports_open_subject_index" ON "reports" USING btree ("subject_id") WHERE "reports"."state" = 'open';
+CREATE INDEX "reports_open_subject_index" ON "reports" USING btree ("subject_id") WHERE "reports"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "challenge_entries_challenge_index" ON "challenge_entries" USING btree ("challenge_id");--> statement-breakpoint
+CREATE INDEX "score_buckets_board_index" ON "score_buckets" USING btree ("board","points","id");--> statement-breakpoint
+CREATE INDEX "scores_rank_index" ON "scores" USING btree ("board","negated_points","sequence");--> statement-breakpoint
+CREATE INDEX "scores_bucket_index" ON "scores" USING btree ("bucket_id","sequence");

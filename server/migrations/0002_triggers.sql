@@ -101,3 +101,5 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER derive_member_avatar AFTER INSERT OR UPDATE OR DELETE ON profile_photos
 FOR EACH ROW EXECUTE FUNCTION derive_member_avatar();
+--> statement-breakpoint
+CALL create_counter('score_buckets', 'score_count', 'scores', 'bucket_id');

@@ -18,6 +18,7 @@ export const ERROR_STATUSES = {
   moderator_required: 403,
   premium_required: 403,
   owner_required: 403,
+  challenge_closed: 403,
   membership_required: 403,
   birth_date_locked: 403,
   photo_limit_reached: 403,
@@ -26,6 +27,8 @@ export const ERROR_STATUSES = {
   not_found: 404,
 
   conflict: 409,
+  already_answered: 409,
+  challenge_has_entries: 409,
   already_decided: 409,
   review_outdated: 409,
   already_appealed: 409,

@@ -4,6 +4,7 @@ import { articlesModule } from './articles';
 import { adsModule } from './ads';
 import { authModule } from './auth';
 import { chatModule } from './chat';
+import { challengeModule } from './challenge';
 import { citiesModule } from './cities';
 import { postsModule } from './posts';
 import { membersModule } from './members';
@@ -23,6 +24,7 @@ export const serverModules: ServerModule[] = [
   uploadsModule,
   accountModule,
   relationsModule,
+  challengeModule,
   membersModule,
   reportsModule,
   moderationModule,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReviewBanner } from '@/components/ReviewBanner';
 import { createStyles } from '@/theme';
+import { ChallengeBanner } from '../challenge/ChallengeBanner';
 
 /** Each banner renders nothing when it does not apply. */
 export function HomeBanners(): ReactElement {
@@ -9,6 +10,7 @@ export function HomeBanners(): ReactElement {
   return (
     <View style={styles.banners}>
       <ReviewBanner />
+      <ChallengeBanner />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import Flame from 'lucide-react-native/icons/flame';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Scale from 'lucide-react-native/icons/scale';
@@ -40,5 +41,6 @@ export const CONSOLE_SECTIONS: ConsoleSection[] = [
   { group: 'records', route: 'AuditLog', titleKey: 'moderation.audit.title', icon: ScrollText },
   { group: 'content', route: 'RightsCountries', titleKey: 'rights.editor.title', icon: Scale },
   { group: 'content', route: 'Articles', titleKey: 'rights.articles.title', icon: Newspaper },
+  { group: 'content', route: 'ChallengeSchedule', titleKey: 'challenge.editor.title', icon: Flame },
   { group: 'content', route: 'AdList', titleKey: 'feed.ads.title', icon: Megaphone },
 ];

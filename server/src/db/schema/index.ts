@@ -13,3 +13,4 @@ export * from './search';
 export * from './uploads';
 export * from './visits';
 export * from './moderation';
+export * from './challenge';

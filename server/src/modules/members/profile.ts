@@ -4,6 +4,7 @@ import { isPremiumActive } from '../../access/premium';
 import type { RequestContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
 import { toPhoto } from '../../storage/photoUrls';
+import { findRanking } from '../challenge/scoreRepository';
 import { getCity } from '../cities/directory';
 import { getSearchOrigin, toNearbyMember } from './nearbyMember';
 import { findVisibleProfile } from './profileRepository';
@@ -35,5 +36,5 @@ export async function getMember(
 ): Promise<MemberProfile> {
   const row = requireFound(await findVisibleProfile(context, id));
   await recordVisit(context, id);
-  return toMemberProfile(context, row, null);
+  return toMemberProfile(context, row, (await findRanking(context, id))?.rank ?? null);
 }

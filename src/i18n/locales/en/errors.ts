@@ -26,6 +26,9 @@ export const errors = {
 
     not_found: 'This isn’t available.',
 
+    already_answered: 'You’ve already answered today’s challenge.',
+    challenge_has_entries: 'Members have answered this challenge, so it can’t be changed.',
+    challenge_closed: 'That challenge has ended. A new one is ready for you.',
     conflict: 'Something changed in the meantime. Refresh and try again.',
     already_decided: 'Another moderator has already decided this.',
     review_outdated: 'This changed while you were reviewing it. Please take another look.',

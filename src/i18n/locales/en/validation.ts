@@ -1,4 +1,6 @@
 export const validation = {
+  distinctChoices: 'Enter at least two different choices.',
+  notAChoice: 'The correct answer must be one of the choices.',
   required: 'Fill this in to continue.',
   choiceRequired: 'Choose one to continue.',
   invalid: 'Check this and try again.',
