@@ -1,4 +1,4 @@
-import { endpoints } from '@carnation/contract';
+import { DAY_MS, endpoints } from '@carnation/contract';
 import type { Page } from '@playwright/test';
 import { createChatPair } from '../dev/testing/chatActions';
 import type { ChatSide } from '../dev/testing/chatActions';
@@ -178,6 +178,25 @@ test('two members exchange texts and a photo, unsend, set a lifetime and clear',
   await expect(getText(malikPage, 'No chats yet')).toBeVisible();
   await expect(malikPage.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
   await expect(samPage.getByRole('button', { name: 'Open the photo' })).toBeVisible();
+});
+
+test('an expired message leaves the stored chat list of a phone that is offline', async ({
+  openApp,
+  server,
+}) => {
+  const [sam, malik] = await createChatPair(server);
+  await sam.api.call(endpoints.setMessageLifetime, { id: sam.conversationId, lifetimeHours: 24 });
+  await malik.sendText('Door code 4711');
+  const page = await openApp(sam);
+  await waitForPersistedText(page, 'Door code');
+  await setPreviewControls(page, { isOffline: true });
+  await page.clock.setSystemTime(server.clock.now().getTime() + DAY_MS);
+  await page.reload();
+  await openTab(page, 'Chats');
+  await expect(getChatRow(page, malik.displayName)).toContainText('No messages');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(sessionStorage)))
+    .not.toContain('Door code');
 });
 
 test('a long thread opens at its end, follows new messages and pages back to its start', async ({

@@ -1,4 +1,5 @@
-import { endpoints } from '@carnation/contract';
+import { endpoints, type Conversation } from '@carnation/contract';
+import { isExpired } from '@/services/chat/thread';
 import { invalidateEndpoints, patchEntity, removeEntity } from './cache';
 import {
   useEndpointMutation,
@@ -28,6 +29,15 @@ export function useUnreadMessageCount(): number {
 
 export function refreshConversations(): Promise<void> {
   return invalidateEndpoints(...SUMMARY_ENDPOINTS);
+}
+
+/** Removes each expired `lastMessage` from the cached list, which is also stored on the device. */
+export function removeExpiredPreviews(conversations: Conversation[]): void {
+  for (const { id, lastMessage } of conversations) {
+    if (lastMessage && isExpired(lastMessage, Date.now())) {
+      patchEntity([endpoints.listConversations], id, () => ({ lastMessage: null }));
+    }
+  }
 }
 
 /** A failure shows no notice: the next synchronisation of the thread repeats the request. */

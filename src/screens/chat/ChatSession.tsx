@@ -1,11 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { useThrottledCallback } from 'use-debounce';
-import { refreshConversations, useConversationList } from '@/api/chat';
+import { refreshConversations, removeExpiredPreviews, useConversationList } from '@/api/chat';
 import { callEndpoint } from '@/api/client';
 import { useMe } from '@/api/me';
 import { uploadPhoto } from '@/api/uploads';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { startChatClient } from '@/services/chat/chatClient';
+import { EXPIRY_INTERVAL_MS } from '@/services/chat/threadCache';
 import type { ChatOptions } from '@/services/chat/types';
 import { getSocket } from '@/services/realtime/socket';
 import { useServices } from '@/services/ServicesContext';
@@ -55,7 +56,14 @@ export function ChatSession(): null {
   }, [client, isPremium]);
 
   // Observed here, so that an unsent text leaves the stored list before the tab is ever opened.
-  useConversationList();
+  const pages = useConversationList().data?.pages;
+  useEffect(() => {
+    const expirePreviews = (): void => pages?.forEach(page => removeExpiredPreviews(page.items));
+    expirePreviews();
+    const interval = setInterval(expirePreviews, EXPIRY_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [pages]);
+
   const refreshList = useThrottledCallback(refreshConversations, LIST_REFRESH_INTERVAL_MS);
   useSocketEvent('connect', refreshList);
   useSocketEvent('message.ack', refreshList);

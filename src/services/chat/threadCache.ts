@@ -7,7 +7,7 @@ export const MAX_CACHED_THREAD_COUNT = 30;
 export const MAX_CACHED_MESSAGE_COUNT = 50;
 const MAX_CACHED_TEXT_LENGTH = 100_000;
 const WRITE_DELAY_MS = 200;
-const EXPIRY_INTERVAL_MS = 15_000;
+export const EXPIRY_INTERVAL_MS = 15_000;
 
 interface StoredThread {
   thread: Thread;
