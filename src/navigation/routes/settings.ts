@@ -1,3 +1,5 @@
+import { LanguageSynchronizer } from '@/screens/settings/LanguageSynchronizer';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import type { AreaRoutes } from '../types';
 
 export type SettingsParamList = {
@@ -7,5 +9,6 @@ export type SettingsParamList = {
 };
 
 export const settingsRoutes: AreaRoutes = {
-  screens: {},
+  screens: { Settings: { component: SettingsScreen } },
+  sessionComponents: [{ component: LanguageSynchronizer }],
 };

@@ -1,0 +1,88 @@
+import { useNavigationState } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import Crown from 'lucide-react-native/icons/crown';
+import Languages from 'lucide-react-native/icons/languages';
+import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '@/api/me';
+import { AppText } from '@/components/AppText';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
+import type { ScreenProps } from '@/navigation/types';
+import { useServices } from '@/services/ServicesContext';
+import { usePreferencesStore } from '@/stores/preferences';
+import { isolateBidiText } from '@/utils/formatUserText';
+import { useConfirmSignOut } from '../onboarding/useConfirmSignOut';
+import { ChoiceRow } from './ChoiceRow';
+
+const ACCOUNT_LINKS = [
+  { route: 'PrivacySettings', titleKey: 'navigation.entries.PrivacySettings', icon: ShieldCheck },
+  { route: 'NotificationSettings', titleKey: 'settings.notifications', icon: Bell },
+  { route: 'BlockedMembers', titleKey: 'settings.blockedMembers', icon: Ban },
+  { route: 'Premium', titleKey: 'navigation.entries.Premium', icon: Crown },
+] as const;
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  const { email } = useMe();
+  const { device } = useServices();
+  const { theme, language, setTheme, setLanguage } = usePreferencesStore();
+  const confirmSignOut = useConfirmSignOut();
+  const routeNames = useNavigationState(state => state.routeNames);
+  const system = t('settings.systemDefault');
+  return (
+    <Screen isScrollable header={<ScreenHeader title={t('settings.title')} />}>
+      <SettingsGroup
+        title={t('settings.groups.account')}
+        footnote={t('settings.signedInAs', { email: isolateBidiText(email) })}
+      >
+        {ACCOUNT_LINKS.filter(({ route }) => routeNames.includes(route)).map(
+          ({ route, titleKey, icon }) => (
+            <SettingsRow
+              key={route}
+              icon={icon}
+              title={t(titleKey)}
+              subtitle={t(`settings.hints.${route}`)}
+              onPress={() => navigation.navigate(route)}
+            />
+          ),
+        )}
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.groups.display')}>
+        <ChoiceRow
+          icon={SunMoon}
+          title={t('settings.theme.title')}
+          labels={{ system, light: t('settings.theme.light'), dark: t('settings.theme.dark') }}
+          value={theme}
+          onChange={setTheme}
+        />
+        <ChoiceRow
+          icon={Languages}
+          title={t('settings.language.title')}
+          footnote={t('settings.language.footnote')}
+          labels={{ system, ...LANGUAGE_NAMES }}
+          value={language}
+          onChange={setLanguage}
+        />
+      </SettingsGroup>
+      <SettingsGroup>
+        <SettingsRow
+          type="action"
+          icon={LogOut}
+          title={t('auth.signOut')}
+          onPress={confirmSignOut}
+        />
+      </SettingsGroup>
+      <AppText variant="caption" isCentered>
+        {t('settings.version', { version: device.appVersion })}
+      </AppText>
+    </Screen>
+  );
+}
