@@ -22,6 +22,7 @@ const MEMBER_LIST_ENDPOINTS = [
 const FOLLOW_DEPENDENT_ENDPOINTS = [
   endpoints.getFeed,
   endpoints.getMe,
+  endpoints.getFeed,
   endpoints.listFollowers,
   endpoints.listFollowing,
 ];

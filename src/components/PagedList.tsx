@@ -15,7 +15,7 @@ type PagedQuery<Item> = UseInfiniteQueryResult<
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'onViewableItemsChanged' | 'testID'
+  'getItemType' | 'onScroll' | 'onViewableItemsChanged' | 'testID'
 > {
   query: PagedQuery<Item>;
   renderItem: (item: Item, index: number) => ReactElement | null;

@@ -1,5 +1,5 @@
 import { POSTS_PER_AD, type Ad, type Post } from '@carnation/contract';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import type { PostListQuery } from '@/api/posts';
@@ -17,6 +17,7 @@ interface PostListProps {
   ads?: Ad[];
   hasFloatingButton?: boolean;
   onRefresh?: () => unknown;
+  onScroll?: FlashListProps<Post>['onScroll'];
   ref?: Ref<FlashListRef<Post>>;
 }
 

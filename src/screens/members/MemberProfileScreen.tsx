@@ -4,17 +4,19 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '@/api/me';
 import { useMemberProfile } from '@/api/members';
+import { useMemberPosts } from '@/api/posts';
+import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { PostList } from '@/components/posts/PostList';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UserText } from '@/components/UserText';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -61,12 +63,12 @@ interface ProfileContentProps {
 
 function ProfileContent({ member, onRefresh }: ProfileContentProps): ReactElement {
   const { t } = useTranslation();
-  const refreshControl = useRefreshControl(async () => onRefresh());
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isOwnProfile = useMe().id === member.id;
+  const posts = useMemberPosts(member.id);
   const [photoId, setPhotoId] = useState<string>();
   const [isToolbarOpaque, setIsToolbarOpaque] = useState(false);
   const coverPhoto = member.photos.find(photo => photo.id === photoId) ?? member.photos[0];
@@ -93,15 +95,19 @@ function ProfileContent({ member, onRefresh }: ProfileContentProps): ReactElemen
           </View>
         )}
       </View>
-      <ScrollView
-        refreshControl={refreshControl}
-        scrollEventThrottle={50}
+      <PostList
+        query={posts}
+        header={<ProfileHeader member={member} onPhotoChange={photo => setPhotoId(photo.id)} />}
+        empty={
+          <AppText tone="secondary" style={styles.noPosts}>
+            {t('members.profile.noPosts')}
+          </AppText>
+        }
+        onRefresh={onRefresh}
         onScroll={({ nativeEvent }) =>
           setIsToolbarOpaque(nativeEvent.contentOffset.y > height * OPAQUE_TOOLBAR_OFFSET_RATIO)
         }
-      >
-        <ProfileHeader member={member} onPhotoChange={photo => setPhotoId(photo.id)} />
-      </ScrollView>
+      />
     </Screen>
   );
 }
