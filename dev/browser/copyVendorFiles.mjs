@@ -5,6 +5,7 @@ import { cpSync } from 'node:fs';
 /** Maps a path under dev/public/vendor to its source under node_modules. */
 const VENDOR_FILES = {
   litert: '@litertjs/core/wasm',
+  'maplibre-gl-worker.mjs': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
 };
 
 const UNUSED_LITERT_BUILD_PATTERN = /litert_wasm_(jspi|threaded)_/;

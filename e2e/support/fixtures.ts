@@ -2,6 +2,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 import express from 'express';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { serveBasemap } from '../../dev/basemapMiddleware';
 import type { PreviewControls } from '../../dev/browser/services/previewControls';
 import { startTestServer, type TestServer } from '../../dev/testing/testServer';
 import { SESSION_MARKER_KEY, SESSION_TOKEN_KEY } from '../../src/services/storedSession';
@@ -45,7 +46,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   previewUrl: [
     async ({ server }, provide) => {
-      const webServer = express().use(express.static(WEB_OUTPUT_DIRECTORY)).listen(0, '127.0.0.1');
+      const webServer = express().use(express.static(WEB_OUTPUT_DIRECTORY), serveBasemap).listen(0, '127.0.0.1');
       await once(webServer, 'listening');
       const { port } = webServer.address() as AddressInfo;
       await provide(`http://127.0.0.1:${port}/?apiPort=${new URL(server.url).port}`);

@@ -5,6 +5,7 @@ import type { DeviceService } from './device';
 import type { FaceModel } from './faceModel';
 import type { FileService } from './files';
 import type { LocationService } from './location';
+import type { MapViewProps } from './map/mapView';
 import type { NetworkService } from './network';
 import type { PhotoPicker } from './photoPicker';
 import type { ScreenProtection } from './screenProtection';
@@ -25,4 +26,5 @@ export interface AppServices {
   screenProtection: ScreenProtection;
   appIcon: AppIconService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: ComponentType<MapViewProps>;
 }

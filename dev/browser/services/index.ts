@@ -1,6 +1,7 @@
 import type { AppServices } from '@/services/appServices';
 import packageJson from '../../../package.json';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserMapView } from './BrowserMapView';
 import { faceModel } from './faceModel';
 import { files } from './files';
 import { location } from './location';
@@ -35,5 +36,6 @@ export function createBrowserServices(apiUrl: string): AppServices {
       },
     },
     DateTimePicker: BrowserDateTimePicker,
+    MapView: BrowserMapView,
   };
 }

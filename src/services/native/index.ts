@@ -5,6 +5,7 @@ import { faceModel } from './faceModel';
 import { files } from './files';
 import { location } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeMapView } from './NativeMapView';
 import { createNetworkService } from './network';
 import { photoPicker } from './photoPicker';
 import { screenProtection } from './screenProtection';
@@ -24,5 +25,6 @@ export function createNativeServices(apiUrl: string): AppServices {
     screenProtection,
     appIcon,
     DateTimePicker: NativeDateTimePicker,
+    MapView: NativeMapView,
   };
 }

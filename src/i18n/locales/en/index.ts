@@ -1,4 +1,5 @@
 import { auth } from './auth';
+import { basemap } from './basemap';
 import { challenge } from './challenge';
 import { chat } from './chat';
 import { common } from './common';
@@ -23,6 +24,7 @@ import { validation } from './validation';
 
 export const en = {
   auth,
+  basemap,
   challenge,
   chat,
   common,

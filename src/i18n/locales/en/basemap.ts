@@ -1,0 +1,4 @@
+export const basemap = {
+  label: 'Map of {{cityName}}',
+  attribution: '© OpenStreetMap contributors · GeoNames',
+} as const;

@@ -1,0 +1,3 @@
+import { MAP_DIRECTORY, unpackArchives } from './archives';
+
+unpackArchives(MAP_DIRECTORY);
