@@ -24,8 +24,9 @@ test('a post is published, liked, commented on, edited and deleted', async ({
   await tapButton(authorPage, 'Add a photo');
   await pickPhoto(authorPage, 'faces/no-face.jpg');
   await authorPage.getByRole('textbox', { name: 'Photo description' }).fill('The lake');
-  await authorPage.getByRole('switch', { name: /Show on the map/ }).click();
-  await expect(authorPage.getByRole('switch', { name: /Show on the map/ })).toBeChecked();
+  await authorPage.getByRole('button', { name: /Show on the map/ }).click();
+  await tapButton(authorPage, 'Use my location');
+  await tapButton(authorPage, 'Use this spot');
   await tapButton(authorPage, 'Post');
   await expect(authorPage.getByRole('article')).toContainText(/Morning walk.*On the map/);
 

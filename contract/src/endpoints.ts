@@ -8,6 +8,7 @@ import { cityEndpoints } from './areas/cities';
 import { memberEndpoints } from './areas/members';
 import { postEndpoints } from './areas/posts';
 import { moderationEndpoints } from './areas/moderation';
+import { mapEndpoints } from './areas/map';
 import { relationEndpoints } from './areas/relations';
 import { reportEndpoints } from './areas/reports';
 import { rightsEndpoints } from './areas/rights';
@@ -24,6 +25,7 @@ export const endpoints = {
   ...memberEndpoints,
   ...postEndpoints,
   ...moderationEndpoints,
+  ...mapEndpoints,
   ...relationEndpoints,
   ...reportEndpoints,
   ...rightsEndpoints,

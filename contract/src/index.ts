@@ -32,3 +32,4 @@ export * from './socket';
 export * from './operations';
 export * from './areas/challenge';
 export * from './rules/challenge';
+export * from './areas/map';

@@ -1,10 +1,11 @@
 import type { ChatClientEvents, ChatServerEvents } from './areas/chat';
+import type { MapClientEvents, MapServerEvents } from './areas/map';
 
-export interface ServerToClientEvents extends ChatServerEvents {
+export interface ServerToClientEvents extends ChatServerEvents, MapServerEvents {
   /** Status, role, premium or a review result changed: fetch `GET /me` again. */
   'account.changed': () => void;
   /** The session was revoked. The server closes the socket next. */
   'session.ended': () => void;
 }
 
-export type ClientToServerEvents = ChatClientEvents;
+export type ClientToServerEvents = ChatClientEvents & MapClientEvents;

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@carnation/contract';
 import type { LocalServer } from '../server/localServer';
 import { seedChats } from './seedChats';
 import { seedChallenges } from './seedChallenges';
+import { seedPresence } from './seedPresence';
 import type { SeedContext, Seeder } from './seedContext';
 import { createSeedMembers, seedFollows } from './seedMembers';
 import { seedVisits } from './seedVisits';
@@ -12,6 +13,7 @@ const SEEDERS: Seeder[] = [
   // In order: a seeder can use what the earlier ones created.
   seedFollows,
   seedChallenges,
+  seedPresence,
   seedVisits,
   seedPosts,
   seedChats,

@@ -4,6 +4,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { accounts } from '@carnation/server/db/schema/index';
 import { seedCommunity } from '../seed/seedCommunity';
+import { seedPresence } from '../seed/seedPresence';
 import { ensureDatabase } from './databases';
 import { startLocalServer } from './localServer';
 import type { LocalServer } from './localServer';
@@ -37,6 +38,8 @@ export async function startDevServer({
     await mkdir(DATA_DIRECTORY);
     await seedCommunity(server);
     await writeFile(SEED_MARKER_PATH, '');
+  } else {
+    await seedPresence({ server });
   }
   return server;
 }

@@ -46,7 +46,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   previewUrl: [
     async ({ server }, provide) => {
-      const webServer = express().use(express.static(WEB_OUTPUT_DIRECTORY), serveBasemap).listen(0, '127.0.0.1');
+      const webServer = express()
+        .use(express.static(WEB_OUTPUT_DIRECTORY), serveBasemap)
+        .listen(0, '127.0.0.1');
       await once(webServer, 'listening');
       const { port } = webServer.address() as AddressInfo;
       await provide(`http://127.0.0.1:${port}/?apiPort=${new URL(server.url).port}`);

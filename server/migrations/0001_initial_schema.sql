@@ -13,6 +13,7 @@ CREATE TYPE "public"."follow_target_type" AS ENUM('user', 'page', 'group');--> s
 CREATE TYPE "public"."report_reason" AS ENUM('fake_profile', 'underage', 'harassment', 'hate', 'outing', 'blackmail', 'sexual_content', 'spam', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_state" AS ENUM('open', 'actioned', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."report_target_type" AS ENUM('user', 'photo', 'post', 'comment', 'message', 'group', 'page', 'event');--> statement-breakpoint
+CREATE TYPE "public"."presence_activity" AS ENUM('coffee', 'drinks', 'sightseeing', 'sports', 'chat', 'other');--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -441,6 +442,15 @@ CREATE TABLE "scores" (
 	CONSTRAINT "scores_member_id_board_pk" PRIMARY KEY("member_id","board")
 );
 --> statement-breakpoint
+CREATE TABLE "presences" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"activity" "presence_activity" NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"city_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ads" ADD CONSTRAINT "ads_photo_id_uploads_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_member_id_members_id_fk" FOREIGN KEY ("first_member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -508,6 +518,8 @@ ALTER TABLE "challenge_entries" ADD CONSTRAINT "challenge_entries_member_id_memb
 ALTER TABLE "challenge_entries" ADD CONSTRAINT "challenge_entries_challenge_id_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."challenges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scores" ADD CONSTRAINT "scores_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scores" ADD CONSTRAINT "scores_bucket_id_score_buckets_id_fk" FOREIGN KEY ("bucket_id") REFERENCES "public"."score_buckets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presences" ADD CONSTRAINT "presences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presences" ADD CONSTRAINT "presences_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_moderator_index" ON "accounts" USING btree ("id") WHERE "accounts"."role" = 'moderator';--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "ads_created_index" ON "ads" USING btree ("created_at","id");--> statement-breakpoint
@@ -589,4 +601,6 @@ CREATE INDEX "reports_open_subject_index" ON "reports" USING btree ("subject_id"
 CREATE INDEX "challenge_entries_challenge_index" ON "challenge_entries" USING btree ("challenge_id");--> statement-breakpoint
 CREATE INDEX "score_buckets_board_index" ON "score_buckets" USING btree ("board","points","id");--> statement-breakpoint
 CREATE INDEX "scores_rank_index" ON "scores" USING btree ("board","negated_points","sequence");--> statement-breakpoint
-CREATE INDEX "scores_bucket_index" ON "scores" USING btree ("bucket_id","sequence");
+CREATE INDEX "scores_bucket_index" ON "scores" USING btree ("bucket_id","sequence");--> statement-breakpoint
+CREATE INDEX "presences_city_index" ON "presences" USING btree ("city_id");--> statement-breakpoint
+CREATE INDEX "presences_expiry_index" ON "presences" USING btree ("expires_at");

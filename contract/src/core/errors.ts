@@ -5,6 +5,7 @@ export const ERROR_STATUSES = {
   invalid_input: 400,
   invalid_image: 400,
   underage: 400,
+  outside_own_city: 400,
 
   unauthenticated: 401,
   invalid_code: 401,
@@ -14,6 +15,7 @@ export const ERROR_STATUSES = {
   profile_under_review: 403,
   profile_rejected: 403,
   profile_hidden: 403,
+  profile_paused: 403,
   account_banned: 403,
   moderator_required: 403,
   premium_required: 403,

@@ -8,6 +8,7 @@ import { challengeModule } from './challenge';
 import { citiesModule } from './cities';
 import { postsModule } from './posts';
 import { membersModule } from './members';
+import { mapModule } from './map';
 import { premiumModule } from './premium';
 import { moderationModule } from './moderation';
 import { relationsModule } from './relations';
@@ -25,6 +26,7 @@ export const serverModules: ServerModule[] = [
   accountModule,
   relationsModule,
   challengeModule,
+  mapModule,
   membersModule,
   reportsModule,
   moderationModule,

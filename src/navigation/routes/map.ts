@@ -1,7 +1,9 @@
+import { MapScreen } from '@/screens/map/MapScreen';
 import type { AreaRoutes } from '../types';
 
 export type MapParamList = Record<never, never>;
 
 export const mapRoutes: AreaRoutes = {
   screens: {},
+  tabs: { Map: { component: MapScreen } },
 };

@@ -1,10 +1,11 @@
 import type { TodayChallenge } from '@carnation/contract';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GradientCard } from '@/components/GradientCard';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { createStyles } from '@/theme';
 
 interface ChallengeStatsProps {
@@ -22,13 +23,9 @@ export function ChallengeStats({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormat();
-  const [nowMs, setNowMs] = useState(Date.now);
+  const nowMs = useNow(1000);
   const hasEnded = nowMs >= deadlineMs;
 
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
   useEffect(() => {
     if (hasEnded) {
       onDeadline();

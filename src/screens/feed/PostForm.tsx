@@ -22,7 +22,7 @@ import { usePhotoAttachment } from '@/hooks/usePhotoAttachment';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { DestinationField, type Destination } from './DestinationField';
-import { PositionSwitch } from './PositionSwitch';
+import { PostPositionField } from './PostPositionField';
 
 const postFormSchema = z.object({
   text: postTextSchema,
@@ -120,7 +120,9 @@ export function PostForm({ post, initialDestination }: PostFormProps): ReactElem
         <Controller
           control={control}
           name="position"
-          render={({ field }) => <PositionSwitch value={field.value} onChange={field.onChange} />}
+          render={({ field }) => (
+            <PostPositionField value={field.value} onChange={field.onChange} />
+          )}
         />
       )}
     </Screen>

@@ -35,7 +35,7 @@ const EXTRACTS = [
 
 const settlements = readGeoNames();
 const clipSeas = createFeatureClipper(
-  readWater().filter(({ properties }) => properties.kind === 'ocean'),
+  readWater().filter(({ properties }) => properties.kind !== 'lake'),
 );
 
 function parseTileId(filePath: string): TileId {

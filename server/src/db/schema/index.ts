@@ -14,3 +14,4 @@ export * from './uploads';
 export * from './visits';
 export * from './moderation';
 export * from './challenge';
+export * from './presence';

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { CITY_RADIUS_KM } from '@carnation/contract';
 import type { City, Coordinates } from '@carnation/contract';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
@@ -41,4 +42,12 @@ export function requireKnownCity(fieldName: string, cityId: string): City {
 export function getNearestCity({ lat, lng }: Coordinates): City {
   const [index = 0] = around(spatialIndex, lng, lat, 1);
   return requireFound(CITY_RECORDS[index]);
+}
+
+/** Returns the ids of the cities whose centres are on the map of `cityId`, itself included. */
+export function getNearbyCityIds(cityId: string): string[] {
+  const { lat, lng } = getCity(cityId);
+  return around(spatialIndex, lng, lat, Infinity, CITY_RADIUS_KM).map(
+    index => requireFound(CITY_RECORDS[index]).id,
+  );
 }

@@ -84,8 +84,7 @@ export const feed = {
     photoDescriptionHint: 'Optional. Read aloud to members who use a screen reader.',
     position: 'Show on the map',
     positionHint:
-      'Members will see where you posted from, to about 100 m. Avoid using this at home.',
-    locating: 'Finding your position…',
+      'Optional. Members see this spot for 7 days, to about 100 m. Don’t pick your home.',
     positionWarningTitle: 'Show where you are?',
     positionWarningMessage:
       'Being found can put you in danger here. Any approved member will see this spot, to about 100 m, until you remove it.',

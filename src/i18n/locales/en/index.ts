@@ -1,5 +1,4 @@
 import { auth } from './auth';
-import { basemap } from './basemap';
 import { challenge } from './challenge';
 import { chat } from './chat';
 import { common } from './common';
@@ -24,7 +23,6 @@ import { validation } from './validation';
 
 export const en = {
   auth,
-  basemap,
   challenge,
   chat,
   common,

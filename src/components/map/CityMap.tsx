@@ -5,7 +5,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MapViewProps } from '@/services/map/mapView';
 import { useServices } from '@/services/ServicesContext';
 import { createStyles, useTheme } from '@/theme';
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 
 interface CityMapProps extends Omit<MapViewProps, 'colorScheme' | 'accessibilityLabel'> {
   city: Pick<City, 'id' | 'name' | 'lat' | 'lng'>;
@@ -25,12 +25,12 @@ export function CityMap({ bottomInset = 0, style, ...viewProps }: CityMapProps):
       <MapView
         key={viewProps.city.id}
         colorScheme={isDark ? 'dark' : 'light'}
-        accessibilityLabel={t('basemap.label', { cityName: viewProps.city.name })}
+        accessibilityLabel={t('map.label', { cityName: viewProps.city.name })}
         {...viewProps}
       />
       <View style={[styles.attribution, { bottom: bottomInset }]}>
         <AppText variant="micro" tone="secondary" style={styles.attributionText}>
-          {t('basemap.attribution')}
+          {t('map.attribution')}
         </AppText>
       </View>
     </View>
