@@ -5,6 +5,8 @@ import { authEndpoints } from './areas/auth';
 import { chatEndpoints } from './areas/chat';
 import { challengeEndpoints } from './areas/challenge';
 import { cityEndpoints } from './areas/cities';
+import { groupEndpoints } from './areas/groups';
+import { pageEndpoints } from './areas/pages';
 import { memberEndpoints } from './areas/members';
 import { postEndpoints } from './areas/posts';
 import { moderationEndpoints } from './areas/moderation';
@@ -22,6 +24,8 @@ export const endpoints = {
   ...chatEndpoints,
   ...challengeEndpoints,
   ...cityEndpoints,
+  ...groupEndpoints,
+  ...pageEndpoints,
   ...memberEndpoints,
   ...postEndpoints,
   ...moderationEndpoints,

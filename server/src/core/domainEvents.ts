@@ -19,6 +19,8 @@ export interface DomainEvents {
   'member.followed': { followerId: string; memberId: string };
   'member.blocked': { blockerId: string; blockedId: string };
   'member.unblocked': { blockerId: string; blockedId: string };
+  /** Published before the row of a group or page is deleted. Its posts and events cascade. */
+  'community.deleting': { kind: 'group' | 'page'; id: string };
   'comment.created': { commentId: string; postId: string; authorId: string; postAuthorId: string };
   'event.invited': { eventId: string; inviterId: string; memberIds: string[] };
   /** `eventIds` holds the affected dates of one event in order. `actorId` is null for the system. */

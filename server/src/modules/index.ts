@@ -6,6 +6,8 @@ import { authModule } from './auth';
 import { chatModule } from './chat';
 import { challengeModule } from './challenge';
 import { citiesModule } from './cities';
+import { groupsModule } from './groups';
+import { pagesModule } from './pages';
 import { postsModule } from './posts';
 import { membersModule } from './members';
 import { mapModule } from './map';
@@ -27,6 +29,8 @@ export const serverModules: ServerModule[] = [
   relationsModule,
   challengeModule,
   mapModule,
+  groupsModule,
+  pagesModule,
   membersModule,
   reportsModule,
   moderationModule,

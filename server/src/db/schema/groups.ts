@@ -1,3 +1,4 @@
+import { GROUP_CATEGORIES } from '@carnation/contract';
 import {
   boolean,
   doublePrecision,
@@ -14,12 +15,7 @@ import { createMemberColumn } from '../references';
 import { cities } from './cities';
 import { members } from './members';
 
-export const groupCategoryEnum = pgEnum('group_category', [
-  'interest',
-  'location',
-  'occupation',
-  'support',
-]);
+export const groupCategoryEnum = pgEnum('group_category', GROUP_CATEGORIES);
 
 export const groups = pgTable(
   'groups',
@@ -42,6 +38,9 @@ export const groups = pgTable(
   table => [
     index('groups_owner_index').on(table.ownerId),
     index('groups_city_index').on(table.cityId, table.createdAt, table.id),
+    index('groups_category_index').on(table.category, table.createdAt, table.id),
+    index('groups_newest_index').on(table.createdAt, table.id),
+    index('groups_name_index').using('gin', table.searchName.op('gin_trgm_ops')),
   ],
 );
 
@@ -58,5 +57,21 @@ export const groupMembers = pgTable(
     primaryKey({ columns: [table.groupId, table.memberId] }),
     index('group_members_group_index').on(table.groupId, table.joinedAt, table.memberId),
     index('group_members_member_index').on(table.memberId, table.joinedAt, table.groupId),
+  ],
+);
+
+/** Members whom the owner removed. They cannot join while their row exists. */
+export const groupRemovals = pgTable(
+  'group_removals',
+  {
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    memberId: createMemberColumn(),
+    removedAt: createTimeColumn().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.memberId, table.groupId] }),
+    index('group_removals_group_index').on(table.groupId, table.removedAt, table.memberId),
   ],
 );

@@ -1,16 +1,10 @@
+import { PAGE_TYPES } from '@carnation/contract';
 import { boolean, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimeColumn } from '../columns';
 import { createMemberColumn } from '../references';
 import { cities } from './cities';
 
-export const pageTypeEnum = pgEnum('page_type', [
-  'club',
-  'bar',
-  'blogger',
-  'organisation',
-  'artist',
-  'festival',
-]);
+export const pageTypeEnum = pgEnum('page_type', PAGE_TYPES);
 
 export const pages = pgTable(
   'pages',
@@ -32,5 +26,8 @@ export const pages = pgTable(
   table => [
     index('pages_owner_index').on(table.ownerId),
     index('pages_city_index').on(table.cityId, table.createdAt, table.id),
+    index('pages_type_index').on(table.type, table.createdAt, table.id),
+    index('pages_newest_index').on(table.createdAt, table.id),
+    index('pages_name_index').using('gin', table.searchName.op('gin_trgm_ops')),
   ],
 );

@@ -6,6 +6,7 @@ import { emitToAccount } from '../../realtime/emit';
 import { lockMemberStatus } from '../account/photoRepository';
 import { findProfilePhotos } from '../account/repository';
 import { removeMessage } from '../chat/removal';
+import { removeCommunity } from '../communities/service';
 import { removeComment, removePost } from '../posts/removal';
 import type { ReportCaseRow } from '../reports/repository';
 import { deleteTarget } from '../reports/targetRepository';
@@ -84,12 +85,11 @@ export async function removeTarget(
     case 'message':
       return removeMessage(context, targetId);
     case 'group':
+    case 'page':
       if (targetId === COMING_OUT_GROUP_ID) {
         throw new ApiError('forbidden', 'the coming-out group cannot be removed');
       }
-      return deleteTarget(context, targetType, targetId);
-    case 'page':
-      return deleteTarget(context, targetType, targetId);
+      return removeCommunity(context, targetType, targetId);
     case 'event':
       return deleteTarget(context, targetType, targetId);
   }

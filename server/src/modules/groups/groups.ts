@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { CITY_RADIUS_KM, getDistanceKm, roundPinPosition } from '@carnation/contract';
+import type { Group, Input, Paged } from '@carnation/contract';
+import type { RequestContext } from '../../core/context';
+import { ApiError, InvalidFieldError, requireFound } from '../../core/errors';
+import { mapPage } from '../../db/paging';
+import { withTransaction } from '../../db/transaction';
+import { requireKnownCity } from '../cities/directory';
+import { removeCommunity, toCommunity, toCommunityColumns } from '../communities/service';
+import { joinGroup } from './membership';
+import { withOwnedGroup } from './ownership';
+import { findGroup, findGroups, insertGroup, updateGroupRow } from './repository';
+import type { GroupRow } from './repository';
+
+function toGroup(context: RequestContext, row: GroupRow): Group {
+  const { category, lat, lng, memberCount, isMember, isRemoved, canListMembers } = row;
+  return {
+    ...toCommunity(context, row),
+    ownerId: row.visibleOwnerId,
+    category,
+    lat,
+    lng,
+    memberCount,
+    isMember,
+    isRemoved,
+    canListMembers,
+  };
+}
+
+function toMeetingPoint({
+  cityId,
+  lat = null,
+  lng = null,
+}: Input<'createGroup'>): Pick<Group, 'lat' | 'lng'> {
+  if (lat === null && lng === null) {
+    return { lat, lng };
+  }
+  if (lat === null || lng === null) {
+    throw new InvalidFieldError(lat === null ? 'lat' : 'lng', 'is required for a meeting point');
+  }
+  const position = roundPinPosition({ lat, lng });
+  if (getDistanceKm(position, requireKnownCity('cityId', cityId)) > CITY_RADIUS_KM) {
+    throw new InvalidFieldError('lat', `and lng must be within ${CITY_RADIUS_KM} km of cityId`);
+  }
+  return position;
+}
+
+export async function listGroups(
+  context: RequestContext,
+  input: Input<'listGroups'>,
+): Promise<Paged<Group>> {
+  return mapPage(await findGroups(context, input), row => toGroup(context, row));
+}
+
+export async function getGroup(context: RequestContext, { id }: Input<'getGroup'>): Promise<Group> {
+  return toGroup(context, requireFound(await findGroup(context, id)));
+}
+
+export function createGroup(context: RequestContext, input: Input<'createGroup'>): Promise<Group> {
+  const id = randomUUID();
+  return withTransaction(context, async transaction => {
+    await insertGroup(transaction, {
+      ...toCommunityColumns(input),
+      ...toMeetingPoint(input),
+      id,
+      category: input.category,
+      ownerId: context.viewer.id,
+      createdAt: context.clock.now(),
+    });
+    await joinGroup(transaction, { id });
+    return getGroup(transaction, { id });
+  });
+}
+
+export function updateGroup(
+  context: RequestContext,
+  { id, ...changes }: Input<'updateGroup'>,
+): Promise<Group> {
+  return withOwnedGroup(context, id, async (transaction, group) => {
+    const input = { ...group, cityId: requireFound(group.cityId), ...changes };
+    // Another category would publish a member list that was private when its members joined.
+    if (group.category === 'support' && input.category !== 'support') {
+      throw new ApiError(
+        'support_category_locked',
+        `category must stay "support", received "${input.category}"`,
+      );
+    }
+    await updateGroupRow(transaction, id, {
+      ...toCommunityColumns(input),
+      ...toMeetingPoint(input),
+      category: input.category,
+    });
+    return getGroup(transaction, { id });
+  });
+}
+
+export function deleteGroup(context: RequestContext, { id }: Input<'deleteGroup'>): Promise<void> {
+  return withOwnedGroup(context, id, transaction => removeCommunity(transaction, 'group', id));
+}
