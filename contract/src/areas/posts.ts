@@ -11,6 +11,7 @@ import {
 import { createPagedSchema, pagingQuerySchema } from '../core/query';
 import { createTextSchema } from '../core/validation';
 import { memberSummarySchema } from './memberSummary';
+import { pageTypeSchema } from './pages';
 import { photoSchema, photoUrlSchema } from './uploads';
 
 /** The fixed support group that holds the coming-out stories. It has no owner and no city. */
@@ -31,7 +32,7 @@ export const postSchema = z.object({
   scopeId: z.string(),
   group: z.object({ id: z.string(), name: z.string() }).nullable(),
   page: z
-    .object({ id: z.string(), name: z.string(), type: z.string(), verified: z.boolean() })
+    .object({ id: z.string(), name: z.string(), type: pageTypeSchema, verified: z.boolean() })
     .nullable(),
   /** The event that this post announces. */
   event: z

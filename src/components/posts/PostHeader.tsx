@@ -1,7 +1,5 @@
 import type { Post } from '@carnation/contract';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +8,8 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createStyles } from '@/theme';
 import { isolateBidiText } from '@/utils/formatUserText';
 import { Avatar } from '../Avatar';
-import { Icon } from '../Icon';
+import { PAGE_TYPE_ICONS } from '../communities/communityIcons';
+import { VerifiedMark } from '../communities/VerifiedMark';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
@@ -32,7 +31,7 @@ export function PostHeader({ post, onOpenMenu }: PostHeaderProps): ReactElement 
     post.isComingOutStory
       ? t('feed.post.storyTitle')
       : author && group && isolateBidiText(group.name),
-    page && t('feed.composer.scopes.page'),
+    page && t(`pages.types.${page.type}`),
     formatRelativeTime(post.createdAt),
     post.editedAt && t('feed.post.edited'),
   ];
@@ -50,14 +49,14 @@ export function PostHeader({ post, onOpenMenu }: PostHeaderProps): ReactElement 
   return (
     <ListRow
       title={author?.displayName ?? page?.name ?? group?.name ?? ''}
-      titleAccessory={page?.verified && <Icon icon={BadgeCheck} size={16} tone="success" />}
+      titleAccessory={page?.verified && <VerifiedMark />}
       subtitle={details.filter(Boolean).join(' · ')}
       numberOfLines={2}
       leading={
         author ? (
           <Avatar photo={author.photo} size={AVATAR_SIZE} />
         ) : (
-          <IconTile icon={page ? Store : UsersRound} size={AVATAR_SIZE} />
+          <IconTile icon={page ? PAGE_TYPE_ICONS[page.type] : UsersRound} size={AVATAR_SIZE} />
         )
       }
       action={<IconButton icon={Ellipsis} label={t('feed.post.options')} onPress={onOpenMenu} />}

@@ -1,10 +1,25 @@
+import type { Group } from '@carnation/contract';
+import { GroupDetailScreen } from '@/screens/groups/GroupDetailScreen';
+import { GroupFormScreen } from '@/screens/groups/GroupFormScreen';
+import { GroupMembersScreen } from '@/screens/groups/GroupMembersScreen';
+import { GroupRemovalsScreen } from '@/screens/groups/GroupRemovalsScreen';
+import { GroupsScreen } from '@/screens/groups/GroupsScreen';
 import type { AreaRoutes } from '../types';
 
 export type GroupsParamList = {
   Groups: undefined;
   GroupDetail: { groupId: string };
+  GroupForm: { group: Group } | undefined;
+  GroupMembers: { groupId: string };
+  GroupRemovals: { groupId: string };
 };
 
 export const groupsRoutes: AreaRoutes = {
-  screens: {},
+  screens: {
+    Groups: { component: GroupsScreen },
+    GroupDetail: { component: GroupDetailScreen },
+    GroupForm: { component: GroupFormScreen },
+    GroupMembers: { component: GroupMembersScreen },
+    GroupRemovals: { component: GroupRemovalsScreen },
+  },
 };

@@ -1,10 +1,19 @@
+import type { Page } from '@carnation/contract';
+import { PageDetailScreen } from '@/screens/pages/PageDetailScreen';
+import { PageFormScreen } from '@/screens/pages/PageFormScreen';
+import { PagesScreen } from '@/screens/pages/PagesScreen';
 import type { AreaRoutes } from '../types';
 
 export type PagesParamList = {
   Pages: undefined;
   PageDetail: { pageId: string };
+  PageForm: { page: Page } | undefined;
 };
 
 export const pagesRoutes: AreaRoutes = {
-  screens: {},
+  screens: {
+    Pages: { component: PagesScreen },
+    PageDetail: { component: PageDetailScreen },
+    PageForm: { component: PageFormScreen },
+  },
 };

@@ -2,6 +2,7 @@ import { auth } from './auth';
 import { challenge } from './challenge';
 import { chat } from './chat';
 import { common } from './common';
+import { communities } from './communities';
 import { errors } from './errors';
 import { events } from './events';
 import { feed } from './feed';
@@ -26,6 +27,7 @@ export const en = {
   challenge,
   chat,
   common,
+  communities,
   errors,
   events,
   feed,

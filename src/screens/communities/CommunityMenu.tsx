@@ -1,0 +1,69 @@
+import type { Community, CommunityKind, ReportTarget } from '@carnation/contract';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeleteCommunity } from '@/api/communities';
+import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import { confirmAction } from '@/components/confirmAction';
+import { IconButton } from '@/components/IconButton';
+import { showNotice } from '@/components/notices';
+import { ReportSheet } from '@/components/reports/ReportSheet';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+interface CommunityMenuProps {
+  kind: CommunityKind;
+  community: Community;
+  ownerActions?: MenuAction[];
+}
+
+export function CommunityMenu({
+  kind,
+  community: { id, isOwner },
+  ownerActions = [],
+}: CommunityMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const deleteCommunity = useDeleteCommunity(kind);
+  const [isOpen, setIsOpen] = useState(false);
+  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
+
+  function closeScreen(): void {
+    showNotice(t(`${kind}s.deleted`));
+    navigation.goBack();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t(`${kind}s.deleteTitle`),
+      message: t(`${kind}s.deleteMessage`),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deleteCommunity.mutate({ id }, { onSuccess: closeScreen });
+    }
+  }
+
+  const actions: MenuAction[] = isOwner
+    ? [
+        ...ownerActions,
+        { label: t(`${kind}s.delete`), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+      ]
+    : [
+        {
+          label: t(`${kind}s.report`),
+          icon: Flag,
+          onPress: () => setReportTarget({ targetType: kind, targetId: id }),
+        },
+      ];
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('common.moreOptions')} onPress={() => setIsOpen(true)} />
+      <ActionMenu isOpen={isOpen} onClose={() => setIsOpen(false)} actions={actions} />
+      <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
+    </>
+  );
+}
