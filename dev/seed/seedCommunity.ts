@@ -4,6 +4,7 @@ import { seedChats } from './seedChats';
 import { seedChallenges } from './seedChallenges';
 import { seedPresence } from './seedPresence';
 import type { SeedContext, Seeder } from './seedContext';
+import { seedGroups, seedPages } from './seedGroups';
 import { createSeedMembers, seedFollows } from './seedMembers';
 import { seedVisits } from './seedVisits';
 import { seedPosts } from './seedPosts';
@@ -16,6 +17,8 @@ const SEEDERS: Seeder[] = [
   seedPresence,
   seedVisits,
   seedPosts,
+  seedGroups,
+  seedPages,
   seedChats,
   seedModeration,
 ];

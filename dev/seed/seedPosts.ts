@@ -24,7 +24,7 @@ async function publishPost(
   });
 }
 
-async function addReactions(
+export async function addReactions(
   { getMember, setMinutesAgo }: SeedContext,
   id: string,
   sample: PostSample,
