@@ -1,4 +1,4 @@
-import type { Paged, PagingQuery, PostDestination } from '@carnation/contract';
+import type { Paged, PageType, PagingQuery, PostDestination } from '@carnation/contract';
 import { and, desc, eq, not, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
@@ -46,7 +46,7 @@ const postColumns = {
   editedAt: posts.editedAt,
   author: memberSummaryColumns,
   scopeName: sql<string>`coalesce(${groups.name}, ${pages.name}, '')`,
-  pageType: sql<string | null>`${pages.type}`,
+  pageType: sql<PageType | null>`${pages.type}`,
   isPageVerified: sql<boolean>`${pages.verified} is true`,
   canDelete: canDeletePost,
   eventChange: posts.eventChange,
