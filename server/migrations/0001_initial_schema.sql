@@ -152,6 +152,13 @@ CREATE TABLE "group_members" (
 	CONSTRAINT "group_members_group_id_member_id_pk" PRIMARY KEY("group_id","member_id")
 );
 --> statement-breakpoint
+CREATE TABLE "group_removals" (
+	"group_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"removed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "group_removals_member_id_group_id_pk" PRIMARY KEY("member_id","group_id")
+);
+--> statement-breakpoint
 CREATE TABLE "groups" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -469,6 +476,8 @@ ALTER TABLE "events" ADD CONSTRAINT "events_host_page_id_pages_id_fk" FOREIGN KE
 ALTER TABLE "events" ADD CONSTRAINT "events_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -546,8 +555,12 @@ CREATE INDEX "events_host_group_index" ON "events" USING btree ("host_group_id")
 CREATE INDEX "events_host_page_index" ON "events" USING btree ("host_page_id") WHERE "events"."host_page_id" is not null;--> statement-breakpoint
 CREATE INDEX "group_members_group_index" ON "group_members" USING btree ("group_id","joined_at","member_id");--> statement-breakpoint
 CREATE INDEX "group_members_member_index" ON "group_members" USING btree ("member_id","joined_at","group_id");--> statement-breakpoint
+CREATE INDEX "group_removals_group_index" ON "group_removals" USING btree ("group_id","removed_at","member_id");--> statement-breakpoint
 CREATE INDEX "groups_owner_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "groups_city_index" ON "groups" USING btree ("city_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "groups_category_index" ON "groups" USING btree ("category","created_at","id");--> statement-breakpoint
+CREATE INDEX "groups_newest_index" ON "groups" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "groups_name_index" ON "groups" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "members_review_queue_index" ON "members" USING btree ("status_changed_at","id") WHERE "members"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "members_search_point_index" ON "members" USING btree ("search_lat","search_lng","id");--> statement-breakpoint
 CREATE INDEX "members_search_name_index" ON "members" USING gin ((list_ngrams(search_name, 1, 3) collate "C")) WITH (fastupdate=false);--> statement-breakpoint
@@ -563,6 +576,9 @@ CREATE INDEX "profile_photos_replaced_index" ON "profile_photos" USING btree ("r
 CREATE INDEX "profile_photos_review_queue_index" ON "profile_photos" USING btree ("created_at","id") WHERE "profile_photos"."review" = 'pending';--> statement-breakpoint
 CREATE INDEX "pages_owner_index" ON "pages" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "pages_city_index" ON "pages" USING btree ("city_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "pages_type_index" ON "pages" USING btree ("type","created_at","id");--> statement-breakpoint
+CREATE INDEX "pages_newest_index" ON "pages" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "pages_name_index" ON "pages" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "comments_post_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "post_likes_member_index" ON "post_likes" USING btree ("member_id");--> statement-breakpoint
