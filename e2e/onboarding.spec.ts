@@ -99,7 +99,7 @@ test('acceptance 2: a birth date that makes the user 17 blocks the submission', 
   await expect(page.getByRole('button', { name: 'Continue with e-mail' })).toBeVisible();
 });
 
-test('keeps the answers through going back and a failed submission, then shows the pending screen', async ({
+test('keeps the answers through going back and a failed submission, then is pending until approved', async ({
   openApp,
   server,
 }) => {
@@ -138,9 +138,13 @@ test('keeps the answers through going back and a failed submission, then shows t
   });
   await tapButton(page, 'Start browsing');
   await openTab(page, 'Profile');
-  await expect(
-    page.getByRole('status').filter({ hasText: 'We’re reviewing your profile' }),
-  ).toBeVisible();
+  const banner = page.getByRole('status').filter({ hasText: 'We’re reviewing your profile' });
+  await expect(banner).toBeVisible();
+
+  const moderator = await server.createMember({ role: 'moderator' });
+  await moderator.api.call(endpoints.approveProfile, { memberId: account.id });
+  await expect(page.getByText('Your profile is approved.')).toBeVisible();
+  await expect(banner).toBeHidden();
 });
 
 test('joins with location blocked, after the response to a submission was lost', async ({

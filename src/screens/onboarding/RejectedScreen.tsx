@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { refreshMe, useMe } from '@/api/me';
 import { useAddProfilePhoto } from '@/api/profile';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { QuotedText } from '@/components/QuotedText';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
-import { UserText } from '@/components/UserText';
 import { Wordmark } from '@/components/Wordmark';
 import type { ScreenProps } from '@/navigation/types';
 import { AccountMenuButton } from './AccountMenuButton';
@@ -55,12 +54,7 @@ export function RejectedScreen({ navigation }: ScreenProps<'Rejected'>): ReactEl
     >
       <TwoToneTitle>{t('onboarding.rejected.title')}</TwoToneTitle>
       {!!statusReason && (
-        <Card variant="tinted">
-          <AppText variant="labelStrong" tone="primary">
-            {t('onboarding.rejected.reason')}
-          </AppText>
-          <UserText>{statusReason}</UserText>
-        </Card>
+        <QuotedText isTinted label={t('onboarding.rejected.reason')} text={statusReason} />
       )}
       <AppText>{t('onboarding.rejected.message')}</AppText>
       <FacePhotoField facePhoto={facePhoto} />

@@ -2,8 +2,9 @@ import { useCallback, useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { refreshMe } from '@/api/me';
 import { useSubmitOnboarding } from '@/api/profile';
-import { showErrorNotice } from '@/components/notices';
+import { hideNotice, showErrorNotice, showNotice } from '@/components/notices';
 import { useZodForm } from '@/hooks/useZodForm';
+import { i18n } from '@/i18n';
 import type { ApiError } from '@/utils/apiError';
 import { getErrorMessage } from '@/utils/errorMessage';
 import {
@@ -26,6 +27,11 @@ interface Onboarding {
 
 function getAdjacentStep(stepName: StepName, offset: 1 | -1): StepName | undefined {
   return STEP_NAMES[STEP_NAMES.indexOf(stepName) + offset];
+}
+
+/** On a small screen the error beside a consent checkbox can be scrolled out of view. */
+function showConsentNotice(): void {
+  showNotice(i18n.t('onboarding.consent.missing'), { variant: 'warning' });
 }
 
 export function useOnboarding(): Onboarding {
@@ -68,6 +74,7 @@ export function useOnboarding(): Onboarding {
   }
 
   const submitProfile = form.handleSubmit(async values => {
+    hideNotice();
     const photoUrl = facePhoto.status === 'oneFace' && (await facePhoto.uploadPhoto());
     if (photoUrl) {
       await submitOnboarding
@@ -76,7 +83,7 @@ export function useOnboarding(): Onboarding {
     } else {
       setStepName('photo');
     }
-  });
+  }, showConsentNotice);
 
   async function completeStep(): Promise<void> {
     const nextStep = getAdjacentStep(stepName, 1);

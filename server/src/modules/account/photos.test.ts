@@ -30,6 +30,11 @@ async function replacePhoto(member, id) {
   });
 }
 
+async function getPublicPhotoIds({ id }) {
+  const viewer = await server.createMember();
+  return (await viewer.api.call(endpoints.getMember, { id })).photos.map(photo => photo.id);
+}
+
 async function countFiles(photoId) {
   const files = PHOTO_VARIANTS.map(variant =>
     server.context.storage.read(getPhotoKey(photoId, variant)),
@@ -157,10 +162,24 @@ test('reordering moves a replacement with its photo and refuses an incomplete li
   expect(await getAvatarId(member)).toBe(secondId);
 });
 
-test('after premium expires, extra photos stay stored and can be deleted', async () => {
+test('others see the previous photo until the replacement is approved', async () => {
+  const [member, [photoId]] = await createMemberWithPhotos(1);
+  const moderator = await server.createMember({ role: 'moderator' });
+  const { id } = (await replacePhoto(member, photoId)).body;
+  expect(await getPublicPhotoIds(member)).toEqual([photoId]);
+
+  await moderator.api.call(endpoints.approvePhoto, { id });
+  expect(await getPublicPhotoIds(member)).toEqual([id]);
+  expect(await getPhotos(member)).toMatchObject([{ id, isPrimary: true, replacesPhotoId: null }]);
+  expect(await countFiles(photoId)).toBe(0);
+});
+
+test('after premium expires, extra photos are hidden, stay stored and can be deleted', async () => {
   const [member, photoIds] = await createMemberWithPhotos(3);
+  expect(await getPublicPhotoIds(member)).toEqual(photoIds);
   server.clock.advance(PREMIUM_DAY_COUNT * DAY_MS);
 
+  expect(await getPublicPhotoIds(member)).toEqual([photoIds[0]]);
   expect(await getPhotoIds(member)).toEqual(photoIds);
   expect((await addPhoto(member)).body.code).toBe('premium_required');
   expect((await deletePhoto(member, photoIds[2])).status).toBe(204);

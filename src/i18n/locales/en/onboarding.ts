@@ -42,6 +42,7 @@ export const onboarding = {
     hasAcceptedTerms: 'I accept the terms and the community rules.',
     hasConsentedToProcessing:
       'I agree that Carnation stores my sexual orientation or gender identity and shows it to other members. I can withdraw this by deleting my account.',
+    missing: 'Tick both boxes to join.',
     documents: { terms: 'Terms', rules: 'Community rules', privacy: 'Privacy notice' },
   },
   location: {

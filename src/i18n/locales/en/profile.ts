@@ -32,6 +32,7 @@ export const profile = {
       'Unless you choose otherwise, your photos are blurred for people you don’t follow, your distance and follow lists are hidden, and we send no push or e-mail notices.',
     review: 'Review privacy settings',
   },
+  preview: 'Preview',
   edit: { title: 'Edit profile', saved: 'Your profile is saved.' },
   completion: {
     label: 'Your profile is {{percent}}% complete',
