@@ -77,7 +77,7 @@ test('a free member replaces the photo after the face check, and the other slots
     await getTile(page, 1).click();
     await tapButton(page, 'Replace photo');
     await pickPhoto(page, `faces/${fileName}`);
-    await expect(page.getByText(expectedText)).toBeVisible();
+    await expect(page.getByText(expectedText).filter({ visible: true })).toBeVisible();
   }
 });
 

@@ -33,7 +33,11 @@ export function MyProfileScreen(): ReactElement {
   const isApproved = me.status === 'approved';
   const publicProfile = useMemberProfile(me.id, useIsFocused() && isApproved).data;
   // Other members change the follower count while this tab stays mounted.
-  useFocusEffect(useCallback(() => void refreshMe(), []));
+  useFocusEffect(
+    useCallback(() => {
+      void refreshMe();
+    }, []),
+  );
 
   const previewButton = isApproved && (
     <Button

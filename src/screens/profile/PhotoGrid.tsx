@@ -71,7 +71,7 @@ export function PhotoGrid(): ReactElement {
           setIsMenuOpen(true);
         }}
         onDrag={toIndex => setDrag({ fromId: slot.photo.id, toIndex })}
-        onDrop={toIndex => void editor.movePhoto(index, toIndex).then(() => setDrag(null))}
+        onDrop={toIndex => editor.movePhoto(index, toIndex).then(() => setDrag(null))}
       >
         <PhotoTileContent photo={photo} state={state} />
       </DraggableTile>

@@ -101,7 +101,9 @@ test.each([
     const [rejectedPhoto] = await getPhotos(member);
     const events = [];
     server.context.subscriptions.push({
-      'review.requested': (_context, event) => void events.push(event),
+      'review.requested': (_context, event) => {
+        events.push(event);
+      },
     });
 
     const repeated = await member.api.send(endpoints.addProfilePhoto, {
