@@ -25,8 +25,8 @@ test('a group is created, found, joined, managed, handed over and left', async (
   await ownerPage.getByRole('textbox', { name: 'Name' }).fill('Café Cyclists');
   await ownerPage.getByRole('radio', { name: 'Support' }).click();
   await tapButton(ownerPage, /^Meeting point/);
-  await tapButton(ownerPage, 'Where I am now');
-  await expect(getVisibleText(ownerPage, /from the city centre/)).toBeVisible();
+  await tapButton(ownerPage, 'Use my location');
+  await tapButton(ownerPage, 'Use this spot');
   await tapButton(ownerPage, 'Create group');
   await expect(getVisibleText(ownerPage, 'Support · Chicago · 1 member')).toBeVisible();
 
@@ -34,6 +34,7 @@ test('a group is created, found, joined, managed, handed over and left', async (
   await openDrawerEntry(memberPage, 'Groups');
   await memberPage.getByRole('searchbox').fill('cafe cyc');
   await tapButton(memberPage, /Café Cyclists/);
+  await expect(getVisibleText(memberPage, 'Meeting point')).toBeVisible();
   await expect(getVisibleText(memberPage, 'Visible only to people who join')).toBeVisible();
   await expect(memberPage.getByRole('button', { name: /Members/ })).toHaveCount(0);
   await tapButton(memberPage, 'Join');

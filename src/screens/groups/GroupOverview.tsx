@@ -4,12 +4,14 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useGroupMembers } from '@/api/groups';
 import { AvatarStack } from '@/components/AvatarStack';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { SpotMap } from '@/components/map/SpotMap';
 import { SettingsGroup } from '@/components/SettingsGroup';
-import { useMeetingPointLabel } from './useMeetingPointLabel';
+import { createStyles } from '@/theme';
 
 interface GroupOverviewProps {
   group: Group;
@@ -18,8 +20,8 @@ interface GroupOverviewProps {
 
 export function GroupOverview({ group, onOpenMembers }: GroupOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const meetingPointLabel = useMeetingPointLabel(group.city, group);
-  const { canListMembers } = group;
+  const styles = useStyles();
+  const { canListMembers, city, lat, lng } = group;
   const members = useGroupMembers(group.id, canListMembers).data?.pages[0]?.items ?? [];
   const isSupportGroup = group.category === 'support';
   const audience = isSupportGroup ? 'groupMembers' : 'approvedMembers';
@@ -37,15 +39,20 @@ export function GroupOverview({ group, onOpenMembers }: GroupOverviewProps): Rea
         isPadded={false}
         onPress={canListMembers ? onOpenMembers : undefined}
       />
-      {!!meetingPointLabel && (
-        <ListRow
-          title={t('groups.meetingPoint.label')}
-          subtitle={meetingPointLabel}
-          numberOfLines={2}
-          leading={<Icon icon={MapPin} tone="primary" />}
-          isPadded={false}
-        />
+      {city && lat !== null && lng !== null && (
+        <View>
+          <ListRow
+            title={t('groups.meetingPoint.label')}
+            leading={<Icon icon={MapPin} tone="primary" />}
+            isPadded={false}
+          />
+          <SpotMap city={city} spot={{ lat, lng }} center={{ lat, lng }} style={styles.map} />
+        </View>
       )}
     </SettingsGroup>
   );
 }
+
+const useStyles = createStyles(({ radii }) => ({
+  map: { height: 130, marginBottom: 14, borderRadius: radii.tile },
+}));

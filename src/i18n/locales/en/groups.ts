@@ -58,13 +58,7 @@ export const groups = {
   },
   meetingPoint: {
     label: 'Meeting point',
-    none: 'None',
     hint: 'Optional. Shown on the city map to about 100 m, so choose a public place.',
-    devicePosition: 'Where I am now',
-    cityCenter: 'City centre',
-    distance: 'About {{distance}} from the city centre',
-    remove: 'Remove meeting point',
-    outOfRange: 'You’re too far from the group’s city to use your position.',
     highRiskWarning:
       'In this country, a known meeting place can put people in danger. Consider sharing it only in chats with people you trust.',
   },
