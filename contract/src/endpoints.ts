@@ -2,6 +2,7 @@ import { accountEndpoints } from './areas/account';
 import { articleEndpoints } from './areas/articles';
 import { adEndpoints } from './areas/ads';
 import { authEndpoints } from './areas/auth';
+import { billingEndpoints } from './areas/billing';
 import { chatEndpoints } from './areas/chat';
 import { challengeEndpoints } from './areas/challenge';
 import { cityEndpoints } from './areas/cities';
@@ -21,6 +22,7 @@ export const endpoints = {
   ...articleEndpoints,
   ...adEndpoints,
   ...authEndpoints,
+  ...billingEndpoints,
   ...chatEndpoints,
   ...challengeEndpoints,
   ...cityEndpoints,

@@ -3,6 +3,7 @@ export * from './areas/ads';
 export * from './areas/auditActions';
 export * from './areas/articles';
 export * from './areas/auth';
+export * from './areas/billing';
 export * from './areas/chat';
 export * from './areas/cities';
 export * from './areas/communities';

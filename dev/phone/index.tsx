@@ -3,11 +3,12 @@ import { registerRootComponent } from 'expo';
 import type { AppServices } from '@/services/appServices';
 import { createNativeServices } from '@/services/native';
 import App from '../../App';
+import { billing } from './billing';
 
 /** `npm run dev` sets the port. An Android device reaches it through `adb reverse`. */
 const apiUrl =
   process.env.EXPO_PUBLIC_API_URL ?? `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT}`;
 
-const services: AppServices = createNativeServices(apiUrl);
+const services: AppServices = { ...createNativeServices(apiUrl), billing };
 
 registerRootComponent(() => <App services={services} />);

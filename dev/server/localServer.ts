@@ -10,6 +10,7 @@ import { pino, stdSerializers } from 'pino';
 import { createAdjustableClock, createClockedRateCounters } from './adjustableClock';
 import type { AdjustableClock } from './adjustableClock';
 import { createDevRouter } from './devRouter';
+import { createFakeReceiptVerifiers } from './fakeReceiptVerifiers';
 import { startMailInbox } from './mailInbox';
 import type { MailInbox } from './mailInbox';
 
@@ -31,6 +32,7 @@ export async function startLocalServer(
 ): Promise<LocalServer> {
   const inbox = await startMailInbox();
   const clock = createAdjustableClock();
+  const receiptVerifiers = createFakeReceiptVerifiers(clock);
   const logger =
     overrides.logger ?? pino({ level: 'warn', serializers: { error: stdSerializers.err } });
   const config = readConfig({
@@ -49,6 +51,7 @@ export async function startLocalServer(
         clock,
         logger,
         pool: createPool(config, logger),
+        receiptVerifiers,
         mailer: createSmtpMailer(config),
         storage: createDiskStorage(config.mediaDirectory),
         createRateCounter: createClockedRateCounters(clock),

@@ -28,6 +28,10 @@ export function createSessionServices(apiUrl: string): AppServices {
         return () => undefined;
       },
     },
+    billing: {
+      getUnfinishedReceipts: async () => [],
+      subscribeToTransactions: () => () => undefined,
+    },
     device: { appVersion: '1.0.0', model: 'Test phone' },
     photoPicker: { clearTemporaryFiles: async () => undefined },
     files: { clearTemporaryFiles: async () => undefined },

@@ -1,4 +1,6 @@
 CREATE TYPE "public"."account_role" AS ENUM('member', 'moderator');--> statement-breakpoint
+CREATE TYPE "public"."billing_plan" AS ENUM('1w', '1m', '3m', '12m');--> statement-breakpoint
+CREATE TYPE "public"."billing_store" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."message_state" AS ENUM('sent', 'unsent', 'erased', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."attendance_state" AS ENUM('invited', 'going', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."host_type" AS ENUM('user', 'group', 'page');--> statement-breakpoint
@@ -20,6 +22,7 @@ CREATE TABLE "accounts" (
 	"role" "account_role" DEFAULT 'member' NOT NULL,
 	"language" text DEFAULT 'en' NOT NULL,
 	"premium_until" timestamp (3) with time zone,
+	"complimentary_until" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"last_active_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "accounts_email_unique" UNIQUE("email")
@@ -58,6 +61,19 @@ CREATE TABLE "ads" (
 	"country_code" text,
 	"is_active" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "store_subscriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"store" "billing_store" NOT NULL,
+	"external_id" text NOT NULL,
+	"plan_id" "billing_plan" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"is_auto_renewing" boolean NOT NULL,
+	"is_sandbox" boolean NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	"next_check_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "conversations" (
@@ -460,6 +476,7 @@ CREATE TABLE "presences" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ads" ADD CONSTRAINT "ads_photo_id_uploads_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_subscriptions" ADD CONSTRAINT "store_subscriptions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_member_id_members_id_fk" FOREIGN KEY ("first_member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_second_member_id_members_id_fk" FOREIGN KEY ("second_member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -534,6 +551,9 @@ CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");-
 CREATE INDEX "ads_created_index" ON "ads" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "ads_active_index" ON "ads" USING btree ("country_code") WHERE "ads"."is_active";--> statement-breakpoint
 CREATE INDEX "ads_photo_index" ON "ads" USING btree ("photo_id") WHERE "ads"."photo_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "store_subscriptions_external_index" ON "store_subscriptions" USING btree ("store","external_id");--> statement-breakpoint
+CREATE INDEX "store_subscriptions_member_index" ON "store_subscriptions" USING btree ("member_id","expires_at");--> statement-breakpoint
+CREATE INDEX "store_subscriptions_next_check_index" ON "store_subscriptions" USING btree ("next_check_at") WHERE "store_subscriptions"."next_check_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_pair_index" ON "conversations" USING btree ("first_member_id","second_member_id");--> statement-breakpoint
 CREATE INDEX "conversations_second_member_index" ON "conversations" USING btree ("second_member_id");--> statement-breakpoint
 CREATE INDEX "messages_sequence_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { createReceiptVerifiers } from './billing/createReceiptVerifiers';
 import { systemClock } from './core/clock';
 import { readConfig } from './core/config';
 import type { Environment } from './core/config';
@@ -16,6 +17,7 @@ export function createProductionDependencies(environment: Environment): ServerDe
     config,
     logger,
     pool: createPool(config, logger),
+    receiptVerifiers: createReceiptVerifiers(environment),
     clock: systemClock,
     mailer: createSmtpMailer(config),
     storage: createDiskStorage(config.mediaDirectory),

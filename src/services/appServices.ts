@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AppIconService } from './appIcon';
+import type { BillingService } from './billing';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { DeviceService } from './device';
 import type { FaceModel } from './faceModel';
@@ -18,6 +19,7 @@ export interface AppServices {
   secureStorage: SecureStorage;
   storage: AppStorage;
   network: NetworkService;
+  billing: BillingService;
   photoPicker: PhotoPicker;
   faceModel: FaceModel;
   location: LocationService;

@@ -5,6 +5,8 @@ const KILOMETERS_PER_MILE = 1.609344;
 export interface NumberFormatters {
   usesMiles: boolean;
   formatNumber: (value: number) => string;
+  /** `currency` is an ISO 4217 code. */
+  formatCurrency: (amount: number, currency: string) => string;
   /** "999", "1.2K", "34K", "1.2M". Rounds down. */
   formatCount: (count: number) => string;
   /** Whole kilometres or miles, and at least 1. */
@@ -27,6 +29,8 @@ export function createNumberFormatters(
   return {
     usesMiles,
     formatNumber: value => numberFormat.format(value),
+    formatCurrency: (amount, currency) =>
+      new Intl.NumberFormat(locale, { style: 'currency', currency }).format(amount),
     formatCount: count => {
       if (count < 1000) {
         return numberFormat.format(count);

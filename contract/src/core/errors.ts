@@ -4,6 +4,8 @@ import { z } from 'zod';
 export const ERROR_STATUSES = {
   invalid_input: 400,
   invalid_image: 400,
+  receipt_refused: 400,
+  receipt_expired: 400,
   underage: 400,
   outside_own_city: 400,
 
@@ -18,6 +20,7 @@ export const ERROR_STATUSES = {
   profile_paused: 403,
   account_banned: 403,
   moderator_required: 403,
+  billing_unavailable: 403,
   premium_required: 403,
   owner_required: 403,
   challenge_closed: 403,
@@ -34,6 +37,8 @@ export const ERROR_STATUSES = {
   conflict: 409,
   already_answered: 409,
   challenge_has_entries: 409,
+  receipt_in_use: 409,
+  payment_pending: 409,
   already_decided: 409,
   review_outdated: 409,
   already_appealed: 409,
@@ -45,6 +50,7 @@ export const ERROR_STATUSES = {
   rate_limited: 429,
 
   internal_error: 500,
+  store_unreachable: 503,
   service_unavailable: 503,
 } as const;
 

@@ -26,6 +26,7 @@ export const DEFAULT_RATE_LIMITS = {
   comments: defineRateLimit(120, HOUR_MS),
   follows: defineRateLimit(300, HOUR_MS),
   presence: defineRateLimit(60, HOUR_MS),
+  receipts: defineRateLimit(60, HOUR_MS),
   reports: defineRateLimit(30, DAY_MS),
   /** New groups, pages and events, counted together. */
   creations: defineRateLimit(20, DAY_MS),

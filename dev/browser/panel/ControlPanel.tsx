@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BillingSection } from './BillingSection';
 import { DeviceSection } from './DeviceSection';
 import { LoginSection } from './LoginSection';
 import { MailSection } from './MailSection';
@@ -8,6 +9,7 @@ export function ControlPanel(): ReactElement {
     <>
       <LoginSection />
       <DeviceSection />
+      <BillingSection />
       <MailSection />
     </>
   );

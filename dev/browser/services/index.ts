@@ -1,5 +1,6 @@
 import type { AppServices } from '@/services/appServices';
 import packageJson from '../../../package.json';
+import { createFakeBilling } from '../../billing/fakeBilling';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserMapView } from './BrowserMapView';
 import { faceModel } from './faceModel';
@@ -17,6 +18,11 @@ export function createBrowserServices(apiUrl: string): AppServices {
     secureStorage: createTabStorage('secureStorage'),
     storage: createTabStorage('storage'),
     network,
+    billing: createFakeBilling(
+      'google',
+      createTabStorage('store'),
+      () => usePreviewControls.getState().billingOutcome,
+    ),
     photoPicker,
     faceModel,
     location,

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { AppIconName } from '@/services/appIcon';
 import type { DevicePosition } from '@/services/location';
+import type { BillingOutcome } from '../../billing/fakeReceipt';
 
 /** The state of the simulated phone. The control panel edits it and the stand-ins read it. */
 export interface PreviewControls {
@@ -9,6 +10,7 @@ export interface PreviewControls {
   isLocationDenied: boolean;
   /** False until the app first asks for the location permission. */
   hasRequestedLocation: boolean;
+  billingOutcome: BillingOutcome;
   isOffline: boolean;
   /** The photo that the next pick returns. When null, the picker opens a file chooser. */
   nextPhotoUrl: string | null;
@@ -24,6 +26,7 @@ export const usePreviewControls = create<PreviewControls>()(
       position: BANGKOK_POSITION,
       isLocationDenied: false,
       hasRequestedLocation: false,
+      billingOutcome: 'succeed',
       isOffline: false,
       nextPhotoUrl: null,
       appIconName: 'default',

@@ -18,6 +18,8 @@ export interface Config {
   mailFrom: string;
   mediaDirectory: string;
   trustedProxies: string[];
+  /** The accounts for which a store's test purchase grants premium. */
+  sandboxPurchaseEmails: string[];
   logLevel: string;
   rateLimits: Record<RateLimitName, RateLimit>;
 }
@@ -74,6 +76,9 @@ export function readConfig(environment: Environment): Config {
     mailFrom: read('MAIL_FROM', z.string().includes('@')),
     mediaDirectory: read('MEDIA_DIRECTORY', z.string()),
     trustedProxies: read('TRUSTED_PROXIES', z.string().default(''))
+      .split(/[\s,]+/)
+      .filter(Boolean),
+    sandboxPurchaseEmails: read('SANDBOX_PURCHASE_EMAILS', z.string().toLowerCase().default(''))
       .split(/[\s,]+/)
       .filter(Boolean),
     logLevel: read(

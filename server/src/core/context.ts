@@ -1,4 +1,5 @@
 import type { AccountViewer, MemberViewer, ViewerParams } from '../access/viewer';
+import type { ReceiptVerifiers } from '../billing/receiptVerifier';
 import type { Database } from '../db/database';
 import type { Mailer } from '../mail/mailer';
 import type { SocketServer } from '../realtime/types';
@@ -25,6 +26,7 @@ export interface ServerContext {
   logger: Logger;
   mailer: Mailer;
   storage: FileStorage;
+  receiptVerifiers: ReceiptVerifiers;
   rateLimiter: RateLimiter;
   io: SocketServer;
   subscriptions: Subscriptions[];

@@ -1,3 +1,5 @@
+import { PremiumScreen } from '@/screens/premium/PremiumScreen';
+import { PremiumSession } from '@/screens/premium/PremiumSession';
 import type { AreaRoutes } from '../types';
 
 export type PremiumParamList = {
@@ -5,5 +7,6 @@ export type PremiumParamList = {
 };
 
 export const premiumRoutes: AreaRoutes = {
-  screens: {},
+  screens: { Premium: { component: PremiumScreen } },
+  sessionComponents: [{ component: PremiumSession }],
 };

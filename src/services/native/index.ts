@@ -1,5 +1,6 @@
 import type { AppServices } from '../appServices';
 import { appIcon } from './appIcon';
+import { billing } from './billing';
 import { device } from './device';
 import { faceModel } from './faceModel';
 import { files } from './files';
@@ -17,6 +18,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     secureStorage,
     storage,
     network: createNetworkService(apiUrl),
+    billing,
     photoPicker,
     faceModel,
     location,

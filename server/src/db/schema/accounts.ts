@@ -14,7 +14,9 @@ export const accounts = pgTable(
     email: text().notNull().unique(),
     role: roleEnum().notNull().default('member'),
     language: text().$type<Language>().notNull().default('en'),
+    /** The later of `complimentaryUntil` and the end of the store subscriptions. */
     premiumUntil: createTimeColumn(),
+    complimentaryUntil: createTimeColumn(),
     createdAt: createTimeColumn().notNull(),
     lastActiveAt: createTimeColumn().notNull(),
   },

@@ -1,33 +1,51 @@
 import { DAY_MS } from '@carnation/contract';
-import { eq } from 'drizzle-orm';
 import { isPremiumActive } from '../../access/premium';
 import type { ServerContext } from '../../core/context';
-import { accounts } from '../../db/schema';
+import { requireFound } from '../../core/errors';
 import { withTransaction } from '../../db/transaction';
 import { enqueueJob } from '../../jobs/job';
 import type { Job } from '../../jobs/job';
 import { emitToAccount } from '../../realtime/emit';
 import { relocateMember } from '../account/location';
-import { getAccountRows, updateAccount } from '../account/repository';
+import { updateAccount } from '../account/repository';
+import { findLatestSubscription, lockAccount, updateSubscription } from './repository';
+import type { SubscriptionRow } from './repository';
+import { isEnvironmentAllowed, queryStore, toStateColumns } from './storeState';
 
 /** Resets the stored extras. The member's own requests lose them at `premiumUntil` without this job. */
 export const endExpiredPremiumJob: Job<{ accountId: string }> = {
   name: 'end_expired_premium',
   async run(context, { accountId }) {
-    const [account] = await context.db.select().from(accounts).where(eq(accounts.id, accountId));
-    if (account && !isPremiumActive(account.premiumUntil, context.clock.now())) {
-      await relocateMember(context, accountId, { cityOverrideId: null, invisible: false });
-      emitToAccount(context, accountId, 'account.changed');
+    // A renewal at the end of the period must not switch invisible mode off.
+    const subscription = await findLatestSubscription(context, accountId);
+    if (subscription?.isAutoRenewing && subscription.checkedAt < subscription.expiresAt) {
+      await refreshSubscription(context, subscription).catch(error =>
+        context.logger.warn({ error }, 'renewal check at expiry failed'),
+      );
     }
+    await withTransaction(context, async transaction => {
+      const account = await lockAccount(transaction, accountId);
+      if (account && !isPremiumActive(account.premiumUntil, context.clock.now())) {
+        await relocateMember(transaction, accountId, { cityOverrideId: null, invisible: false });
+        emitToAccount(transaction, accountId, 'account.changed');
+      }
+    });
   },
 };
 
-export function setPremiumUntil(
-  context: ServerContext,
+/** Sets `premiumUntil` to the later of the complimentary period's and the subscriptions' ends. */
+export async function recalculatePremium(
+  transaction: ServerContext,
   accountId: string,
-  premiumUntil: Date,
-): Promise<void> {
-  return withTransaction(context, async transaction => {
+): Promise<Date> {
+  const account = requireFound(await lockAccount(transaction, accountId));
+  const subscription = await findLatestSubscription(transaction, accountId);
+  const endTimes = [account.complimentaryUntil, subscription?.expiresAt].flatMap(
+    end => end?.getTime() ?? [],
+  );
+  const premiumUntil =
+    endTimes.length > 0 ? new Date(Math.max(...endTimes)) : transaction.clock.now();
+  if (premiumUntil.getTime() !== account.premiumUntil?.getTime()) {
     await updateAccount(transaction, accountId, { premiumUntil });
     await enqueueJob(
       transaction,
@@ -36,18 +54,56 @@ export function setPremiumUntil(
       { runAt: premiumUntil, key: accountId },
     );
     emitToAccount(transaction, accountId, 'account.changed');
-  });
+  }
+  return premiumUntil;
 }
 
-/** Adds `dayCount` days of complimentary premium and returns the new end. */
-export async function grantPremium(
+/** Applies the store's current state of `subscription`, and acknowledges a new purchase. */
+export async function refreshSubscription(
+  context: ServerContext,
+  subscription: SubscriptionRow,
+): Promise<void> {
+  const { id, memberId, store } = subscription;
+  const checkedAt = context.clock.now();
+  const state = await queryStore(context, store, verifier =>
+    verifier.fetchSubscription(subscription),
+  );
+  await withTransaction(context, async transaction => {
+    const account = await lockAccount(transaction, memberId);
+    if (!account) {
+      return;
+    }
+    const isActive =
+      state?.status === 'active' && isEnvironmentAllowed(context, state.isSandbox, account.email);
+    const inactiveState = {
+      ...subscription,
+      status: 'inactive',
+      isAutoRenewing: state?.isAutoRenewing ?? false,
+    } as const;
+    await updateSubscription(
+      transaction,
+      id,
+      toStateColumns(isActive ? state : inactiveState, checkedAt),
+    );
+    await recalculatePremium(transaction, memberId);
+  });
+  if (state?.status === 'active' && state.needsAcknowledgement) {
+    await queryStore(context, store, async verifier => verifier.acknowledgePurchase?.(state));
+  }
+}
+
+/** Adds `dayCount` days of complimentary premium, independent of any subscription. Returns `premiumUntil`. */
+export function grantPremium(
   context: ServerContext,
   accountId: string,
   dayCount: number,
 ): Promise<Date> {
-  const { account } = await getAccountRows(context, accountId);
-  const startMs = Math.max(context.clock.now().getTime(), account.premiumUntil?.getTime() ?? 0);
-  const premiumUntil = new Date(startMs + dayCount * DAY_MS);
-  await setPremiumUntil(context, accountId, premiumUntil);
-  return premiumUntil;
+  return withTransaction(context, async transaction => {
+    const { complimentaryUntil } = requireFound(await lockAccount(transaction, accountId));
+    const startMs = Math.max(context.clock.now().getTime(), complimentaryUntil?.getTime() ?? 0);
+    await updateAccount(transaction, accountId, {
+      complimentaryUntil: new Date(startMs + dayCount * DAY_MS),
+    });
+    return recalculatePremium(transaction, accountId);
+  });
 }

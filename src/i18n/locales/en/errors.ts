@@ -41,6 +41,13 @@ export const errors = {
     photo_limit_reached: 'A profile holds up to 9 photos. Delete or replace one to add another.',
     last_photo_required: 'Your profile needs this photo. You can replace it instead.',
 
+    billing_unavailable: 'Premium can’t be bought at the moment. Please check back later.',
+    receipt_refused: 'The store didn’t confirm this purchase.',
+    receipt_expired: 'That plan has ended.',
+    receipt_in_use: 'This plan belongs to another account.',
+    payment_pending: 'The store is still waiting for your payment.',
+    store_unreachable: 'We can’t reach the store right now. Please try again.',
+
     payload_too_large: 'That’s too much to send at once. Please shorten it.',
     upload_too_large: 'That photo is too large. The limit is 25 MB and 120 megapixels.',
     unsupported_media_type: 'We can’t use that kind of file. Please choose a JPEG or PNG photo.',
@@ -61,6 +68,7 @@ export const errors = {
     presence: 'The limit on showing yourself on the map is {{limit}} times an hour.',
     comments: 'The limit on comments is {{limit}} an hour.',
     follows: 'The limit on follows is {{limit}} an hour.',
+    receipts: 'The limit on purchase checks is {{limit}} an hour.',
     reports: 'The limit on reports is {{limit}} a day.',
     creations: 'The limit on new groups, pages and events is {{limit}} a day.',
     feedback: 'The limit on feedback messages is {{limit}} a day.',

@@ -1,0 +1,38 @@
+import { endpoints } from '@carnation/contract';
+import { useCallback, useEffect } from 'react';
+import { invalidateEndpoints } from '@/api/cache';
+import { useMe } from '@/api/me';
+import { showNotice } from '@/components/notices';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSocketEvent } from '@/hooks/useSocketEvent';
+import { i18n } from '@/i18n';
+import { useServices } from '@/services/ServicesContext';
+import { resumePurchases } from './purchaseFlow';
+import { usePremiumExpiry } from './usePremiumExpiry';
+
+function refreshBillingStatus(): Promise<void> {
+  return invalidateEndpoints(endpoints.getBillingStatus);
+}
+
+/** Confirms interrupted purchases and ends premium on time, whichever screen is open. */
+export function PremiumSession(): null {
+  const { billing } = useServices();
+  const { status, isPremium } = useMe();
+  const canConfirm = useIsOnline() && status === 'approved';
+
+  const confirmUnfinishedPurchases = useCallback(async () => {
+    if (canConfirm && (await resumePurchases(billing)) && !isPremium) {
+      showNotice(i18n.t('premium.resumed'), { variant: 'success' });
+    }
+  }, [billing, canConfirm, isPremium]);
+
+  useForegroundEffect(confirmUnfinishedPurchases);
+  useEffect(
+    () => billing.subscribeToTransactions(() => void confirmUnfinishedPurchases()),
+    [billing, confirmUnfinishedPurchases],
+  );
+  useSocketEvent('account.changed', refreshBillingStatus);
+  usePremiumExpiry();
+  return null;
+}
