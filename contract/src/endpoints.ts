@@ -12,6 +12,7 @@ import { memberEndpoints } from './areas/members';
 import { postEndpoints } from './areas/posts';
 import { moderationEndpoints } from './areas/moderation';
 import { mapEndpoints } from './areas/map';
+import { notificationEndpoints } from './areas/notifications';
 import { relationEndpoints } from './areas/relations';
 import { reportEndpoints } from './areas/reports';
 import { rightsEndpoints } from './areas/rights';
@@ -32,6 +33,7 @@ export const endpoints = {
   ...postEndpoints,
   ...moderationEndpoints,
   ...mapEndpoints,
+  ...notificationEndpoints,
   ...relationEndpoints,
   ...reportEndpoints,
   ...rightsEndpoints,

@@ -14,6 +14,7 @@ export * from './areas/memberSummary';
 export * from './areas/posts';
 export * from './areas/moderation';
 export * from './areas/moderationSchemas';
+export * from './areas/notifications';
 export * from './areas/relations';
 export * from './areas/reports';
 export * from './areas/rights';

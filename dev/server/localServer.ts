@@ -3,6 +3,7 @@ import type { Environment } from '@carnation/server/core/config';
 import type { ServerContext } from '@carnation/server/core/context';
 import { createPool } from '@carnation/server/db/database';
 import { createSmtpMailer } from '@carnation/server/mail/mailer';
+import { socketPushSender } from '@carnation/server/realtime/pushSender';
 import { startServer } from '@carnation/server/server';
 import type { RunningServer, ServerDependencies } from '@carnation/server/server';
 import { createDiskStorage } from '@carnation/server/storage/diskStorage';
@@ -53,6 +54,7 @@ export async function startLocalServer(
         pool: createPool(config, logger),
         receiptVerifiers,
         mailer: createSmtpMailer(config),
+        pushSender: socketPushSender,
         storage: createDiskStorage(config.mediaDirectory),
         createRateCounter: createClockedRateCounters(clock),
         ...overrides,

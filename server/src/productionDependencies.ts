@@ -6,6 +6,7 @@ import { createLogger } from './core/logger';
 import { createMemoryRateCounter } from './core/rateLimiter';
 import { createPool } from './db/database';
 import { createSmtpMailer } from './mail/mailer';
+import { socketPushSender } from './realtime/pushSender';
 import type { ServerDependencies } from './server';
 import { createDiskStorage } from './storage/diskStorage';
 
@@ -20,6 +21,7 @@ export function createProductionDependencies(environment: Environment): ServerDe
     receiptVerifiers: createReceiptVerifiers(environment),
     clock: systemClock,
     mailer: createSmtpMailer(config),
+    pushSender: socketPushSender,
     storage: createDiskStorage(config.mediaDirectory),
     createRateCounter: createMemoryRateCounter,
   };

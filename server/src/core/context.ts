@@ -2,6 +2,7 @@ import type { AccountViewer, MemberViewer, ViewerParams } from '../access/viewer
 import type { ReceiptVerifiers } from '../billing/receiptVerifier';
 import type { Database } from '../db/database';
 import type { Mailer } from '../mail/mailer';
+import type { PushSender } from '../realtime/pushSender';
 import type { SocketServer } from '../realtime/types';
 import type { FileStorage } from '../storage/fileStorage';
 import type { Clock } from './clock';
@@ -25,6 +26,7 @@ export interface ServerContext {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  pushSender: PushSender;
   storage: FileStorage;
   receiptVerifiers: ReceiptVerifiers;
   rateLimiter: RateLimiter;

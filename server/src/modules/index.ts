@@ -13,6 +13,7 @@ import { membersModule } from './members';
 import { mapModule } from './map';
 import { premiumModule } from './premium';
 import { moderationModule } from './moderation';
+import { notificationsModule } from './notifications';
 import { relationsModule } from './relations';
 import { reportsModule } from './reports';
 import { rightsModule } from './rights';
@@ -35,6 +36,7 @@ export const serverModules: ServerModule[] = [
   reportsModule,
   moderationModule,
   chatModule,
+  notificationsModule,
   premiumModule,
   postsModule,
   adsModule,

@@ -6,6 +6,7 @@ export * from './cities';
 export * from './events';
 export * from './groups';
 export * from './members';
+export * from './notifications';
 export * from './pages';
 export * from './posts';
 export * from './relations';

@@ -1,0 +1,59 @@
+import { HOUR_MS, MINUTE_MS } from '@carnation/contract';
+import type { NotificationType } from '@carnation/contract';
+import type { ServerContext } from '../../core/context';
+import { runAfterCommit } from '../../db/transaction';
+import { emitToAccount } from '../../realtime/emit';
+import { insertNotifications } from './writeRepository';
+import type { ChangedRecipient, NewNotification } from './writeRepository';
+
+/** A notification that is read within this time causes no e-mail. */
+const EMAIL_DELAY_MS = 2 * MINUTE_MS;
+
+/** The minimum time between two notifications about one subject. Null allows only one. */
+const REPEAT_INTERVALS_MS: Record<NotificationType, number | null> = {
+  message: 0,
+  invite: null,
+  follow: null,
+  comment: null,
+  event_updated: 0,
+  event_cancelled: null,
+  profile_approved: 0,
+  profile_rejected: 0,
+  photo_approved: 0,
+  photo_rejected: 0,
+  report_handled: 0,
+  urgent_report: null,
+  queue_waiting: HOUR_MS,
+};
+
+export function signalRecipients(context: ServerContext, recipients: ChangedRecipient[]): void {
+  recipients.forEach(({ recipientId }) =>
+    emitToAccount(context, recipientId, 'notifications.changed'),
+  );
+  const devices = recipients.flatMap(recipient => recipient.devices ?? []);
+  if (devices.length > 0) {
+    runAfterCommit(context, committed => {
+      // Not awaited: a slow push transport must not delay the acknowledgement of a message.
+      committed.pushSender
+        .send(committed, devices)
+        .catch(error => committed.logger.error({ error }, 'push signal failed'));
+    });
+  }
+}
+
+export async function createNotifications(
+  context: ServerContext,
+  type: NotificationType,
+  items: NewNotification[],
+): Promise<void> {
+  if (items.length === 0) {
+    return;
+  }
+  const nowMs = context.clock.now().getTime();
+  const repeatIntervalMs = REPEAT_INTERVALS_MS[type];
+  const recipients = await insertNotifications(context, type, items, {
+    emailDueAt: new Date(type === 'urgent_report' ? nowMs : nowMs + EMAIL_DELAY_MS),
+    replaceUntil: repeatIntervalMs === null ? null : new Date(nowMs - repeatIntervalMs),
+  });
+  signalRecipients(context, recipients);
+}

@@ -1,0 +1,80 @@
+import type { Subscriptions } from '../../core/context';
+import { createNotifications, signalRecipients } from './delivery';
+import { findEventRecipients, findModeratorIds } from './recipientRepository';
+import { deleteMessageNotification, updateAsRead } from './writeRepository';
+
+export const subscriptions: Subscriptions = {
+  'messages.created': (context, { messages }) =>
+    createNotifications(
+      context,
+      'message',
+      messages
+        .filter(message => message.isFirstUnread)
+        .map(({ recipientId, conversationId, senderId }) => ({
+          recipientId,
+          subjectId: conversationId,
+          actorId: senderId,
+        })),
+    ),
+
+  'conversation.read': async (context, { conversationId, readerId }) =>
+    signalRecipients(context, await deleteMessageNotification(context, conversationId, readerId)),
+
+  'member.followed': (context, { followerId, memberId }) =>
+    createNotifications(context, 'follow', [
+      { recipientId: memberId, subjectId: followerId, actorId: followerId },
+    ]),
+
+  // Clears the blocker's phone. The blocked member gets no signal, which would reveal the block.
+  'member.blocked': async (context, { blockerId, blockedId }) =>
+    signalRecipients(context, await updateAsRead(context, blockerId, { actorId: blockedId })),
+
+  'comment.created': async (context, { commentId, authorId, postAuthorId }) => {
+    if (authorId !== postAuthorId) {
+      await createNotifications(context, 'comment', [
+        { recipientId: postAuthorId, subjectId: commentId, actorId: authorId },
+      ]);
+    }
+  },
+
+  'event.invited': (context, { eventId, inviterId, memberIds }) =>
+    createNotifications(
+      context,
+      'invite',
+      memberIds.map(recipientId => ({ recipientId, subjectId: eventId, actorId: inviterId })),
+    ),
+
+  'event.changed': async (context, { eventIds, change, actorId }) => {
+    if (change !== 'created') {
+      const items = await findEventRecipients(context, eventIds);
+      await createNotifications(
+        context,
+        `event_${change}`,
+        items.filter(item => item.recipientId !== actorId),
+      );
+    }
+  },
+
+  'member.reviewed': (context, { memberId, subject, isApproved }) =>
+    createNotifications(context, `${subject}_${isApproved ? 'approved' : 'rejected'}`, [
+      { recipientId: memberId, subjectId: memberId },
+    ]),
+
+  'report.created': async (context, { caseId, isUrgent, ownerId }) => {
+    if (isUrgent) {
+      const recipientIds = (await findModeratorIds(context)).filter(id => id !== ownerId);
+      await createNotifications(
+        context,
+        'urgent_report',
+        recipientIds.map(recipientId => ({ recipientId, subjectId: caseId })),
+      );
+    }
+  },
+
+  'report.decided': (context, { caseId, reporterIds }) =>
+    createNotifications(
+      context,
+      'report_handled',
+      [...new Set(reporterIds)].map(recipientId => ({ recipientId, subjectId: caseId })),
+    ),
+};

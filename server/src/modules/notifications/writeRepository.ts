@@ -1,0 +1,133 @@
+import { PREFERENCE_TYPE_BY_NOTIFICATION } from '@carnation/contract';
+import type { NotificationType } from '@carnation/contract';
+import { lt, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../core/context';
+import { prepareStatement } from '../../db/database';
+import { notifications } from '../../db/schema';
+import type { PushDevice } from '../../realtime/pushSender';
+import { selectChannels } from './preferenceRepository';
+
+export interface NewNotification {
+  recipientId: string;
+  subjectId: string;
+  actorId?: string | null;
+}
+
+/** A member whose notifications changed, and the devices to signal. */
+export type ChangedRecipient = { recipientId: string; devices: PushDevice[] | null };
+
+export type DueMail = { recipientId: string; type: NotificationType; notificationIds: string[] };
+
+interface InsertOptions {
+  emailDueAt: Date;
+  /** A notification with the same recipient, type and subject is replaced if it is no newer than this. */
+  replaceUntil: Date | null;
+}
+
+const { placeholder } = sql;
+
+const recipientDevices = sql`(select json_agg(json_build_object(
+    'sessionId', device.session_id, 'token', device.token, 'platform', device.platform))
+  from sessions session join device_tokens device on device.session_id = session.id
+  where session.account_id = changed.recipient_id)`;
+
+const selectChangedRecipients = sql`select recipient_id as "recipientId", ${recipientDevices} as devices
+  from changed group by recipient_id`;
+
+const preferenceType = sql`${placeholder('preferenceType')}::preference_type`;
+
+const insertStatement = prepareStatement<ChangedRecipient>(
+  'insert_notifications',
+  sql`with changed as (
+      insert into notifications (recipient_id, subject_id, actor_id, type, created_at, email_due_at)
+      select item.recipient_id, item.subject_id, item.actor_id,
+        ${placeholder('type')}::notification_type, ${placeholder('now')}::timestamptz,
+        (select ${placeholder('emailDueAt')}::timestamptz
+          from ${selectChannels(sql`item.recipient_id`, preferenceType)} channels where channels.email)
+      from unnest(${placeholder('recipientIds')}::uuid[], ${placeholder('subjectIds')}::uuid[],
+        ${placeholder('actorIds')}::uuid[]) item(recipient_id, subject_id, actor_id)
+      order by item.recipient_id
+      on conflict (subject_id, recipient_id, type) do update
+        set id = excluded.id, is_read = false, created_at = excluded.created_at, email_due_at = excluded.email_due_at
+        where notifications.created_at <= ${placeholder('replaceUntil')}::timestamptz
+      returning recipient_id
+    )
+    select recipient_id as "recipientId", (select ${recipientDevices}
+      from ${selectChannels(sql`changed.recipient_id`, preferenceType)} channels where channels.push) as devices
+    from changed group by recipient_id`,
+);
+
+/** One statement for any number of `items`, because it runs inside the chat's group commit. */
+export function insertNotifications(
+  { db, clock }: ServerContext,
+  type: NotificationType,
+  items: NewNotification[],
+  options: InsertOptions,
+): Promise<ChangedRecipient[]> {
+  return insertStatement(db, {
+    ...options,
+    type,
+    preferenceType: PREFERENCE_TYPE_BY_NOTIFICATION[type],
+    now: clock.now(),
+    recipientIds: items.map(item => item.recipientId),
+    subjectIds: items.map(item => item.subjectId),
+    actorIds: items.map(item => item.actorId ?? null),
+  });
+}
+
+const deleteMessageStatement = prepareStatement<ChangedRecipient>(
+  'delete_message_notification',
+  sql`with changed as (
+      delete from notifications where subject_id = ${placeholder('conversationId')}
+        and recipient_id = ${placeholder('readerId')} and type = 'message'
+      returning recipient_id
+    ) ${selectChangedRecipients}`,
+);
+
+export function deleteMessageNotification(
+  { db }: ServerContext,
+  conversationId: string,
+  readerId: string,
+): Promise<ChangedRecipient[]> {
+  return deleteMessageStatement(db, { conversationId, readerId });
+}
+
+export interface ReadFilter {
+  id?: string;
+  actorId?: string;
+  until?: Date;
+}
+
+export async function updateAsRead(
+  { db }: ServerContext,
+  recipientId: string,
+  { id, actorId, until }: ReadFilter,
+): Promise<ChangedRecipient[]> {
+  const { rows } = await db.execute<ChangedRecipient>(sql`with changed as (
+      update notifications set is_read = true, email_due_at = null
+      where recipient_id = ${recipientId} and not is_read ${sql`and actor_id = ${actorId}`.if(actorId)}
+        ${sql`and id = ${id}`.if(id)} ${sql`and created_at <= ${until}`.if(until)}
+      returning recipient_id
+    ) ${selectChangedRecipients}`);
+  return rows;
+}
+
+/** Clears the due time of up to `rowLimit` notifications, and groups them by recipient and type. */
+export async function claimDueMails(
+  { db, clock }: ServerContext,
+  rowLimit: number,
+): Promise<DueMail[]> {
+  const { rows } = await db.execute<DueMail>(sql`with claimed as (
+      update notifications set email_due_at = null
+      where id = any(array(select id from notifications where email_due_at <= ${clock.now()}
+        order by email_due_at limit ${rowLimit} for update skip locked))
+      returning id, recipient_id, type
+    )
+    select recipient_id as "recipientId", type, json_agg(id) as "notificationIds"
+    from claimed group by recipient_id, type`);
+  return rows;
+}
+
+export async function deleteNotificationsBefore({ db }: ServerContext, time: Date): Promise<void> {
+  await db.delete(notifications).where(lt(notifications.createdAt, time));
+}
