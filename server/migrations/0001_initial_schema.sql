@@ -8,6 +8,8 @@ CREATE TYPE "public"."group_category" AS ENUM('interest', 'location', 'occupatio
 CREATE TYPE "public"."member_identity" AS ENUM('gay', 'bi', 'queer', 'non-binary', 'other');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('pending', 'approved', 'rejected', 'banned');--> statement-breakpoint
 CREATE TYPE "public"."review_state" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."notification_type" AS ENUM('message', 'invite', 'follow', 'comment', 'event_updated', 'event_cancelled', 'profile_approved', 'profile_rejected', 'photo_approved', 'photo_rejected', 'report_handled', 'urgent_report', 'queue_waiting');--> statement-breakpoint
+CREATE TYPE "public"."preference_type" AS ENUM('message', 'invite', 'follow', 'comment', 'event', 'account', 'moderation');--> statement-breakpoint
 CREATE TYPE "public"."page_type" AS ENUM('club', 'bar', 'blogger', 'organisation', 'artist', 'festival');--> statement-breakpoint
 CREATE TYPE "public"."event_change" AS ENUM('created', 'updated', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."post_scope" AS ENUM('profile', 'group', 'page');--> statement-breakpoint
@@ -246,6 +248,32 @@ CREATE TABLE "profile_photos" (
 	"rejection_reason" text,
 	"is_hidden" boolean DEFAULT false NOT NULL,
 	"replaces_photo_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"member_id" uuid NOT NULL,
+	"type" "preference_type" NOT NULL,
+	"push" boolean,
+	"email" boolean,
+	"unsubscribe_token" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "notification_preferences_member_id_type_pk" PRIMARY KEY("member_id","type")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"type" "notification_type" NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"is_read" boolean DEFAULT false NOT NULL,
+	"email_due_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -508,6 +536,10 @@ ALTER TABLE "online_members" ADD CONSTRAINT "online_members_member_id_accounts_i
 ALTER TABLE "profile_photos" ADD CONSTRAINT "profile_photos_id_uploads_id_fk" FOREIGN KEY ("id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_photos" ADD CONSTRAINT "profile_photos_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_photos" ADD CONSTRAINT "profile_photos_replaces_photo_id_profile_photos_id_fk" FOREIGN KEY ("replaces_photo_id") REFERENCES "public"."profile_photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_members_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pages" ADD CONSTRAINT "pages_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pages" ADD CONSTRAINT "pages_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -594,6 +626,13 @@ CREATE INDEX "members_avatar_index" ON "members" USING btree ("avatar_id");--> s
 CREATE INDEX "profile_photos_member_index" ON "profile_photos" USING btree ("member_id","sort_order");--> statement-breakpoint
 CREATE INDEX "profile_photos_replaced_index" ON "profile_photos" USING btree ("replaces_photo_id") WHERE "profile_photos"."replaces_photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "profile_photos_review_queue_index" ON "profile_photos" USING btree ("created_at","id") WHERE "profile_photos"."review" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "notification_preferences_token_index" ON "notification_preferences" USING btree ("unsubscribe_token");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_id","recipient_id","type");--> statement-breakpoint
+CREATE INDEX "notifications_list_index" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("recipient_id","created_at","id") WHERE not "notifications"."is_read";--> statement-breakpoint
+CREATE INDEX "notifications_created_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "notifications_actor_index" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_email_index" ON "notifications" USING btree ("email_due_at") WHERE "notifications"."email_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "pages_owner_index" ON "pages" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "pages_city_index" ON "pages" USING btree ("city_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "pages_type_index" ON "pages" USING btree ("type","created_at","id");--> statement-breakpoint
