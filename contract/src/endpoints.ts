@@ -16,6 +16,7 @@ import { notificationEndpoints } from './areas/notifications';
 import { relationEndpoints } from './areas/relations';
 import { reportEndpoints } from './areas/reports';
 import { rightsEndpoints } from './areas/rights';
+import { settingsEndpoints } from './areas/settings';
 import { uploadEndpoints } from './areas/uploads';
 
 export const endpoints = {
@@ -37,6 +38,7 @@ export const endpoints = {
   ...relationEndpoints,
   ...reportEndpoints,
   ...rightsEndpoints,
+  ...settingsEndpoints,
   ...uploadEndpoints,
 };
 

@@ -1,8 +1,53 @@
-import { endpoints } from '@carnation/contract';
-import { useEndpointMutation, type ApiMutation } from './hooks';
+import { endpoints, EXPORT_FILE_NAME } from '@carnation/contract';
+import { showNotice } from '@/components/notices';
+import { i18n } from '@/i18n';
+import type { AppServices } from '@/services/appServices';
+import { useServices } from '@/services/ServicesContext';
+import { useSession } from '@/stores/session';
+import { removeEntity } from './cache';
+import { useEndpointMutation, useEndpointPagedQuery, useEndpointQuery, type ApiMutation, type ApiPagedQuery, type ApiQuery } from './hooks';
 import { storeMe } from './me';
+import { signOut } from './session';
 
 /** Runs in the background, so a failure shows no notice. */
 export function useSaveLanguage(): ApiMutation<'updateMe'> {
   return useEndpointMutation(endpoints.updateMe, { onSuccess: storeMe, isErrorShownInline: true });
+}
+
+export function useOperator(): ApiQuery<'getOperator'> {
+  return useEndpointQuery(endpoints.getOperator, {});
+}
+
+export function useDeleteAccount(): ApiMutation<'deleteAccount'> {
+  const services = useServices();
+  return useEndpointMutation(endpoints.deleteAccount, {
+    async onSuccess() {
+      await signOut(services);
+      showNotice(i18n.t('settings.deletion.deleted'));
+    },
+  });
+}
+
+export function shareAccountExport({ apiUrl, files }: AppServices): Promise<void> {
+  const { path, downloadType } = endpoints.exportAccount;
+  return files.shareRemoteFile({ fileName: EXPORT_FILE_NAME, mimeType: downloadType, url: apiUrl + path, token: useSession.getState().token ?? '' });
+}
+
+export function useCreateFeedback(): ApiMutation<'createFeedback'> {
+  return useEndpointMutation(endpoints.createFeedback);
+}
+
+export function useFeedbackInbox(isResolved: boolean): ApiPagedQuery<'listFeedback'> {
+  return useEndpointPagedQuery(endpoints.listFeedback, { isResolved });
+}
+
+export function useUpdateFeedback(): ApiMutation<'updateFeedback'> {
+  return useEndpointMutation(endpoints.updateFeedback, {
+    onSuccess: ({ id }) => removeEntity([endpoints.listFeedback], id),
+    invalidates: [endpoints.listFeedback],
+  });
+}
+
+export function useDailyUsage(): ApiPagedQuery<'listDailyUsage'> {
+  return useEndpointPagedQuery(endpoints.listDailyUsage, {});
 }

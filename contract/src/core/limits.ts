@@ -21,6 +21,7 @@ export const DEFAULT_RATE_LIMITS = {
   reads: defineRateLimit(600, MINUTE_MS),
   writes: defineRateLimit(600, MINUTE_MS),
   uploads: defineRateLimit(120, HOUR_MS),
+  exports: defineRateLimit(20, HOUR_MS),
   messages: defineRateLimit(60, MINUTE_MS),
   posts: defineRateLimit(30, HOUR_MS),
   comments: defineRateLimit(120, HOUR_MS),

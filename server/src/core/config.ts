@@ -1,5 +1,5 @@
 import { DEFAULT_RATE_LIMITS } from '@carnation/contract';
-import type { RateLimit, RateLimitName } from '@carnation/contract';
+import type { Operator, RateLimit, RateLimitName } from '@carnation/contract';
 import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
@@ -17,6 +17,8 @@ export interface Config {
   smtpUrl: string;
   mailFrom: string;
   mediaDirectory: string;
+  /** Named in the legal documents. */
+  operator: Operator;
   trustedProxies: string[];
   /** The accounts for which a store's test purchase grants premium. */
   sandboxPurchaseEmails: string[];
@@ -75,6 +77,10 @@ export function readConfig(environment: Environment): Config {
     smtpUrl: read('SMTP_URL', z.url({ protocol: /^smtps?$/ })),
     mailFrom: read('MAIL_FROM', z.string().includes('@')),
     mediaDirectory: read('MEDIA_DIRECTORY', z.string()),
+    operator: {
+      name: read('OPERATOR_NAME', z.string().nullable().default(null)),
+      contactEmail: read('CONTACT_EMAIL', z.email().nullable().default(null)),
+    },
     trustedProxies: read('TRUSTED_PROXIES', z.string().default(''))
       .split(/[\s,]+/)
       .filter(Boolean),

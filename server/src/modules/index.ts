@@ -9,6 +9,8 @@ import { citiesModule } from './cities';
 import { groupsModule } from './groups';
 import { pagesModule } from './pages';
 import { postsModule } from './posts';
+import { feedbackModule } from './feedback';
+import { legalModule } from './legal';
 import { membersModule } from './members';
 import { mapModule } from './map';
 import { premiumModule } from './premium';
@@ -17,7 +19,9 @@ import { notificationsModule } from './notifications';
 import { relationsModule } from './relations';
 import { reportsModule } from './reports';
 import { rightsModule } from './rights';
+import { personalDataModule } from './personalData';
 import { uploadsModule } from './uploads';
+import { usageModule } from './usage';
 
 /** Reference data loads, and subscribers run, in this order. */
 export const serverModules: ServerModule[] = [
@@ -27,6 +31,10 @@ export const serverModules: ServerModule[] = [
   authModule,
   uploadsModule,
   accountModule,
+  personalDataModule,
+  feedbackModule,
+  usageModule,
+  legalModule,
   relationsModule,
   challengeModule,
   mapModule,

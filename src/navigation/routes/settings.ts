@@ -1,14 +1,37 @@
+import type { LegalDocumentId } from '@carnation/contract';
+import { FeedbackInboxScreen } from '@/screens/settings/console/FeedbackInboxScreen';
+import { UsageScreen } from '@/screens/settings/console/UsageScreen';
+import { DataExportScreen } from '@/screens/settings/DataExportScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { FeedbackScreen } from '@/screens/settings/FeedbackScreen';
 import { LanguageSynchronizer } from '@/screens/settings/LanguageSynchronizer';
+import { LegalDocumentScreen } from '@/screens/settings/LegalDocumentScreen';
+import { LicensesScreen } from '@/screens/settings/LicensesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { SIGNED_IN_STATES } from '../accountStates';
 import type { AreaRoutes } from '../types';
 
 export type SettingsParamList = {
   Settings: undefined;
   Feedback: undefined;
-  LegalDocument: { documentId: 'terms' | 'privacy' | 'rules' };
+  LegalDocument: { documentId: LegalDocumentId };
+  Licenses: undefined;
+  DataExport: undefined;
+  DeleteAccount: undefined;
+  FeedbackInbox: undefined;
+  Usage: undefined;
 };
 
 export const settingsRoutes: AreaRoutes = {
-  screens: { Settings: { component: SettingsScreen } },
+  screens: {
+    Settings: { component: SettingsScreen },
+    Feedback: { component: FeedbackScreen },
+    LegalDocument: { component: LegalDocumentScreen },
+    Licenses: { component: LicensesScreen },
+    DataExport: { component: DataExportScreen, states: SIGNED_IN_STATES },
+    DeleteAccount: { component: DeleteAccountScreen, states: SIGNED_IN_STATES },
+    FeedbackInbox: { component: FeedbackInboxScreen, isModeratorOnly: true },
+    Usage: { component: UsageScreen, isModeratorOnly: true },
+  },
   sessionComponents: [{ component: LanguageSynchronizer }],
 };

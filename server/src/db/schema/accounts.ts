@@ -21,6 +21,7 @@ export const accounts = pgTable(
     lastActiveAt: createTimeColumn().notNull(),
   },
   table => [
+    index('accounts_last_active_index').on(table.lastActiveAt),
     index('accounts_moderator_index')
       .on(table.id)
       .where(sql`${table.role} = 'moderator'`),

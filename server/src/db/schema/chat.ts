@@ -93,6 +93,8 @@ export const messages = pgTable(
     // clientId leads, so that the planner cannot choose this index for a scan by sender.
     uniqueIndex('messages_client_index').on(table.clientId, table.senderId),
     index('messages_sender_index').on(table.senderId, table.senderSequence),
+    // For the daily totals. Unlike a B-tree, BRIN adds no index entry per message.
+    index('messages_sent_index').using('brin', table.sentAt).with({ autosummarize: true }),
     index('messages_expiry_index')
       .on(table.state, table.expiresAt)
       .where(sql`${table.expiresAt} is not null`),

@@ -69,6 +69,7 @@ export const errors = {
     comments: 'The limit on comments is {{limit}} an hour.',
     follows: 'The limit on follows is {{limit}} an hour.',
     receipts: 'The limit on purchase checks is {{limit}} an hour.',
+    exports: 'The limit on data exports is {{limit}} an hour.',
     reports: 'The limit on reports is {{limit}} a day.',
     creations: 'The limit on new groups, pages and events is {{limit}} a day.',
     feedback: 'The limit on feedback messages is {{limit}} a day.',

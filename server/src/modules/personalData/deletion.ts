@@ -1,0 +1,44 @@
+import { publishEvent } from '../../core/context';
+import type { ServerContext } from '../../core/context';
+import { withTransaction } from '../../db/transaction';
+import { disconnectAccount, disconnectSession } from '../../realtime/emit';
+import { hashEmail } from '../auth/service';
+import { deleteUnusedUploads } from '../uploads/cleanup';
+import {
+  deleteAccountRows,
+  deleteAccountSessions,
+  findUploadIds,
+  insertBannedAddress,
+  lockAccount,
+} from './deletionRepository';
+
+/**
+ * Resolves once the rows and files are deleted. The session `requestSessionId` gets no
+ * `session.ended`, because its device would sign out and discard the response.
+ */
+export async function deleteAccount(
+  context: ServerContext,
+  accountId: string,
+  requestSessionId?: string,
+): Promise<void> {
+  await withTransaction(context, async transaction => {
+    const account = await lockAccount(transaction, accountId);
+    if (!account) {
+      return;
+    }
+    const emailHash = hashEmail(transaction, account.email);
+    if (account.isBanned) {
+      await insertBannedAddress(transaction, emailHash);
+    }
+    await publishEvent(transaction, 'account.deleting', { accountId });
+    for (const sessionId of await deleteAccountSessions(transaction, accountId)) {
+      if (sessionId !== requestSessionId) {
+        disconnectSession(transaction, sessionId);
+      }
+    }
+    const uploadIds = await findUploadIds(transaction, accountId);
+    await deleteAccountRows(transaction, accountId, emailHash);
+    await deleteUnusedUploads(transaction, uploadIds);
+  });
+  disconnectAccount(context, accountId);
+}

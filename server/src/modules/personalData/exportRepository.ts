@@ -1,0 +1,43 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { getTableConfig } from 'drizzle-orm/pg-core';
+import type { AccountContext } from '../../core/context';
+import { uploads } from '../../db/schema';
+import type { ExportRule } from './exportRule';
+
+export const EXPORT_BATCH_SIZE = 500;
+
+type ExportedRow = Record<string, unknown>;
+
+/** Returns the names of the exported fields that are foreign keys to `uploads`. */
+export function getPhotoFieldNames({ ownerColumn, fields }: ExportRule): string[] {
+  const photoColumns: unknown[] = getTableConfig(ownerColumn.table)
+    .foreignKeys.map(foreignKey => foreignKey.reference())
+    .flatMap(reference => (reference.foreignTable === uploads ? reference.columns : []));
+  return Object.keys(fields).filter(name => photoColumns.includes(fields[name]));
+}
+
+/** Holds one batch in memory, and no database connection while the client reads. */
+export async function* readExportedRows(
+  { db, clock, viewer, viewerParams }: AccountContext,
+  { ownerColumn, fields, condition, keyColumns }: ExportRule,
+): AsyncGenerator<ExportedRow> {
+  const key = sql<string[]>`array[${sql.join(
+    keyColumns.map(column => sql`${column}::text`),
+    sql`, `,
+  )}]`;
+  let cursorCondition: SQL | undefined;
+  do {
+    const rows = await db
+      .select({ ...fields, exportKey: key })
+      .from(ownerColumn.table)
+      .where(and(eq(ownerColumn, viewer.id), condition, cursorCondition))
+      .orderBy(...keyColumns)
+      .limit(EXPORT_BATCH_SIZE)
+      .execute({ ...viewerParams, now: clock.now() });
+    const lastKey = rows[EXPORT_BATCH_SIZE - 1]?.exportKey;
+    // Drizzle renders an array as a parenthesised list, which makes this a row comparison.
+    cursorCondition = lastKey && sql`${keyColumns} > ${lastKey}`;
+    yield* rows.map(row => ({ ...row, exportKey: undefined }));
+  } while (cursorCondition);
+}

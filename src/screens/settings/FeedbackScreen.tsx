@@ -1,0 +1,56 @@
+import { feedbackTextSchema, MAX_FEEDBACK_LENGTH, type Diagnostics } from '@carnation/contract';
+import { useNavigation } from '@react-navigation/native';
+import Bug from 'lucide-react-native/icons/bug';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCreateFeedback } from '@/api/settings';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { showNotice } from '@/components/notices';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/SettingsRow';
+import { TwoToneTitle } from '@/components/TwoToneTitle';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useZodForm } from '@/hooks/useZodForm';
+import { useServices } from '@/services/ServicesContext';
+import { getRecentErrors } from '@/stores/recentErrors';
+import { DiagnosticsCard } from './DiagnosticsCard';
+
+export function FeedbackScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const createFeedback = useCreateFeedback();
+  const { control, formState, handleSubmit } = useZodForm(feedbackTextSchema, { text: '' });
+  const disableGuard = useDiscardGuard(formState.isDirty);
+  // A snapshot, so that what is sent equals what was shown.
+  const [diagnostics, setDiagnostics] = useState<Diagnostics | null>(null);
+
+  function collectDiagnostics(): Diagnostics {
+    return { appVersion: device.appVersion, deviceModel: device.model, recentErrors: getRecentErrors() };
+  }
+
+  const submitForm = handleSubmit(async ({ text }) => {
+    await createFeedback.mutateAsync({ text, diagnostics });
+    disableGuard();
+    showNotice(t('settings.feedback.sent'));
+    navigation.goBack();
+  });
+
+  return (
+    <Screen isScrollable padding="form" header={<ScreenHeader title={t('settings.feedback.title')} />}
+      footer={<Button label={t('settings.feedback.send')} isLoading={createFeedback.isPending} onPress={submitForm} />}>
+      <TwoToneTitle>{t('settings.feedback.heading')}</TwoToneTitle>
+      <AppText tone="secondary">{t('settings.feedback.message')}</AppText>
+      <FormTextField control={control} name="text" label={t('settings.feedback.label')} multiline characterLimit={MAX_FEEDBACK_LENGTH} />
+      <SettingsGroup>
+        <SettingsRow type="switch" icon={Bug} title={t('settings.feedback.attachDiagnostics')} subtitle={t('settings.feedback.diagnosticsHint')}
+          value={diagnostics !== null} onValueChange={isAttached => setDiagnostics(isAttached ? collectDiagnostics() : null)} />
+      </SettingsGroup>
+      {diagnostics && <DiagnosticsCard label={t('settings.feedback.preview')} diagnostics={diagnostics} />}
+    </Screen>
+  );
+}
