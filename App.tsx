@@ -11,6 +11,7 @@ import { i18n } from '@/i18n';
 import { AccountProvider } from '@/navigation/AccountProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useIncomingLinks } from '@/navigation/useIncomingLinks';
+import { CrashBoundary } from '@/screens/crash/CrashBoundary';
 import type { AppServices } from '@/services/appServices';
 import { ServicesProvider } from '@/services/ServicesContext';
 
@@ -28,10 +29,15 @@ export default function App({ services }: AppProps): ReactElement {
           <I18nextProvider i18n={i18n}>
             <ServicesProvider services={services}>
               <QueryClientProvider client={queryClient}>
-                <AccountProvider>
-                  <RootNavigator />
-                  <OverlayHost />
-                </AccountProvider>
+                {/* The inner boundary keeps the session mounted, so that it can offer feedback. */}
+                <CrashBoundary>
+                  <AccountProvider>
+                    <CrashBoundary>
+                      <RootNavigator />
+                    </CrashBoundary>
+                    <OverlayHost />
+                  </AccountProvider>
+                </CrashBoundary>
               </QueryClientProvider>
             </ServicesProvider>
           </I18nextProvider>

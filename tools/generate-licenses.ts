@@ -18,16 +18,30 @@ const ASSET_NOTICE_PATHS = {
 
 /** Joins hard-wrapped lines, so that paragraphs fit a phone's width. */
 function readNotice(filePath: string): string {
-  return readFileSync(filePath, 'utf8').trim().split(/\n\s*\n/).map(paragraph => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
+  return readFileSync(filePath, 'utf8')
+    .trim()
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
+    .join('\n\n');
 }
 
 function listPackageDirectories(): string[] {
-  const bundledDirectories = readdirSync(SOURCE_MAP_DIRECTORY, { recursive: true, encoding: 'utf8' })
+  const bundledDirectories = readdirSync(SOURCE_MAP_DIRECTORY, {
+    recursive: true,
+    encoding: 'utf8',
+  })
     .filter(fileName => fileName.endsWith('.map'))
-    .flatMap((fileName): string[] => JSON.parse(readFileSync(path.join(SOURCE_MAP_DIRECTORY, fileName), 'utf8')).sources)
+    .flatMap(
+      (fileName): string[] =>
+        JSON.parse(readFileSync(path.join(SOURCE_MAP_DIRECTORY, fileName), 'utf8')).sources,
+    )
     .flatMap(source => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? []);
-  const dependencyDirectories = Object.keys(manifest.dependencies).map(name => `node_modules/${name}`);
-  return [...new Set([...dependencyDirectories, ...bundledDirectories])].filter(directory => !directory.includes('@carnation/'));
+  const dependencyDirectories = Object.keys(manifest.dependencies).map(
+    name => `node_modules/${name}`,
+  );
+  return [...new Set([...dependencyDirectories, ...bundledDirectories])].filter(
+    directory => !directory.includes('@carnation/'),
+  );
 }
 
 function readPackage(directory: string): { name: string; license: string; text: string } {
@@ -39,11 +53,19 @@ function readPackage(directory: string): { name: string; license: string; text: 
 }
 
 process.chdir(path.resolve(__dirname, '..'));
-const packagesByName = new Map(listPackageDirectories().map(readPackage).map(entry => [entry.name, entry]));
-const packages = [...packagesByName.values()].sort((first, second) => first.name.localeCompare(second.name, 'en'));
+const packagesByName = new Map(
+  listPackageDirectories()
+    .map(readPackage)
+    .map(entry => [entry.name, entry]),
+);
+const packages = [...packagesByName.values()].sort((first, second) =>
+  first.name.localeCompare(second.name, 'en'),
+);
 const texts = [...new Set(packages.map(entry => entry.text))];
 const output = {
-  assetNotices: Object.fromEntries(Object.entries(ASSET_NOTICE_PATHS).map(([name, filePath]) => [name, readNotice(filePath)])),
+  assetNotices: Object.fromEntries(
+    Object.entries(ASSET_NOTICE_PATHS).map(([name, filePath]) => [name, readNotice(filePath)]),
+  ),
   packages: packages.map(({ text, ...entry }) => ({ ...entry, textIndex: texts.indexOf(text) })),
   texts,
 };

@@ -9,6 +9,7 @@ import {
 import { onlineManager } from '@tanstack/react-query';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
+import { recordRequestFailure } from '@/stores/recentErrors';
 import { useSession } from '@/stores/session';
 import { ApiError } from '@/utils/apiError';
 
@@ -74,6 +75,7 @@ export async function callEndpoint<E extends Endpoint>(
     throw new ApiError('cancelled', { message: `the session changed during ${route}` });
   }
   if (result instanceof ApiError) {
+    recordRequestFailure(endpoint, result);
     if (result.code === 'unauthenticated' && token !== null && token === sessionToken) {
       clientOptions?.onSessionExpired();
     }

@@ -5,7 +5,14 @@ import type { AppServices } from '@/services/appServices';
 import { useServices } from '@/services/ServicesContext';
 import { useSession } from '@/stores/session';
 import { removeEntity } from './cache';
-import { useEndpointMutation, useEndpointPagedQuery, useEndpointQuery, type ApiMutation, type ApiPagedQuery, type ApiQuery } from './hooks';
+import {
+  useEndpointMutation,
+  useEndpointPagedQuery,
+  useEndpointQuery,
+  type ApiMutation,
+  type ApiPagedQuery,
+  type ApiQuery,
+} from './hooks';
 import { storeMe } from './me';
 import { signOut } from './session';
 
@@ -30,7 +37,12 @@ export function useDeleteAccount(): ApiMutation<'deleteAccount'> {
 
 export function shareAccountExport({ apiUrl, files }: AppServices): Promise<void> {
   const { path, downloadType } = endpoints.exportAccount;
-  return files.shareRemoteFile({ fileName: EXPORT_FILE_NAME, mimeType: downloadType, url: apiUrl + path, token: useSession.getState().token ?? '' });
+  return files.shareRemoteFile({
+    fileName: EXPORT_FILE_NAME,
+    mimeType: downloadType,
+    url: apiUrl + path,
+    token: useSession.getState().token ?? '',
+  });
 }
 
 export function useCreateFeedback(): ApiMutation<'createFeedback'> {

@@ -27,9 +27,18 @@ export function recordRequestFailure({ method, path }: Endpoint, { status, code 
 }
 
 /** Records the class of `error` and the names of the innermost components. */
-export function recordRenderError(error: unknown, { componentStack }: { componentStack?: string | null }): void {
-  const componentNames = Array.from((componentStack ?? '').matchAll(COMPONENT_FRAME_PATTERN), match => match[1]);
-  recordError(error instanceof Error ? error.name : '', componentNames.slice(0, MAX_COMPONENT_COUNT).join(' < '));
+export function recordRenderError(
+  error: unknown,
+  { componentStack }: { componentStack?: string | null },
+): void {
+  const componentNames = Array.from(
+    (componentStack ?? '').matchAll(COMPONENT_FRAME_PATTERN),
+    match => match[1],
+  );
+  recordError(
+    error instanceof Error ? error.name : '',
+    componentNames.slice(0, MAX_COMPONENT_COUNT).join(' < '),
+  );
 }
 
 /** Newest first. */

@@ -1,5 +1,4 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshMe, useMe } from '@/api/me';
@@ -11,19 +10,16 @@ import { QueryView } from '@/components/QueryView';
 import { QuotedText } from '@/components/QuotedText';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { SettingsGroup } from '@/components/SettingsGroup';
-import { SettingsRow } from '@/components/SettingsRow';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
 import { Wordmark } from '@/components/Wordmark';
 import { hasErrorCode } from '@/utils/apiError';
-import { useConfirmSignOut } from '../onboarding/useConfirmSignOut';
+import { AccountActions } from '../settings/AccountActions';
 import { AppealForm } from './AppealForm';
 
 export function BannedScreen(): ReactElement {
   const { t } = useTranslation();
   const { statusReason } = useMe();
   const query = useOwnAppeal();
-  const confirmSignOut = useConfirmSignOut();
 
   // A banned account has no socket. The polled appeal answers `forbidden` once the ban is lifted.
   useEffect(() => {
@@ -79,14 +75,7 @@ export function BannedScreen(): ReactElement {
           )
         }
       </QueryView>
-      <SettingsGroup>
-        <SettingsRow
-          type="action"
-          icon={LogOut}
-          title={t('auth.signOut')}
-          onPress={confirmSignOut}
-        />
-      </SettingsGroup>
+      <AccountActions />
     </Screen>
   );
 }

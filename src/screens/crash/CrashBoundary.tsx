@@ -12,7 +12,11 @@ function discardInactiveQueries(): void {
 /** Replaces `children` with the crash screen after a render error. Restart mounts them anew. */
 export function CrashBoundary({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ErrorBoundary FallbackComponent={CrashNavigator} onError={recordRenderError} onReset={discardInactiveQueries}>
+    <ErrorBoundary
+      FallbackComponent={CrashNavigator}
+      onError={recordRenderError}
+      onReset={discardInactiveQueries}
+    >
       {children}
     </ErrorBoundary>
   );

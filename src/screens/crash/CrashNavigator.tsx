@@ -1,6 +1,9 @@
 import { hasAccess } from '@carnation/contract';
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
@@ -16,15 +19,32 @@ type CrashParamList = { Crash: undefined; Feedback: undefined };
 
 const Stack = createNativeStackNavigator<CrashParamList>();
 
-function CrashScreen({ navigation }: NativeStackScreenProps<CrashParamList, 'Crash'>): ReactElement {
+function CrashScreen({
+  navigation,
+}: NativeStackScreenProps<CrashParamList, 'Crash'>): ReactElement {
   const { t } = useTranslation();
   const { resetBoundary } = useErrorBoundary();
   const me = useOptionalMe();
   const canSendFeedback = me !== null && hasAccess(me, 'reader');
   return (
-    <Screen isScrollable footer={canSendFeedback && <Button variant="text" label={t('settings.feedback.title')} onPress={() => navigation.navigate('Feedback')} />}>
-      <EmptyState icon={TriangleAlert} title={t('settings.crash.title')} message={t('settings.crash.message')}
-        action={{ label: t('settings.crash.restart'), onPress: resetBoundary }} />
+    <Screen
+      isScrollable
+      footer={
+        canSendFeedback && (
+          <Button
+            variant="text"
+            label={t('settings.feedback.title')}
+            onPress={() => navigation.navigate('Feedback')}
+          />
+        )
+      }
+    >
+      <EmptyState
+        icon={TriangleAlert}
+        title={t('settings.crash.title')}
+        message={t('settings.crash.message')}
+        action={{ label: t('settings.crash.restart'), onPress: resetBoundary }}
+      />
     </Screen>
   );
 }

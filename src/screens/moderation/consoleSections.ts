@@ -1,6 +1,8 @@
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flame from 'lucide-react-native/icons/flame';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Scale from 'lucide-react-native/icons/scale';
@@ -38,6 +40,8 @@ export const CONSOLE_SECTIONS: ConsoleSection[] = [
     titleKey: 'moderation.pages.title',
     icon: BadgeCheck,
   },
+  { group: 'community', route: 'FeedbackInbox', titleKey: 'settings.inbox.title', icon: Inbox },
+  { group: 'records', route: 'Usage', titleKey: 'settings.usage.title', icon: ChartColumn },
   { group: 'records', route: 'AuditLog', titleKey: 'moderation.audit.title', icon: ScrollText },
   { group: 'content', route: 'RightsCountries', titleKey: 'rights.editor.title', icon: Scale },
   { group: 'content', route: 'Articles', titleKey: 'rights.articles.title', icon: Newspaper },

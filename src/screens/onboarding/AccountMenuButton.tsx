@@ -1,6 +1,8 @@
+import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Scale from 'lucide-react-native/icons/scale';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ActionMenu';
@@ -25,6 +27,17 @@ export function AccountMenuButton(): ReactElement {
             label: t('onboarding.readRights'),
             icon: Scale,
             onPress: () => navigation.navigate('Rights'),
+          },
+          {
+            label: t('settings.export.title'),
+            icon: Download,
+            onPress: () => navigation.navigate('DataExport'),
+          },
+          {
+            label: t('settings.deletion.title'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => navigation.navigate('DeleteAccount'),
           },
           { label: t('auth.signOut'), icon: LogOut, onPress: confirmSignOut },
         ]}

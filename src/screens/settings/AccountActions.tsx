@@ -16,11 +16,25 @@ export function AccountActions(): ReactElement {
   return (
     <>
       <SettingsGroup title={t('settings.groups.data')}>
-        <SettingsRow icon={Download} title={t('settings.export.title')} onPress={() => navigation.navigate('DataExport')} />
-        <SettingsRow type="destructive" icon={Trash} title={t('settings.deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
+        <SettingsRow
+          icon={Download}
+          title={t('settings.export.title')}
+          onPress={() => navigation.navigate('DataExport')}
+        />
+        <SettingsRow
+          type="destructive"
+          icon={Trash}
+          title={t('settings.deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </SettingsGroup>
       <SettingsGroup>
-        <SettingsRow type="action" icon={LogOut} title={t('auth.signOut')} onPress={confirmSignOut} />
+        <SettingsRow
+          type="action"
+          icon={LogOut}
+          title={t('auth.signOut')}
+          onPress={confirmSignOut}
+        />
       </SettingsGroup>
     </>
   );

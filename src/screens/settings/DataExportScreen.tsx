@@ -40,11 +40,25 @@ export function DataExportScreen(): ReactElement {
   }
 
   return (
-    <Screen isScrollable header={<ScreenHeader title={t('settings.export.title')} />}
-      footer={<Button icon={Download} label={t('settings.export.download')} isLoading={isDownloading} onPress={downloadExport} />}>
+    <Screen
+      isScrollable
+      header={<ScreenHeader title={t('settings.export.title')} />}
+      footer={
+        <Button
+          icon={Download}
+          label={t('settings.export.download')}
+          isLoading={isDownloading}
+          onPress={downloadExport}
+        />
+      }
+    >
       <TwoToneTitle>{t('settings.export.heading')}</TwoToneTitle>
       <AppText tone="secondary">{t('settings.export.message')}</AppText>
-      <Banner variant="warning" title={t('settings.export.warningTitle')} message={t('settings.export.warning')} />
+      <Banner
+        variant="warning"
+        title={t('settings.export.warningTitle')}
+        message={t('settings.export.warning')}
+      />
       <SettingsGroup footnote={t('settings.export.footnote')}>
         <ExplanationRow icon={UserRound} text={t('settings.export.contents.profile')} />
         <ExplanationRow icon={Images} text={t('settings.export.contents.photos')} />

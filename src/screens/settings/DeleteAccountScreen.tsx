@@ -49,22 +49,50 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   }
 
   return (
-    <Screen isScrollable header={<ScreenHeader title={t('settings.deletion.title')} />}
-      footer={<Button variant="destructive" label={t('settings.deletion.submit')} isLoading={deleteAccount.isPending} onPress={confirmDeletion} />}>
+    <Screen
+      isScrollable
+      header={<ScreenHeader title={t('settings.deletion.title')} />}
+      footer={
+        <Button
+          variant="destructive"
+          label={t('settings.deletion.submit')}
+          isLoading={deleteAccount.isPending}
+          onPress={confirmDeletion}
+        />
+      }
+    >
       <TwoToneTitle>{t('settings.deletion.heading')}</TwoToneTitle>
       <AppText tone="secondary">{t('settings.deletion.message')}</AppText>
-      {hasProfile && <Banner variant="warning" icon={CreditCard} title={t('settings.deletion.subscriptionTitle')} message={t('settings.deletion.subscription')} />}
+      {hasProfile && (
+        <Banner
+          variant="warning"
+          icon={CreditCard}
+          title={t('settings.deletion.subscriptionTitle')}
+          message={t('settings.deletion.subscription')}
+        />
+      )}
       <SettingsGroup>
         {(hasProfile ? MEMBER_EFFECTS : ACCOUNT_EFFECTS).map(({ key, icon }) => (
           <ExplanationRow key={key} icon={icon} text={t(`settings.deletion.effects.${key}`)} />
         ))}
-        {status === 'banned' && <ExplanationRow icon={Ban} text={t('settings.deletion.effects.ban')} />}
+        {status === 'banned' && (
+          <ExplanationRow icon={Ban} text={t('settings.deletion.effects.ban')} />
+        )}
       </SettingsGroup>
       <SettingsGroup title={t('settings.deletion.alternatives')}>
         {status === 'approved' && (
-          <SettingsRow icon={CirclePause} title={t('settings.deletion.pause')} subtitle={t('settings.deletion.pauseHint')} onPress={() => navigation.navigate('PrivacySettings')} />
+          <SettingsRow
+            icon={CirclePause}
+            title={t('settings.deletion.pause')}
+            subtitle={t('settings.deletion.pauseHint')}
+            onPress={() => navigation.navigate('PrivacySettings')}
+          />
         )}
-        <SettingsRow icon={Download} title={t('settings.deletion.exportFirst')} onPress={() => navigation.navigate('DataExport')} />
+        <SettingsRow
+          icon={Download}
+          title={t('settings.deletion.exportFirst')}
+          onPress={() => navigation.navigate('DataExport')}
+        />
       </SettingsGroup>
     </Screen>
   );

@@ -10,7 +10,9 @@ export function ExplanationRow({ icon, text }: { icon: LucideIcon; text: string 
   return (
     <View style={styles.row}>
       <IconTile icon={icon} size={36} />
-      <AppText tone="body" style={styles.text}>{text}</AppText>
+      <AppText tone="body" style={styles.text}>
+        {text}
+      </AppText>
     </View>
   );
 }

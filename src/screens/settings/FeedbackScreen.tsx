@@ -30,7 +30,11 @@ export function FeedbackScreen(): ReactElement {
   const [diagnostics, setDiagnostics] = useState<Diagnostics | null>(null);
 
   function collectDiagnostics(): Diagnostics {
-    return { appVersion: device.appVersion, deviceModel: device.model, recentErrors: getRecentErrors() };
+    return {
+      appVersion: device.appVersion,
+      deviceModel: device.model,
+      recentErrors: getRecentErrors(),
+    };
   }
 
   const submitForm = handleSubmit(async ({ text }) => {
@@ -41,16 +45,40 @@ export function FeedbackScreen(): ReactElement {
   });
 
   return (
-    <Screen isScrollable padding="form" header={<ScreenHeader title={t('settings.feedback.title')} />}
-      footer={<Button label={t('settings.feedback.send')} isLoading={createFeedback.isPending} onPress={submitForm} />}>
+    <Screen
+      isScrollable
+      padding="form"
+      header={<ScreenHeader title={t('settings.feedback.title')} />}
+      footer={
+        <Button
+          label={t('settings.feedback.send')}
+          isLoading={createFeedback.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
       <TwoToneTitle>{t('settings.feedback.heading')}</TwoToneTitle>
       <AppText tone="secondary">{t('settings.feedback.message')}</AppText>
-      <FormTextField control={control} name="text" label={t('settings.feedback.label')} multiline characterLimit={MAX_FEEDBACK_LENGTH} />
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('settings.feedback.label')}
+        multiline
+        characterLimit={MAX_FEEDBACK_LENGTH}
+      />
       <SettingsGroup>
-        <SettingsRow type="switch" icon={Bug} title={t('settings.feedback.attachDiagnostics')} subtitle={t('settings.feedback.diagnosticsHint')}
-          value={diagnostics !== null} onValueChange={isAttached => setDiagnostics(isAttached ? collectDiagnostics() : null)} />
+        <SettingsRow
+          type="switch"
+          icon={Bug}
+          title={t('settings.feedback.attachDiagnostics')}
+          subtitle={t('settings.feedback.diagnosticsHint')}
+          value={diagnostics !== null}
+          onValueChange={isAttached => setDiagnostics(isAttached ? collectDiagnostics() : null)}
+        />
       </SettingsGroup>
-      {diagnostics && <DiagnosticsCard label={t('settings.feedback.preview')} diagnostics={diagnostics} />}
+      {diagnostics && (
+        <DiagnosticsCard label={t('settings.feedback.preview')} diagnostics={diagnostics} />
+      )}
     </Screen>
   );
 }

@@ -22,7 +22,9 @@ export function LegalDocumentScreen({ route }: ScreenProps<'LegalDocument'>): Re
       <MarkdownView>{body}</MarkdownView>
       {!!operatorText && (
         <Card variant="filled">
-          <AppText role="heading" variant="subheading">{operatorTitle}</AppText>
+          <AppText role="heading" variant="subheading">
+            {operatorTitle}
+          </AppText>
           <AppText selectable>{operatorText}</AppText>
         </Card>
       )}

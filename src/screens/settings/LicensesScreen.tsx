@@ -28,13 +28,22 @@ export function LicensesScreen(): ReactElement {
   const header = (
     <View style={styles.header}>
       <AppText tone="secondary">{t('settings.licenses.introduction')}</AppText>
-      <SettingsGroup title={t('settings.licenses.credits')} footnote={t('settings.licenses.footnote')}>
+      <SettingsGroup
+        title={t('settings.licenses.credits')}
+        footnote={t('settings.licenses.footnote')}
+      >
         {CREDITS.map(({ use, name, license, url }) => (
-          <SettingsRow key={name} title={name} subtitle={`${t(`settings.licenses.uses.${use}`)} · ${license}`}
-            onPress={() => openNotice(name, ASSET_NOTICES[name] ?? `${license}\n${url}`)} />
+          <SettingsRow
+            key={name}
+            title={name}
+            subtitle={`${t(`settings.licenses.uses.${use}`)} · ${license}`}
+            onPress={() => openNotice(name, ASSET_NOTICES[name] ?? `${license}\n${url}`)}
+          />
         ))}
       </SettingsGroup>
-      <AppText role="heading" aria-level={2} variant="overline">{t('settings.licenses.packages')}</AppText>
+      <AppText role="heading" aria-level={2} variant="overline">
+        {t('settings.licenses.packages')}
+      </AppText>
     </View>
   );
 
@@ -46,11 +55,24 @@ export function LicensesScreen(): ReactElement {
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
-          <ListRow title={item.name} subtitle={item.license} hasChevron onPress={() => openNotice(item.name, licenses.texts[item.textIndex] || t('settings.licenses.noText'))} />
+          <ListRow
+            title={item.name}
+            subtitle={item.license}
+            hasChevron
+            onPress={() =>
+              openNotice(item.name, licenses.texts[item.textIndex] || t('settings.licenses.noText'))
+            }
+          />
         )}
       />
-      <Sheet isOpen={sheet.isOpen} onClose={() => setSheet({ ...sheet, isOpen: false })} title={sheet.title}>
-        <UserText variant="label" hasLinks>{sheet.text}</UserText>
+      <Sheet
+        isOpen={sheet.isOpen}
+        onClose={() => setSheet({ ...sheet, isOpen: false })}
+        title={sheet.title}
+      >
+        <UserText variant="label" hasLinks>
+          {sheet.text}
+        </UserText>
       </Sheet>
     </Screen>
   );

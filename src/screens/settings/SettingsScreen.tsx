@@ -1,9 +1,14 @@
+import { getLegalTexts } from '@carnation/contract';
 import { useNavigationState } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import Crown from 'lucide-react-native/icons/crown';
+import FileText from 'lucide-react-native/icons/file-text';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Languages from 'lucide-react-native/icons/languages';
-import LogOut from 'lucide-react-native/icons/log-out';
+import Library from 'lucide-react-native/icons/library';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import MessageSquareHeart from 'lucide-react-native/icons/message-square-heart';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
@@ -15,11 +20,12 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { useLanguage } from '@/i18n/useLanguage';
 import type { ScreenProps } from '@/navigation/types';
 import { useServices } from '@/services/ServicesContext';
 import { usePreferencesStore } from '@/stores/preferences';
 import { isolateBidiText } from '@/utils/formatUserText';
-import { useConfirmSignOut } from '../onboarding/useConfirmSignOut';
+import { AccountActions } from './AccountActions';
 import { ChoiceRow } from './ChoiceRow';
 
 const ACCOUNT_LINKS = [
@@ -29,12 +35,18 @@ const ACCOUNT_LINKS = [
   { route: 'Premium', titleKey: 'navigation.entries.Premium', icon: Crown },
 ] as const;
 
+const DOCUMENT_LINKS = [
+  { documentId: 'rules', icon: HeartHandshake },
+  { documentId: 'terms', icon: FileText },
+  { documentId: 'privacy', icon: LockKeyhole },
+] as const;
+
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const { email } = useMe();
   const { device } = useServices();
   const { theme, language, setTheme, setLanguage } = usePreferencesStore();
-  const confirmSignOut = useConfirmSignOut();
+  const { documents } = getLegalTexts(useLanguage());
   const routeNames = useNavigationState(state => state.routeNames);
   const system = t('settings.systemDefault');
   return (
@@ -72,14 +84,27 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onChange={setLanguage}
         />
       </SettingsGroup>
-      <SettingsGroup>
+      <SettingsGroup title={t('settings.groups.about')}>
         <SettingsRow
-          type="action"
-          icon={LogOut}
-          title={t('auth.signOut')}
-          onPress={confirmSignOut}
+          icon={MessageSquareHeart}
+          title={t('settings.feedback.title')}
+          onPress={() => navigation.navigate('Feedback')}
+        />
+        {DOCUMENT_LINKS.map(({ documentId, icon }) => (
+          <SettingsRow
+            key={documentId}
+            icon={icon}
+            title={documents[documentId].title}
+            onPress={() => navigation.navigate('LegalDocument', { documentId })}
+          />
+        ))}
+        <SettingsRow
+          icon={Library}
+          title={t('settings.licenses.title')}
+          onPress={() => navigation.navigate('Licenses')}
         />
       </SettingsGroup>
+      <AccountActions />
       <AppText variant="caption" isCentered>
         {t('settings.version', { version: device.appVersion })}
       </AppText>

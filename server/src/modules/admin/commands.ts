@@ -6,6 +6,7 @@ import { parseInput } from '../../core/errors';
 import { accounts, profilePhotos } from '../../db/schema';
 import { withTransaction } from '../../db/transaction';
 import { updateAccount, updateMember } from '../account/repository';
+import { deleteAccount } from '../personalData/deletion';
 import { grantPremium } from '../premium/entitlement';
 
 interface Command {
@@ -45,6 +46,13 @@ const COMMANDS = new Map<string, Command>(
       async run(context, accountId) {
         await updateAccount(context, accountId, { role: 'member' });
         return 'The account is no longer a moderator.';
+      },
+    },
+    'delete-account': {
+      parameterNames: ['EMAIL'],
+      async run(context, accountId) {
+        await deleteAccount(context, accountId);
+        return 'The account is deleted.';
       },
     },
     'grant-premium': {

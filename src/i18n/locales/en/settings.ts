@@ -19,17 +19,11 @@ export const settings = {
   language: { title: 'Language', footnote: 'Our e-mails to you use this language too.' },
   systemDefault: 'Same as phone',
   version: 'Version {{version}}',
-  documents: {
-    rules: 'Community rules',
-    terms: 'Terms',
-    privacy: 'Privacy notice',
-    updated: 'Last updated {{date}}',
-    operator: 'Who runs Carnation',
-  },
   licenses: {
     title: 'Licences',
     introduction: 'Carnation is built on the work of many people. Thank you.',
     credits: 'Data, fonts and models',
+    footnote: 'Each country’s page under Rights names all of its sources.',
     packages: 'Open-source software',
     noText: 'This package names its licence and includes no copy of it.',
     uses: {
@@ -76,8 +70,6 @@ export const settings = {
     title: 'Usage',
     footnote: 'Totals per day, midnight to midnight UTC. Today is still being counted.',
     today: 'Today so far',
-    tileLabel: '{{metric}} today: {{total}}',
-    barLabel: '{{date}}: {{total}}',
     metrics: {
       activeMemberCount: 'Active members',
       signUpCount: 'Sign-ups',
@@ -101,7 +93,8 @@ export const settings = {
     warning:
       'Anyone who opens it can see who you are. Don’t keep it on a phone or in a cloud account that someone else might search.',
     download: 'Download my data',
-    failed: 'The download didn’t work. Check your connection and try again.',
+    failed:
+      'The download didn’t work. Check your connection. If you’ve exported many times, try again in an hour.',
   },
   deletion: {
     title: 'Delete account',

@@ -28,13 +28,24 @@ function FeedbackCard({ feedback }: { feedback: Feedback }): ReactElement {
   const { id, isResolved, diagnostics } = feedback;
   return (
     <Card>
-      <ListRow title={feedback.displayName} subtitle={formatDate(feedback.createdAt, 'dateTime')} isPadded={false} hasChevron
-        onPress={() => navigation.push('MemberHistory', { memberId: feedback.userId })} />
+      <ListRow
+        title={feedback.displayName}
+        subtitle={formatDate(feedback.createdAt, 'dateTime')}
+        isPadded={false}
+        hasChevron
+        onPress={() => navigation.push('MemberHistory', { memberId: feedback.userId })}
+      />
       <UserText>{feedback.text}</UserText>
-      {diagnostics && <DiagnosticsCard label={t('settings.feedback.diagnostics')} diagnostics={diagnostics} />}
-      <Button size="small" variant={isResolved ? 'neutral' : 'success'} icon={isResolved ? Undo2 : Check}
+      {diagnostics && (
+        <DiagnosticsCard label={t('settings.feedback.diagnostics')} diagnostics={diagnostics} />
+      )}
+      <Button
+        size="small"
+        variant={isResolved ? 'neutral' : 'success'}
+        icon={isResolved ? Undo2 : Check}
         label={isResolved ? t('settings.inbox.reopen') : t('settings.inbox.resolve')}
-        onPress={() => updateFeedback.mutateAsync({ id, isResolved: !isResolved })} />
+        onPress={() => updateFeedback.mutateAsync({ id, isResolved: !isResolved })}
+      />
     </Card>
   );
 }
@@ -45,16 +56,31 @@ export function FeedbackInboxScreen(): ReactElement {
   const query = useFeedbackInbox(filter === 'resolved');
   return (
     <RecordScreen title={t('settings.inbox.title')}>
-      <PagedList query={query} layout="cards" getKey={feedback => feedback.id}
+      <PagedList
+        query={query}
+        layout="cards"
+        getKey={feedback => feedback.id}
         header={
           <ChipRow>
             {FILTERS.map(option => (
-              <Chip key={option} role="radio" label={t(`settings.inbox.${option}`)} isSelected={option === filter} onPress={() => setFilter(option)} />
+              <Chip
+                key={option}
+                role="radio"
+                label={t(`settings.inbox.${option}`)}
+                isSelected={option === filter}
+                onPress={() => setFilter(option)}
+              />
             ))}
           </ChipRow>
         }
         renderItem={feedback => <FeedbackCard feedback={feedback} />}
-        empty={<EmptyState icon={Inbox} title={t(`settings.inbox.empty.${filter}.title`)} message={t(`settings.inbox.empty.${filter}.message`)} />}
+        empty={
+          <EmptyState
+            icon={Inbox}
+            title={t(`settings.inbox.empty.${filter}.title`)}
+            message={t(`settings.inbox.empty.${filter}.message`)}
+          />
+        }
       />
     </RecordScreen>
   );

@@ -20,7 +20,8 @@ export function UsageScreen(): ReactElement {
   const { formatDate, formatNumber } = useFormat();
   const styles = useStyles();
   const query = useDailyUsage();
-  const [selectedMetric, setSelectedMetric] = useState<(typeof METRICS)[number]>('activeMemberCount');
+  const [selectedMetric, setSelectedMetric] =
+    useState<(typeof METRICS)[number]>('activeMemberCount');
   const days = query.data?.pages.flatMap(page => page.items) ?? [];
   const [today] = days;
   const maxTotal = Math.max(1, ...days.map(day => day[selectedMetric]));
@@ -30,8 +31,15 @@ export function UsageScreen(): ReactElement {
       <SectionHeader title={t('settings.usage.today')} />
       <View style={styles.tiles}>
         {METRICS.map(metric => (
-          <Card key={metric} variant={metric === selectedMetric ? 'selected' : 'outlined'} onPress={() => setSelectedMetric(metric)} style={styles.tile}>
-            <AppText variant="labelStrong" tone="secondary">{t(`settings.usage.metrics.${metric}`)}</AppText>
+          <Card
+            key={metric}
+            variant={metric === selectedMetric ? 'selected' : 'outlined'}
+            onPress={() => setSelectedMetric(metric)}
+            style={styles.tile}
+          >
+            <AppText variant="labelStrong" tone="secondary">
+              {t(`settings.usage.metrics.${metric}`)}
+            </AppText>
             <AppText variant="title">{formatNumber(today[metric])}</AppText>
           </Card>
         ))}
@@ -47,19 +55,34 @@ export function UsageScreen(): ReactElement {
     const total = day[selectedMetric];
     return (
       <View accessible style={styles.row}>
-        <AppText variant="label" style={styles.date}>{formatDate(day.date, 'dayMonth')}</AppText>
+        <AppText variant="label" style={styles.date}>
+          {formatDate(day.date, 'dayMonth')}
+        </AppText>
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${(total / maxTotal) * 100}%` }]} />
         </View>
-        <AppText variant="labelStrong" style={styles.total}>{formatNumber(total)}</AppText>
+        <AppText variant="labelStrong" style={styles.total}>
+          {formatNumber(total)}
+        </AppText>
       </View>
     );
   }
 
   return (
     <RecordScreen title={t('settings.usage.title')}>
-      <PagedList query={query} getKey={day => day.date} header={header} renderItem={renderDay}
-        empty={<EmptyState icon={ChartColumn} title={t('settings.usage.empty.title')} message={t('settings.usage.empty.message')} />} />
+      <PagedList
+        query={query}
+        getKey={day => day.date}
+        header={header}
+        renderItem={renderDay}
+        empty={
+          <EmptyState
+            icon={ChartColumn}
+            title={t('settings.usage.empty.title')}
+            message={t('settings.usage.empty.message')}
+          />
+        }
+      />
     </RecordScreen>
   );
 }
@@ -68,7 +91,13 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, flexBasis: 132 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   date: { minWidth: 56 },
   total: { minWidth: 48 },
   track: { flex: 1, borderRadius: radii.round, backgroundColor: colors.field },
