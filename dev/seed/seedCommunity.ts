@@ -6,6 +6,8 @@ import { seedPresence } from './seedPresence';
 import type { SeedContext, Seeder } from './seedContext';
 import { seedGroups, seedPages } from './seedGroups';
 import { createSeedMembers, seedFollows } from './seedMembers';
+import { seedFeedback } from './seedFeedback';
+import { seedUsage } from './seedUsage';
 import { seedVisits } from './seedVisits';
 import { seedPosts } from './seedPosts';
 import { seedModeration } from './seedModeration';
@@ -21,6 +23,8 @@ const SEEDERS: Seeder[] = [
   seedPages,
   seedChats,
   seedModeration,
+  seedFeedback,
+  seedUsage,
 ];
 
 export async function seedCommunity(server: LocalServer): Promise<void> {
