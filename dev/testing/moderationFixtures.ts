@@ -7,11 +7,8 @@ import type {
   ReportCaseDetail,
   ReportTargetType,
 } from '@carnation/contract';
-import { publishEvent } from '@carnation/server/core/context';
-import { accounts } from '@carnation/server/db/schema/index';
-import { withTransaction } from '@carnation/server/db/transaction';
+import { deleteAccount } from '@carnation/server/modules/personalData/deletion';
 import { toPhoto } from '@carnation/server/storage/photoUrls';
-import { eq } from 'drizzle-orm';
 import type { ApiResponse } from './apiClient';
 import type { TestMember } from './memberFactory';
 import { createPostFixtures } from './postFixtures';
@@ -65,10 +62,6 @@ export async function createModerationFixtures(server: TestServer): Promise<Mode
     },
     isFileStored: async photo =>
       (await fetch(toPhoto(server.context, photo).url, { method: 'HEAD' })).ok,
-    deleteAccount: ({ id }) =>
-      withTransaction(server.context, async transaction => {
-        await publishEvent(transaction, 'account.deleting', { accountId: id });
-        await transaction.db.delete(accounts).where(eq(accounts.id, id));
-      }),
+    deleteAccount: ({ id }) => deleteAccount(server.context, id),
   };
 }

@@ -4,9 +4,7 @@ import type { ChatSide } from '../../../../dev/testing/chatActions';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { publishEvent } from '../../core/context';
-import { accounts, messages } from '../../db/schema';
-import { withTransaction } from '../../db/transaction';
+import { messages } from '../../db/schema';
 import { toPhoto } from '../../storage/photoUrls';
 
 const server = await setUpTestServer();
@@ -27,11 +25,7 @@ const getChanges = ({ api, conversationId }: ChatSide, afterSequence: number) =>
 const countRows = ({ conversationId }: ChatSide) =>
   server.context.db.$count(messages, eq(messages.conversationId, conversationId));
 
-const deleteAccount = ({ id }: ChatSide) =>
-  withTransaction(server.context, async transaction => {
-    await publishEvent(transaction, 'account.deleting', { accountId: id });
-    await transaction.db.delete(accounts).where(eq(accounts.id, id));
-  });
+const deleteAccount = ({ api }: ChatSide) => api.call(endpoints.deleteAccount);
 
 test('unsends a message for both members, once, and deletes its photo', async () => {
   const [sam, malik] = await createChatPair(server);

@@ -33,10 +33,10 @@ async function findTablesContaining(text) {
 /** Recounts every counter that an `update_counter` trigger maintains. */
 async function findIncorrectCounters() {
   const { rows } = await db.execute(
-    sql`select distinct tgargs from pg_trigger where tgfoid = 'update_counter'::regproc`,
+    sql`select distinct tgargs, tgrelid::regclass::text as "rowTable" from pg_trigger where tgfoid = 'update_counter'::regproc`,
   );
-  const checks = rows.map(({ tgargs }) => {
-    const [table, column, rowTable, rowColumn, condition] = tgargs.toString().split('\0');
+  const checks = rows.map(({ tgargs, rowTable }) => {
+    const [table, column, rowColumn, condition] = tgargs.toString().split('\0');
     return `select '${table}.${column}' as name from ${table} owner where ${column} <>
       (select count(*) from ${rowTable} where ${rowColumn} = owner.id and ${condition})`;
   });
@@ -51,7 +51,7 @@ async function signIn(email) {
 }
 
 test.each(TEST_LOGINS)(
-  'deleting the seeded account "$label" leaves no name, address, id or file',
+  'deleting the seeded account $label leaves no name, address, id or file',
   async ({ email, label }) => {
     const [{ id }] = await db.select().from(accounts).where(eq(accounts.email, email));
     const api = createApiClient(server.url, await createSession(server.context, id, ''));

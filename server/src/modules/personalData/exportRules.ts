@@ -97,6 +97,12 @@ export const EXPORT_RULES: ExportRule[] = [
     ],
     { orderColumns: [posts.createdAt] },
   ),
+  defineExportRule('map-pin', schema.presences, 'memberId', [
+    'activity',
+    'lat',
+    'lng',
+    'expiresAt',
+  ]),
   defineExportRule('pinned-story', schema.pinnedStories, 'memberId', ['postId']),
   defineExportRule('comments', schema.comments, 'authorId', ['postId', 'text', 'createdAt']),
   defineExportRule('likes', schema.postLikes, 'memberId', ['postId']),
@@ -128,6 +134,7 @@ export const EXPORT_RULES: ExportRule[] = [
   defineExportRule('joined-groups', groupMembers, 'memberId', ['groupId', 'joinedAt'], {
     computedFields: { name: selectRelated(groups.name, groups.id, groupMembers.groupId) },
   }),
+  defineExportRule('group-removals', schema.groupRemovals, 'memberId', ['groupId', 'removedAt']),
   defineExportRule('pages', schema.pages, 'ownerId', [
     'id',
     'type',
