@@ -163,6 +163,15 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_end_follows_start" CHECK ("events"."end_at" > "events"."start_at")
 );
 --> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"diagnostics" jsonb,
+	"is_resolved" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "group_members" (
 	"group_id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -390,6 +399,14 @@ CREATE TABLE "uploads" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "daily_usage" (
+	"date" date PRIMARY KEY NOT NULL,
+	"active_member_count" integer NOT NULL,
+	"sign_up_count" integer NOT NULL,
+	"post_count" integer NOT NULL,
+	"message_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "visits" (
 	"viewer_id" uuid NOT NULL,
 	"viewed_id" uuid NOT NULL,
@@ -519,6 +536,7 @@ ALTER TABLE "events" ADD CONSTRAINT "events_creator_id_members_id_fk" FOREIGN KE
 ALTER TABLE "events" ADD CONSTRAINT "events_host_group_id_groups_id_fk" FOREIGN KEY ("host_group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_host_page_id_pages_id_fk" FOREIGN KEY ("host_page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -578,6 +596,7 @@ ALTER TABLE "scores" ADD CONSTRAINT "scores_member_id_members_id_fk" FOREIGN KEY
 ALTER TABLE "scores" ADD CONSTRAINT "scores_bucket_id_score_buckets_id_fk" FOREIGN KEY ("bucket_id") REFERENCES "public"."score_buckets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presences" ADD CONSTRAINT "presences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presences" ADD CONSTRAINT "presences_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounts_last_active_index" ON "accounts" USING btree ("last_active_at");--> statement-breakpoint
 CREATE INDEX "accounts_moderator_index" ON "accounts" USING btree ("id") WHERE "accounts"."role" = 'moderator';--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "ads_created_index" ON "ads" USING btree ("created_at","id");--> statement-breakpoint
@@ -592,6 +611,7 @@ CREATE INDEX "messages_sequence_index" ON "messages" USING btree ("conversation_
 CREATE INDEX "messages_change_index" ON "messages" USING btree ("conversation_id","change_sequence") WHERE "messages"."change_sequence" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_index" ON "messages" USING btree ("client_id","sender_id");--> statement-breakpoint
 CREATE INDEX "messages_sender_index" ON "messages" USING btree ("sender_id","sender_sequence");--> statement-breakpoint
+CREATE INDEX "messages_sent_index" ON "messages" USING brin ("sent_at") WITH (autosummarize=true);--> statement-breakpoint
 CREATE INDEX "messages_expiry_index" ON "messages" USING btree ("state","expires_at") WHERE "messages"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "messages_photo_index" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "participants_list_index" ON "participants" USING btree ("member_id","listed_at","conversation_id");--> statement-breakpoint
@@ -605,6 +625,8 @@ CREATE INDEX "events_creator_index" ON "events" USING btree ("creator_id");--> s
 CREATE INDEX "events_series_index" ON "events" USING btree ("series_id") WHERE "events"."series_id" is not null;--> statement-breakpoint
 CREATE INDEX "events_host_group_index" ON "events" USING btree ("host_group_id") WHERE "events"."host_group_id" is not null;--> statement-breakpoint
 CREATE INDEX "events_host_page_index" ON "events" USING btree ("host_page_id") WHERE "events"."host_page_id" is not null;--> statement-breakpoint
+CREATE INDEX "feedback_inbox_index" ON "feedback" USING btree ("is_resolved","created_at","id");--> statement-breakpoint
+CREATE INDEX "feedback_member_index" ON "feedback" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "group_members_group_index" ON "group_members" USING btree ("group_id","joined_at","member_id");--> statement-breakpoint
 CREATE INDEX "group_members_member_index" ON "group_members" USING btree ("member_id","joined_at","group_id");--> statement-breakpoint
 CREATE INDEX "group_removals_group_index" ON "group_removals" USING btree ("group_id","removed_at","member_id");--> statement-breakpoint
