@@ -81,7 +81,7 @@ export const meSchema = privacySettingsSchema.extend({
   deviceCity: citySchema.nullable(),
   cityOverride: citySchema.nullable(),
   currentCity: citySchema.nullable(),
-  /** Country of the city nearest to the device, at any distance. Null without a stored position. */
+  /** Country of the city nearest to the device, at any distance. Kept while the member is protected. */
   deviceCountryCode: z.string().nullable(),
   /** The safe defaults for high-risk countries apply. */
   isProtected: z.boolean(),

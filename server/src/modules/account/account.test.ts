@@ -111,6 +111,17 @@ test('stores the grid cell and not the position', async () => {
   });
 });
 
+test('a traveller stays protected after clearing the location, until a position elsewhere', async () => {
+  const { id, api } = await server.createMember({ position: { lat: 0.316, lng: 32.582 } });
+  expect(await api.call(endpoints.clearLocation)).toMatchObject({
+    isProtected: true,
+    blurPhotos: true,
+    deviceCity: null,
+  });
+  expect((await getAccountRows(server.context, id)).member.cellLat).toBeNull();
+  expect((await api.call(endpoints.setLocation, BERLIN_POSITION)).isProtected).toBe(false);
+});
+
 test('an approved free member can move the home city only to the device city', async () => {
   const { api } = await server.createMember();
   expect((await api.send(endpoints.updateMe, { homeCityId: CITY_IDS.berlin })).body.code).toBe(

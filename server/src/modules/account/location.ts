@@ -41,7 +41,8 @@ export async function clearLocation(context: RequestContext): Promise<Me> {
   await relocateMember(context, context.viewer.id, {
     cellLat: null,
     cellLng: null,
-    nearestCityId: null,
+    // Switching location off must not end a traveller's protection. The next position does.
+    nearestCityId: context.viewer.isProtected ? undefined : null,
     deviceCityId: null,
   });
   return getMe(context);
