@@ -8,6 +8,7 @@ import { challengeEndpoints } from './areas/challenge';
 import { cityEndpoints } from './areas/cities';
 import { groupEndpoints } from './areas/groups';
 import { pageEndpoints } from './areas/pages';
+import { eventEndpoints } from './areas/events';
 import { memberEndpoints } from './areas/members';
 import { postEndpoints } from './areas/posts';
 import { moderationEndpoints } from './areas/moderation';
@@ -30,6 +31,7 @@ export const endpoints = {
   ...cityEndpoints,
   ...groupEndpoints,
   ...pageEndpoints,
+  ...eventEndpoints,
   ...memberEndpoints,
   ...postEndpoints,
   ...moderationEndpoints,

@@ -22,7 +22,8 @@ export interface DomainEvents {
   /** Published before the row of a group or page is deleted. Its posts and events cascade. */
   'community.deleting': { kind: 'group' | 'page'; id: string };
   'comment.created': { commentId: string; postId: string; authorId: string; postAuthorId: string };
-  'event.invited': { eventId: string; inviterId: string; memberIds: string[] };
+  /** `inviterId` is null when a page invites. */
+  'event.invited': { eventId: string; inviterId: string | null; memberIds: string[] };
   /** `eventIds` holds the affected dates of one event in order. `actorId` is null for the system. */
   'event.changed': {
     eventIds: string[];

@@ -8,6 +8,7 @@ import { challengeModule } from './challenge';
 import { citiesModule } from './cities';
 import { groupsModule } from './groups';
 import { pagesModule } from './pages';
+import { eventsModule } from './events';
 import { postsModule } from './posts';
 import { feedbackModule } from './feedback';
 import { legalModule } from './legal';
@@ -35,6 +36,8 @@ export const serverModules: ServerModule[] = [
   feedbackModule,
   usageModule,
   legalModule,
+  // Cancels a deleted account's events before its pages and groups are deleted.
+  eventsModule,
   relationsModule,
   challengeModule,
   mapModule,

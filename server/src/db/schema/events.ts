@@ -1,3 +1,4 @@
+import { ATTENDANCE_STATES, HOST_TYPES } from '@carnation/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -18,8 +19,8 @@ import { groups } from './groups';
 import { members } from './members';
 import { pages } from './pages';
 
-export const hostTypeEnum = pgEnum('host_type', ['user', 'group', 'page']);
-export const attendanceStateEnum = pgEnum('attendance_state', ['invited', 'going', 'declined']);
+export const hostTypeEnum = pgEnum('host_type', HOST_TYPES);
+export const attendanceStateEnum = pgEnum('attendance_state', ATTENDANCE_STATES);
 
 export const events = pgTable(
   'events',
@@ -27,6 +28,8 @@ export const events = pgTable(
     id: createIdColumn(),
     /** Shared by the dates of a weekly event. */
     seriesId: uuid(),
+    /** The week of this date within its series, from 0. Moving the date does not change it. */
+    seriesIndex: integer().notNull().default(0),
     /** Null after the creator's account is deleted. */
     creatorId: uuid().references(() => members.id, { onDelete: 'set null' }),
     hostType: hostTypeEnum().notNull(),
@@ -55,8 +58,9 @@ export const events = pgTable(
   },
   table => [
     check('events_end_follows_start', sql`${table.endAt} > ${table.startAt}`),
-    index('events_city_index').on(table.cityId, table.startAt, table.id),
-    index('events_creator_index').on(table.creatorId),
+    index('events_city_index').on(table.cityId, table.startAt, table.id, table.endAt),
+    index('events_host_index').on(table.hostId, table.startAt, table.id),
+    index('events_creator_index').on(table.creatorId, table.startAt, table.id),
     createSparseIndex('events_series_index', table.seriesId),
     createSparseIndex('events_host_group_index', table.hostGroupId),
     createSparseIndex('events_host_page_index', table.hostPageId),
@@ -71,6 +75,8 @@ export const eventAttendees = pgTable(
       .references(() => events.id, { onDelete: 'cascade' }),
     memberId: createMemberColumn(),
     state: attendanceStateEnum().notNull(),
+    /** Null without an invitation, and for an invitation by a page. */
+    inviterId: uuid().references(() => members.id, { onDelete: 'set null' }),
     updatedAt: createTimeColumn().notNull(),
   },
   table => [
@@ -82,5 +88,6 @@ export const eventAttendees = pgTable(
       table.memberId,
     ),
     index('event_attendees_member_index').on(table.memberId, table.state),
+    createSparseIndex('event_attendees_inviter_index', table.inviterId),
   ],
 );

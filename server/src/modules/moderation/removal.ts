@@ -7,9 +7,9 @@ import { lockMemberStatus } from '../account/photoRepository';
 import { findProfilePhotos } from '../account/repository';
 import { removeMessage } from '../chat/removal';
 import { removeCommunity } from '../communities/service';
+import { removeEvent } from '../events/writeRepository';
 import { removeComment, removePost } from '../posts/removal';
 import type { ReportCaseRow } from '../reports/repository';
-import { deleteTarget } from '../reports/targetRepository';
 import { upsertBan } from './banRepository';
 import { updatePhotoReview } from './reviewRepository';
 import { setMemberStatus } from './reviews';
@@ -91,6 +91,6 @@ export async function removeTarget(
       }
       return removeCommunity(context, targetType, targetId);
     case 'event':
-      return deleteTarget(context, targetType, targetId);
+      return removeEvent(context, targetId);
   }
 }

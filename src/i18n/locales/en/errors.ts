@@ -7,6 +7,8 @@ export const errors = {
 
     invalid_input: 'Some of what you entered isn’t valid. Please check it and try again.',
     invalid_image: 'We couldn’t read that photo. Please choose another.',
+    nonexistent_local_time: 'The clocks go forward on one of these dates, so that start time doesn’t exist. Choose another time.',
+    venue_outside_city: 'That spot is too far from the city. Move it closer or choose another city.',
     underage: 'You must be 18 or older to join Carnation.',
 
     unauthenticated: 'You’ve been signed out. Please sign in again.',
@@ -21,6 +23,10 @@ export const errors = {
     profile_hidden: 'Your profile is hidden while we look into reports, so you can’t do this yet.',
     account_banned: 'This account has been banned.',
     moderator_required: 'Only moderators can do that.',
+    host_required: 'Only the host can do that.',
+    follower_required: 'You can only invite followers.',
+    event_ended: 'This event has ended.',
+    event_cancelled: 'This event was cancelled.',
     premium_required: 'This is part of Premium.',
     owner_required: 'Only the owner can do that.',
     membership_required: 'Join the group first.',

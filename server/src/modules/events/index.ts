@@ -1,0 +1,29 @@
+import { endpoints } from '@carnation/contract';
+import type { ServerModule } from '../../core/serverModule';
+import { defineRoute } from '../../http/route';
+import { inviteToEvent, listAttendees, listInvitees, setAttendance } from './attendance';
+import { deleteInvitationsBetween } from './attendeeRepository';
+import { exportEventCalendar } from './calendar';
+import { cancelEvent, cancelEventsOfAccount } from './cancellation';
+import { createEvent, updateEvent } from './editing';
+import { getEvent, listEvents } from './events';
+
+export const eventsModule: ServerModule = {
+  routes: [
+    defineRoute(endpoints.listEvents, listEvents),
+    defineRoute(endpoints.createEvent, createEvent),
+    defineRoute(endpoints.getEvent, getEvent),
+    defineRoute(endpoints.updateEvent, updateEvent),
+    defineRoute(endpoints.cancelEvent, cancelEvent),
+    defineRoute(endpoints.setAttendance, setAttendance),
+    defineRoute(endpoints.listAttendees, listAttendees),
+    defineRoute(endpoints.listInvitees, listInvitees),
+    defineRoute(endpoints.inviteToEvent, inviteToEvent),
+    defineRoute(endpoints.exportEventCalendar, exportEventCalendar),
+  ],
+  subscriptions: {
+    'account.deleting': (context, { accountId }) => cancelEventsOfAccount(context, accountId),
+    'member.blocked': (context, { blockerId, blockedId }) =>
+      deleteInvitationsBetween(context, [blockerId, blockedId]),
+  },
+};
