@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../core/endpoint';
-import { cityIdSchema, idParamsSchema, idSchema, instantSchema, latitudeSchema, longitudeSchema, timestampSchema } from '../core/primitives';
+import {
+  cityIdSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  timestampSchema,
+} from '../core/primitives';
 import { createPagedSchema, pagingQuerySchema } from '../core/query';
 import { createNameSchema, createTextSchema } from '../core/validation';
 import { MAX_EVENT_DATE_COUNT } from '../rules/events';
@@ -105,7 +113,12 @@ export const eventEndpoints = {
     isCreation: true,
     response: eventSchema,
   }),
-  getEvent: defineEndpoint({ ...readRoute, summary: 'Get an event', path: '/events/:id', response: eventSchema }),
+  getEvent: defineEndpoint({
+    ...readRoute,
+    summary: 'Get an event',
+    path: '/events/:id',
+    response: eventSchema,
+  }),
   updateEvent: defineEndpoint({
     ...writeRoute,
     summary: 'Change the given fields of one date, or of it and all later ones',
@@ -136,7 +149,8 @@ export const eventEndpoints = {
   }),
   listInvitees: defineEndpoint({
     ...readRoute,
-    summary: "List the followers whom the host can invite: the page's for a page, else the viewer's",
+    summary:
+      "List the followers whom the host can invite: the page's for a page, else the viewer's",
     path: '/events/:id/invitees',
     access: 'approved',
     query: pagingQuerySchema,

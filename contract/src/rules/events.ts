@@ -41,7 +41,10 @@ export function addLocalWeeks(
   }
   const getShiftedTimeMs = (instant: Date): number =>
     getLocalTimeMs(instant, timeZone) + weekCount * WEEK_MS;
-  const { instant: startAt, isSkipped } = resolveLocalTime(getShiftedTimeMs(period.startAt), timeZone);
+  const { instant: startAt, isSkipped } = resolveLocalTime(
+    getShiftedTimeMs(period.startAt),
+    timeZone,
+  );
   const { instant: endAt } = resolveLocalTime(getShiftedTimeMs(period.endAt), timeZone);
   if (isSkipped) {
     return null;

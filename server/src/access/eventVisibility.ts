@@ -25,7 +25,10 @@ export const canManageEvent = nestSql(sql<boolean>`coalesce(
   or (${events.creatorId} = ${viewerId} and ${isViewerInHostGroup}), false)`);
 
 /** The viewer, who manages `event`, may invite the row of `members` to it. */
-export function isMemberInvitable({ hostPageId, hostGroupId }: typeof events.$inferSelect): SQL<boolean> {
+export function isMemberInvitable({
+  hostPageId,
+  hostGroupId,
+}: typeof events.$inferSelect): SQL<boolean> {
   if (hostPageId) {
     // An invitation to the owner's personal followers would link the owner to the page.
     return nestSql(sql<boolean>`${isFollowing(members.id, hostPageId)}

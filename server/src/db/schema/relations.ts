@@ -31,7 +31,9 @@ export const follows = pgTable(
     check('follows_distinct_members', sql`${table.followerId} <> ${table.targetId}`),
     index('follows_follower_index').on(table.followerId, table.createdAt, table.targetId),
     index('follows_member_index').on(table.memberId, table.createdAt, table.followerId),
-    index('follows_page_index').on(table.pageId, table.createdAt, table.followerId).where(sql`${table.pageId} is not null`),
+    index('follows_page_index')
+      .on(table.pageId, table.createdAt, table.followerId)
+      .where(sql`${table.pageId} is not null`),
     createSparseIndex('follows_group_index', table.groupId),
   ],
 );

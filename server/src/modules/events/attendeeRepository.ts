@@ -14,7 +14,11 @@ import type { EventRecord } from './writeRepository';
 const attendeeKeyset = createKeyset(eventAttendees.updatedAt, eventAttendees.memberId);
 const followerKeyset = createKeyset(follows.createdAt, follows.followerId);
 
-export async function upsertAttendance({ db, clock, viewer }: RequestContext, eventIds: string[], state: AttendanceState): Promise<void> {
+export async function upsertAttendance(
+  { db, clock, viewer }: RequestContext,
+  eventIds: string[],
+  state: AttendanceState,
+): Promise<void> {
   const answer = { state, updatedAt: clock.now() };
   await db
     .insert(eventAttendees)
@@ -40,13 +44,26 @@ export async function insertInvitations(
   return rows.map(row => row.memberId);
 }
 
-export async function deleteInvitationsBetween({ db }: ServerContext, memberIds: [string, string]): Promise<void> {
+export async function deleteInvitationsBetween(
+  { db }: ServerContext,
+  memberIds: [string, string],
+): Promise<void> {
   await db
     .delete(eventAttendees)
-    .where(and(isAnyId(eventAttendees.memberId, memberIds), isAnyId(eventAttendees.inviterId, memberIds), eq(eventAttendees.state, 'invited')));
+    .where(
+      and(
+        isAnyId(eventAttendees.memberId, memberIds),
+        isAnyId(eventAttendees.inviterId, memberIds),
+        eq(eventAttendees.state, 'invited'),
+      ),
+    );
 }
 
-export function findAttendees({ db, viewerParams }: RequestContext, eventId: string, paging: PagingQuery): Promise<Paged<MemberSummaryRow>> {
+export function findAttendees(
+  { db, viewerParams }: RequestContext,
+  eventId: string,
+  paging: PagingQuery,
+): Promise<Paged<MemberSummaryRow>> {
   const isAttendee = and(eq(eventAttendees.eventId, eventId), eq(eventAttendees.state, 'going'));
   return attendeeKeyset.readPage(paging, keysetParams =>
     db
@@ -65,14 +82,19 @@ export function findInvitees(
   event: EventRecord,
   paging: PagingQuery,
 ): Promise<Paged<MemberSummaryRow & { isInvited: boolean }>> {
-  const isFollower = event.hostPageId ? eq(follows.pageId, event.hostPageId) : eq(follows.memberId, viewer.id);
+  const isFollower = event.hostPageId
+    ? eq(follows.pageId, event.hostPageId)
+    : eq(follows.memberId, viewer.id);
   const isInvited = sql<boolean>`${eventAttendees.state} is not null`;
   return followerKeyset.readPage(paging, keysetParams =>
     db
       .select({ ...memberSummaryColumns, ...followerKeyset.columns, isInvited })
       .from(follows)
       .innerJoin(members, eq(members.id, follows.followerId))
-      .leftJoin(eventAttendees, and(eq(eventAttendees.eventId, event.id), eq(eventAttendees.memberId, members.id)))
+      .leftJoin(
+        eventAttendees,
+        and(eq(eventAttendees.eventId, event.id), eq(eventAttendees.memberId, members.id)),
+      )
       .where(and(isFollower, isMemberListed, isMemberInvitable(event), followerKeyset.condition))
       .orderBy(...followerKeyset.order)
       .limit(followerKeyset.limit)
@@ -81,7 +103,11 @@ export function findInvitees(
 }
 
 /** Has one row for each of `memberIds` that the viewer may see. */
-export function findInvitability({ db, viewerParams }: RequestContext, event: EventRecord, memberIds: string[]): Promise<{ isInvitable: boolean }[]> {
+export function findInvitability(
+  { db, viewerParams }: RequestContext,
+  event: EventRecord,
+  memberIds: string[],
+): Promise<{ isInvitable: boolean }[]> {
   return db
     .select({ isInvitable: isMemberInvitable(event) })
     .from(members)

@@ -7,7 +7,10 @@ import type { Download } from '../../http/route';
 import { getCity } from '../cities/directory';
 
 /** Calendars are often shared, so the entry is private and names no host or attendee. */
-export async function exportEventCalendar(context: RequestContext, { id }: Input<'exportEventCalendar'>): Promise<Download> {
+export async function exportEventCalendar(
+  context: RequestContext,
+  { id }: Input<'exportEventCalendar'>,
+): Promise<Download> {
   const event = await requireVisibleEvent(context, id);
   const calendar = new ICalCalendar({ prodId: '//Carnation//Events//EN' });
   calendar.createEvent({

@@ -2,9 +2,18 @@ import type { CommunityEvent, Input } from '@carnation/contract';
 import { publishEvent } from '../../core/context';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { getEvent, requireManagedEvent, requireOpenEvent, withEventLock } from './events';
-import { cancelCreatedEvents, deleteObsoleteEvents, detachHost, findOpenDates, updateEvents } from './writeRepository';
+import {
+  cancelCreatedEvents,
+  deleteObsoleteEvents,
+  detachHost,
+  findOpenDates,
+  updateEvents,
+} from './writeRepository';
 
-export function cancelEvent(context: RequestContext, input: Input<'cancelEvent'>): Promise<CommunityEvent> {
+export function cancelEvent(
+  context: RequestContext,
+  input: Input<'cancelEvent'>,
+): Promise<CommunityEvent> {
   return withEventLock(context, input, async transaction => {
     const event = await requireManagedEvent(transaction, input.id);
     if (!event.isCancelled) {
@@ -14,13 +23,20 @@ export function cancelEvent(context: RequestContext, input: Input<'cancelEvent'>
     const eventIds = dates.map(date => date.id);
     if (eventIds.length > 0) {
       await updateEvents(transaction, eventIds, { isCancelled: true });
-      await publishEvent(transaction, 'event.changed', { eventIds, change: 'cancelled', actorId: context.viewer.id });
+      await publishEvent(transaction, 'event.changed', {
+        eventIds,
+        change: 'cancelled',
+        actorId: context.viewer.id,
+      });
     }
     return getEvent(transaction, input);
   });
 }
 
-export async function cancelEventsOfAccount(context: ServerContext, accountId: string): Promise<void> {
+export async function cancelEventsOfAccount(
+  context: ServerContext,
+  accountId: string,
+): Promise<void> {
   await deleteObsoleteEvents(context, accountId);
   const dates = await cancelCreatedEvents(context, accountId);
   await detachHost(context, accountId);

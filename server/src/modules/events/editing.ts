@@ -6,7 +6,12 @@ import type { RequestContext } from '../../core/context';
 import { withTransaction } from '../../db/transaction';
 import { upsertAttendance } from './attendeeRepository';
 import { getEvent, requireManagedEvent, requireOpenEvent, withEventLock } from './events';
-import { requireValidPeriod, requireWeeklyPeriod, resolveEventCity, resolveHostId } from './validation';
+import {
+  requireValidPeriod,
+  requireWeeklyPeriod,
+  resolveEventCity,
+  resolveHostId,
+} from './validation';
 import { findOpenDates, insertEvents, updateEvents } from './writeRepository';
 
 export function createEvent(
@@ -37,12 +42,19 @@ export function createEvent(
     if (content.hostType !== 'page') {
       await upsertAttendance(transaction, eventIds, 'going');
     }
-    await publishEvent(transaction, 'event.changed', { eventIds, change: 'created', actorId: creatorId });
+    await publishEvent(transaction, 'event.changed', {
+      eventIds,
+      change: 'created',
+      actorId: creatorId,
+    });
     return getEvent(transaction, { id: firstId });
   });
 }
 
-export function updateEvent(context: RequestContext, input: Input<'updateEvent'>): Promise<CommunityEvent> {
+export function updateEvent(
+  context: RequestContext,
+  input: Input<'updateEvent'>,
+): Promise<CommunityEvent> {
   const { id, includesLaterDates, startAt, endAt, lat, lng, cityId, ...texts } = input;
   return withEventLock(context, input, async transaction => {
     const event = await requireManagedEvent(transaction, id);
@@ -67,7 +79,11 @@ export function updateEvent(context: RequestContext, input: Input<'updateEvent'>
       }
     }
     if (eventIds.length > 0) {
-      await publishEvent(transaction, 'event.changed', { eventIds, change: 'updated', actorId: context.viewer.id });
+      await publishEvent(transaction, 'event.changed', {
+        eventIds,
+        change: 'updated',
+        actorId: context.viewer.id,
+      });
     }
     return getEvent(transaction, { id });
   });

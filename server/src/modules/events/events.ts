@@ -29,7 +29,9 @@ function toEvent(context: ServerContext, { event, ...row }: EventRow): Community
     hostName: row.hostName,
     creator: row.creator && toMemberSummary(context, row.creator),
     attendeeCount: event.attendeeCount,
-    attendeePhotos: row.attendeePreview.map(({ avatar, isBlurred }) => avatar && toPhoto(context, avatar, isBlurred)),
+    attendeePhotos: row.attendeePreview.map(
+      ({ avatar, isBlurred }) => avatar && toPhoto(context, avatar, isBlurred),
+    ),
     areAttendeesVisible: row.areAttendeesVisible,
     attendanceState: row.attendanceState,
     seriesId: event.seriesId,
@@ -41,15 +43,24 @@ function toEvent(context: ServerContext, { event, ...row }: EventRow): Community
   };
 }
 
-export async function getEvent(context: RequestContext, { id }: Input<'getEvent'>): Promise<CommunityEvent> {
+export async function getEvent(
+  context: RequestContext,
+  { id }: Input<'getEvent'>,
+): Promise<CommunityEvent> {
   return toEvent(context, requireFound(await findEvent(context, id)));
 }
 
-export async function listEvents(context: RequestContext, input: Input<'listEvents'>): Promise<Paged<CommunityEvent>> {
+export async function listEvents(
+  context: RequestContext,
+  input: Input<'listEvents'>,
+): Promise<Paged<CommunityEvent>> {
   return mapPage(await findEvents(context, input), row => toEvent(context, row));
 }
 
-export async function requireManagedEvent(context: RequestContext, eventId: string): Promise<EventRecord> {
+export async function requireManagedEvent(
+  context: RequestContext,
+  eventId: string,
+): Promise<EventRecord> {
   const { event, canManage } = requireFound(await findEvent(context, eventId));
   if (!canManage) {
     throw new ApiError('host_required', `the viewer does not host eventId ${eventId}`);

@@ -4,7 +4,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { isEventVisible } from '../../access/contentVisibility';
-import { areAttendeesVisible, canManageEvent, isEventCreatorVisible } from '../../access/eventVisibility';
+import {
+  areAttendeesVisible,
+  canManageEvent,
+  isEventCreatorVisible,
+} from '../../access/eventVisibility';
 import { memberSummaryColumns } from '../../access/memberSummary';
 import type { MemberSummaryRow } from '../../access/memberSummary';
 import { arePhotosBlurred, isMemberListed } from '../../access/memberVisibility';
@@ -39,7 +43,9 @@ const eventColumns = {
   ...keyset.columns,
 };
 
-export type EventRow = SelectResultFields<typeof eventColumns> & { creator: MemberSummaryRow | null };
+export type EventRow = SelectResultFields<typeof eventColumns> & {
+  creator: MemberSummaryRow | null;
+};
 type EventReader = (context: RequestContext, params: object) => Promise<EventRow[]>;
 
 function createEventReader(name: string, condition: SQL): EventReader {
@@ -90,17 +96,25 @@ const LIST_READERS = {
 };
 const readEventById = createEventReader('find_event', eq(events.id, sql.placeholder('id')));
 
-export async function findEvent(context: RequestContext, id: string): Promise<EventRow | undefined> {
+export async function findEvent(
+  context: RequestContext,
+  id: string,
+): Promise<EventRow | undefined> {
   const [row] = await readEventById(context, { id, rowLimit: 1 });
   return row;
 }
 
-export function findEvents(context: RequestContext, input: Input<'listEvents'>): Promise<Paged<EventRow>> {
+export function findEvents(
+  context: RequestContext,
+  input: Input<'listEvents'>,
+): Promise<Paged<EventRow>> {
   const { hostId = null, endsAfter = context.clock.now(), startsBefore = 'infinity' } = input;
   const listName = input.relation ?? (hostId ? 'host' : 'city');
   const cityId = input.cityId ?? (listName === 'city' ? context.viewer.currentCityId : null);
   // The duration limit gives the index scan a lower bound, so it skips the city's history.
   const startsAfter = new Date(endsAfter.getTime() - MAX_EVENT_DURATION_DAYS * DAY_MS);
   const filters = { cityId, hostId, startsAfter, startsBefore, endsAfter };
-  return keyset.readPage(input, params => LIST_READERS[listName](context, { ...filters, ...params }));
+  return keyset.readPage(input, params =>
+    LIST_READERS[listName](context, { ...filters, ...params }),
+  );
 }

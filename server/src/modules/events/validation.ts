@@ -1,5 +1,18 @@
-import { addLocalWeeks, CITY_RADIUS_KM, COMING_OUT_GROUP_ID, findPeriodViolation, getDistanceKm, MAX_EVENT_DURATION_DAYS } from '@carnation/contract';
-import type { City, Coordinates, EventPeriod, HostType, PeriodViolation } from '@carnation/contract';
+import {
+  addLocalWeeks,
+  CITY_RADIUS_KM,
+  COMING_OUT_GROUP_ID,
+  findPeriodViolation,
+  getDistanceKm,
+  MAX_EVENT_DURATION_DAYS,
+} from '@carnation/contract';
+import type {
+  City,
+  Coordinates,
+  EventPeriod,
+  HostType,
+  PeriodViolation,
+} from '@carnation/contract';
 import { requirePublishingRight } from '../../access/publishingRights';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { InvalidFieldError } from '../../core/errors';
@@ -18,7 +31,11 @@ export function requireValidPeriod({ clock }: ServerContext, period: EventPeriod
   }
 }
 
-export function requireWeeklyPeriod(period: EventPeriod, weekCount: number, { timeZone }: City): EventPeriod {
+export function requireWeeklyPeriod(
+  period: EventPeriod,
+  weekCount: number,
+  { timeZone }: City,
+): EventPeriod {
   const shiftedPeriod = addLocalWeeks(period, weekCount, timeZone);
   if (!shiftedPeriod) {
     throw new InvalidFieldError(
@@ -44,7 +61,11 @@ export function resolveEventCity(position: Coordinates, cityId: string | null | 
   return city;
 }
 
-export async function resolveHostId(context: RequestContext, hostType: HostType, hostId: string | null | undefined): Promise<string> {
+export async function resolveHostId(
+  context: RequestContext,
+  hostType: HostType,
+  hostId: string | null | undefined,
+): Promise<string> {
   if (hostType === 'user') {
     if (hostId && hostId !== context.viewer.id) {
       throw new InvalidFieldError('hostId', `must be the viewer's id for hostType "user"`);

@@ -18,7 +18,11 @@ export async function insertEvents({ db }: ServerContext, rows: NewEvent[]): Pro
 }
 
 /** Serialises the writes to a date, or to all dates of its series, until the transaction ends. */
-export async function lockEvent({ db }: ServerContext, eventId: string, includesSeries: boolean): Promise<void> {
+export async function lockEvent(
+  { db }: ServerContext,
+  eventId: string,
+  includesSeries: boolean,
+): Promise<void> {
   await db
     .select({ id: events.id })
     .from(events)
@@ -28,7 +32,11 @@ export async function lockEvent({ db }: ServerContext, eventId: string, includes
 }
 
 /** Finds, in order, the dates from `event` on that are neither past nor cancelled. */
-export function findOpenDates({ db, clock }: ServerContext, event: EventRecord, includesLaterDates: boolean): Promise<EventRecord[]> {
+export function findOpenDates(
+  { db, clock }: ServerContext,
+  event: EventRecord,
+  includesLaterDates: boolean,
+): Promise<EventRecord[]> {
   return db
     .select()
     .from(events)
@@ -43,7 +51,11 @@ export function findOpenDates({ db, clock }: ServerContext, event: EventRecord, 
     .orderBy(events.seriesIndex);
 }
 
-export async function updateEvents({ db }: ServerContext, eventIds: string[], changes: Partial<NewEvent>): Promise<void> {
+export async function updateEvents(
+  { db }: ServerContext,
+  eventIds: string[],
+  changes: Partial<NewEvent>,
+): Promise<void> {
   await db.update(events).set(changes).where(isAnyId(events.id, eventIds));
 }
 
@@ -56,18 +68,31 @@ export async function removeEvent({ db }: ServerContext, eventId: string): Promi
  * Deletes the past events of a member and of their pages. Deletes all events of a banned or hidden
  * member, which would become visible once they have no creator.
  */
-export async function deleteObsoleteEvents({ db, clock }: ServerContext, creatorId: string): Promise<void> {
+export async function deleteObsoleteEvents(
+  { db, clock }: ServerContext,
+  creatorId: string,
+): Promise<void> {
   const isPast = and(lte(events.endAt, clock.now()), ne(events.hostType, 'group'));
   await db
     .delete(events)
-    .where(and(eq(events.creatorId, creatorId), or(isPast, not(matchesMember(creatorId, isMemberActive)))));
+    .where(
+      and(
+        eq(events.creatorId, creatorId),
+        or(isPast, not(matchesMember(creatorId, isMemberActive))),
+      ),
+    );
 }
 
-export function cancelCreatedEvents({ db, clock }: ServerContext, creatorId: string): Promise<EventRecord[]> {
+export function cancelCreatedEvents(
+  { db, clock }: ServerContext,
+  creatorId: string,
+): Promise<EventRecord[]> {
   return db
     .update(events)
     .set({ isCancelled: true })
-    .where(and(eq(events.creatorId, creatorId), gt(events.endAt, clock.now()), not(events.isCancelled)))
+    .where(
+      and(eq(events.creatorId, creatorId), gt(events.endAt, clock.now()), not(events.isCancelled)),
+    )
     .returning();
 }
 

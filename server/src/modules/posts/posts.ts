@@ -1,10 +1,7 @@
 import { COMING_OUT_GROUP_ID } from '@carnation/contract';
 import type { Input, Paged, Post, PostDestination } from '@carnation/contract';
-import {
-  requireVisibleGroup,
-  requireVisiblePage,
-  requireVisiblePost,
-} from '../../access/contentVisibility';
+import { requireVisiblePost } from '../../access/contentVisibility';
+import { requirePublishingRight } from '../../access/publishingRights';
 import type { RequestContext } from '../../core/context';
 import { ApiError, InvalidFieldError, requireFound } from '../../core/errors';
 import { withTransaction } from '../../db/transaction';
@@ -13,14 +10,7 @@ import { toContentColumns } from './content';
 import { toPost } from './mapper';
 import { findPostDestinations, findVisiblePosts } from './readRepository';
 import { removePost } from './removal';
-import {
-  deleteLike,
-  insertLike,
-  insertPost,
-  isGroupMember,
-  lockPost,
-  updatePostRow,
-} from './writeRepository';
+import { deleteLike, insertLike, insertPost, lockPost, updatePostRow } from './writeRepository';
 import type { StoredPost } from './writeRepository';
 
 /** A group's or page's post takes that city: the author's own would say where a page's owner is. */
@@ -38,18 +28,8 @@ async function requireDestination(
   if (!scopeId) {
     throw new InvalidFieldError('scopeId', `is required for scope "${scope}"`);
   }
-  if (scope === 'page') {
-    const page = await requireVisiblePage(context, scopeId);
-    if (page.ownerId !== viewer.id) {
-      throw new ApiError('owner_required', `the viewer does not own page ${scopeId}`);
-    }
-    return { scopeId, cityId: page.cityId };
-  }
-  const group = await requireVisibleGroup(context, scopeId);
-  if (!(await isGroupMember(context, scopeId))) {
-    throw new ApiError('membership_required', `the viewer is not a member of group ${scopeId}`);
-  }
-  return { scopeId, cityId: group.cityId ?? viewer.currentCityId };
+  const { cityId } = await requirePublishingRight(context, scope, scopeId);
+  return { scopeId, cityId: cityId ?? viewer.currentCityId };
 }
 
 export async function requireOwnPost(context: RequestContext, id: string): Promise<StoredPost> {

@@ -1,6 +1,5 @@
 import { COMING_OUT_GROUP_ID, normalizeSearchText } from '@carnation/contract';
 import { and, eq } from 'drizzle-orm';
-import { isViewerInGroup } from '../../access/contentVisibility';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
 import { events, groups, pages, pinnedStories, postLikes, posts } from '../../db/schema';
@@ -22,18 +21,6 @@ export async function insertComingOutGroup({ db, clock }: ServerContext): Promis
       createdAt: clock.now(),
     })
     .onConflictDoNothing();
-}
-
-export async function isGroupMember(
-  { db, viewerParams }: RequestContext,
-  groupId: string,
-): Promise<boolean> {
-  const rows = await db
-    .select({ id: groups.id })
-    .from(groups)
-    .where(and(eq(groups.id, groupId), isViewerInGroup(groups.id)))
-    .execute(viewerParams);
-  return rows.length > 0;
 }
 
 /** Returns the id of the new post. */

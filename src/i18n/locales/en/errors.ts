@@ -7,8 +7,10 @@ export const errors = {
 
     invalid_input: 'Some of what you entered isn’t valid. Please check it and try again.',
     invalid_image: 'We couldn’t read that photo. Please choose another.',
-    nonexistent_local_time: 'The clocks go forward on one of these dates, so that start time doesn’t exist. Choose another time.',
-    venue_outside_city: 'That spot is too far from the city. Move it closer or choose another city.',
+    nonexistent_local_time:
+      'The clocks go forward on one of these dates, so that start time doesn’t exist. Choose another time.',
+    venue_outside_city:
+      'That spot is too far from the city. Move it closer or choose another city.',
     underage: 'You must be 18 or older to join Carnation.',
 
     unauthenticated: 'You’ve been signed out. Please sign in again.',
