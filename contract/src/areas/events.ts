@@ -84,8 +84,7 @@ const writeRoute = { access: 'approved', params: idParamsSchema, response: event
 
 export const eventEndpoints = {
   listEvents: defineEndpoint({
-    summary:
-      "List events by start. Defaults to those that have not ended, in the viewer's current city unless `hostId` or `relation` is given",
+    summary: 'List events by start. `endsAfter` defaults to the present',
     method: 'GET',
     path: '/events',
     access: 'reader',

@@ -9,7 +9,9 @@ import { isViewerApproved, viewerId } from './viewer';
 // The constants read a row of `events` that is left-joined to its hosting `groups` and `pages` rows.
 
 const isViewerInHostGroup = isViewerInGroup(events.hostGroupId);
-const areParticipantsVisible = sql`(${groups.category} is distinct from 'support' or ${isViewerInHostGroup})`;
+/** A deleted host may have been a support group. */
+const areParticipantsVisible = sql`${events.hostId} is not null
+  and (${groups.category} is distinct from 'support' or ${isViewerInHostGroup})`;
 
 export const isEventCreatorVisible = nestSql(
   sql<boolean>`${events.hostType} <> 'page' and ${areParticipantsVisible}`,

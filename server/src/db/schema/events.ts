@@ -59,6 +59,7 @@ export const events = pgTable(
   table => [
     check('events_end_follows_start', sql`${table.endAt} > ${table.startAt}`),
     index('events_city_index').on(table.cityId, table.startAt, table.id, table.endAt),
+    index('events_start_index').on(table.startAt, table.id, table.endAt),
     index('events_host_index').on(table.hostId, table.startAt, table.id),
     index('events_creator_index').on(table.creatorId, table.startAt, table.id),
     createSparseIndex('events_series_index', table.seriesId),

@@ -174,3 +174,14 @@ test("a page's event does not reveal the owner by a field, an invitation or a bl
     event.id,
   ]);
 });
+
+test('deleting a support group cancels its events and reveals no participant', async () => {
+  const [owner, outsider] = await createMembers(2);
+  const { scopeId: hostId } = await createGroup([owner], 'support');
+  await sendAnswer(outsider, await createEvent(owner, { hostType: 'group', hostId }));
+  await owner.api.call(endpoints.deleteGroup, { id: hostId });
+
+  expect(await outsider.api.listAll(endpoints.listEvents, { relation: 'going' })).toMatchObject([
+    { isCancelled: true, hostName: null, creator: null, areAttendeesVisible: false },
+  ]);
+});

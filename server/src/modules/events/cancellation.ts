@@ -3,12 +3,12 @@ import { publishEvent } from '../../core/context';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { getEvent, requireManagedEvent, requireOpenEvent, withEventLock } from './events';
 import {
-  cancelCreatedEvents,
+  cancelOpenDates,
   deleteObsoleteEvents,
-  detachHost,
   findOpenDates,
   updateEvents,
 } from './writeRepository';
+import type { EventRecord } from './writeRepository';
 
 export function cancelEvent(
   context: RequestContext,
@@ -33,13 +33,14 @@ export function cancelEvent(
   });
 }
 
-export async function cancelEventsOfAccount(
+/** `detachedDates` lose their `hostId`, so that they outlast the host and attendees see them cancelled. */
+async function publishCancellations(
   context: ServerContext,
-  accountId: string,
+  dates: EventRecord[],
+  detachedDates: EventRecord[],
 ): Promise<void> {
-  await deleteObsoleteEvents(context, accountId);
-  const dates = await cancelCreatedEvents(context, accountId);
-  await detachHost(context, accountId);
+  const detachedIds = detachedDates.map(date => date.id);
+  await updateEvents(context, detachedIds, { hostId: null, description: '' });
 
   const eventIdsBySeries = new Map<string, string[]>();
   dates.sort((first, second) => first.seriesIndex - second.seriesIndex);
@@ -50,4 +51,22 @@ export async function cancelEventsOfAccount(
   for (const eventIds of eventIdsBySeries.values()) {
     await publishEvent(context, 'event.changed', { eventIds, change: 'cancelled', actorId: null });
   }
+}
+
+export async function cancelEventsOfAccount(
+  context: ServerContext,
+  accountId: string,
+): Promise<void> {
+  await deleteObsoleteEvents(context, accountId);
+  const dates = await cancelOpenDates(context, 'creatorId', accountId);
+  const detachedDates = dates.filter(date => date.hostType !== 'group');
+  await publishCancellations(context, dates, detachedDates);
+}
+
+export async function cancelEventsOfCommunity(
+  context: ServerContext,
+  communityId: string,
+): Promise<void> {
+  const dates = await cancelOpenDates(context, 'hostId', communityId);
+  await publishCancellations(context, dates, dates);
 }

@@ -32,7 +32,8 @@ test('lists by city and date, and defaults to the nearest city', async () => {
     endAt: getTime(HOUR_MS),
   });
   await createEvent(host, { title: 'elsewhere' });
-  const listTitles = async input => (await listEvents(host, input)).map(event => event.title);
+  const listTitles = async input =>
+    (await listEvents(host, { cityId: CITY_IDS.montevideo, ...input })).map(event => event.title);
 
   expect(await listTitles({})).toEqual(['running', 'later']);
   expect(await listTitles({ startsBefore: getTime(HOUR_MS) })).toEqual(['running']);

@@ -4,7 +4,7 @@ import { defineRoute } from '../../http/route';
 import { inviteToEvent, listAttendees, listInvitees, setAttendance } from './attendance';
 import { deleteInvitationsBetween } from './attendeeRepository';
 import { exportEventCalendar } from './calendar';
-import { cancelEvent, cancelEventsOfAccount } from './cancellation';
+import { cancelEvent, cancelEventsOfAccount, cancelEventsOfCommunity } from './cancellation';
 import { createEvent, updateEvent } from './editing';
 import { getEvent, listEvents } from './events';
 
@@ -23,6 +23,7 @@ export const eventsModule: ServerModule = {
   ],
   subscriptions: {
     'account.deleting': (context, { accountId }) => cancelEventsOfAccount(context, accountId),
+    'community.deleting': (context, { id }) => cancelEventsOfCommunity(context, id),
     'member.blocked': (context, { blockerId, blockedId }) =>
       deleteInvitationsBetween(context, [blockerId, blockedId]),
   },

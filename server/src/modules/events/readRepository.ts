@@ -87,6 +87,7 @@ function hasAttendanceState(state: AttendanceState): SQL {
 }
 
 const LIST_READERS = {
+  all: createListReader('all', isScheduled),
   city: createListReader('city', sql`${events.cityId} = ${cityIdParam} and ${isScheduled}`),
   host: createListReader('host', sql`${events.hostId} = ${hostIdParam} and ${isScheduled}`),
   hosting: createListReader('own', sql`${events.creatorId} = ${viewerId} and ${isScheduled}`),
@@ -108,10 +109,14 @@ export function findEvents(
   context: RequestContext,
   input: Input<'listEvents'>,
 ): Promise<Paged<EventRow>> {
-  const { hostId = null, endsAfter = context.clock.now(), startsBefore = 'infinity' } = input;
-  const listName = input.relation ?? (hostId ? 'host' : 'city');
-  const cityId = input.cityId ?? (listName === 'city' ? context.viewer.currentCityId : null);
-  // The duration limit gives the index scan a lower bound, so it skips the city's history.
+  const {
+    cityId = null,
+    hostId = null,
+    endsAfter = context.clock.now(),
+    startsBefore = 'infinity',
+  } = input;
+  const listName = input.relation ?? (hostId ? 'host' : cityId ? 'city' : 'all');
+  // The duration limit gives the index scan a lower bound, so it skips older events.
   const startsAfter = new Date(endsAfter.getTime() - MAX_EVENT_DURATION_DAYS * DAY_MS);
   const filters = { cityId, hostId, startsAfter, startsBefore, endsAfter };
   return keyset.readPage(input, params =>

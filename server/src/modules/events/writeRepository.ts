@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, inArray, lte, ne, not, or, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, lte, ne, not, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { isMemberActive, matchesMember } from '../../access/memberVisibility';
 import type { ServerContext } from '../../core/context';
@@ -65,41 +65,30 @@ export async function removeEvent({ db }: ServerContext, eventId: string): Promi
 }
 
 /**
- * Deletes the past events of a member and of their pages. Deletes all events of a banned or hidden
- * member, which would become visible once they have no creator.
+ * Deletes the past and cancelled events of a member, except those of groups. Deletes all events of a
+ * banned or hidden member, which would become visible once they have no creator.
  */
 export async function deleteObsoleteEvents(
   { db, clock }: ServerContext,
   creatorId: string,
 ): Promise<void> {
-  const isPast = and(lte(events.endAt, clock.now()), ne(events.hostType, 'group'));
-  await db
-    .delete(events)
-    .where(
-      and(
-        eq(events.creatorId, creatorId),
-        or(isPast, not(matchesMember(creatorId, isMemberActive))),
-      ),
-    );
+  const isClosed = or(lte(events.endAt, clock.now()), events.isCancelled);
+  const isObsolete = or(
+    and(isClosed, ne(events.hostType, 'group')),
+    not(matchesMember(creatorId, isMemberActive)),
+  );
+  await db.delete(events).where(and(eq(events.creatorId, creatorId), isObsolete));
 }
 
-export function cancelCreatedEvents(
+/** Cancels the open dates whose `column` is `id`. */
+export function cancelOpenDates(
   { db, clock }: ServerContext,
-  creatorId: string,
+  column: 'creatorId' | 'hostId',
+  id: string,
 ): Promise<EventRecord[]> {
   return db
     .update(events)
     .set({ isCancelled: true })
-    .where(
-      and(eq(events.creatorId, creatorId), gt(events.endAt, clock.now()), not(events.isCancelled)),
-    )
+    .where(and(eq(events[column], id), gt(events.endAt, clock.now()), not(events.isCancelled)))
     .returning();
-}
-
-/** Without a `hostId`, the events of a member and of their pages outlast the host's row. */
-export async function detachHost({ db }: ServerContext, creatorId: string): Promise<void> {
-  await db
-    .update(events)
-    .set({ hostId: null, description: '' })
-    .where(and(eq(events.creatorId, creatorId), inArray(events.hostType, ['user', 'page'])));
 }

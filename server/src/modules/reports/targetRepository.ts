@@ -57,15 +57,6 @@ export async function isSubjectHidden(
   return (await db.$count(table, sql`${table.id} = ${subjectId} and ${table.isHidden}`)) > 0;
 }
 
-export async function deleteTarget(
-  { db }: ServerContext,
-  targetType: 'group' | 'page' | 'event',
-  targetId: string,
-): Promise<void> {
-  const table = SUBJECT_TABLES[targetType];
-  await db.delete(table).where(eq(table.id, targetId));
-}
-
 export async function findProfilePhoto(
   { db }: ServerContext,
   photoId: string,
