@@ -136,6 +136,7 @@ CREATE TABLE "event_attendees" (
 	"event_id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
 	"state" "attendance_state" NOT NULL,
+	"inviter_id" uuid,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "event_attendees_event_id_member_id_pk" PRIMARY KEY("event_id","member_id")
 );
@@ -143,6 +144,7 @@ CREATE TABLE "event_attendees" (
 CREATE TABLE "events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"series_id" uuid,
+	"series_index" integer DEFAULT 0 NOT NULL,
 	"creator_id" uuid,
 	"host_type" "host_type" NOT NULL,
 	"host_id" uuid,
@@ -532,6 +534,7 @@ ALTER TABLE "participants" ADD CONSTRAINT "participants_member_id_members_id_fk"
 ALTER TABLE "unanswered_texts" ADD CONSTRAINT "unanswered_texts_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_inviter_id_members_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_creator_id_members_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_host_group_id_groups_id_fk" FOREIGN KEY ("host_group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_host_page_id_pages_id_fk" FOREIGN KEY ("host_page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -620,8 +623,11 @@ CREATE INDEX "unanswered_texts_sent_index" ON "unanswered_texts" USING btree ("s
 CREATE INDEX "cities_country_index" ON "cities" USING btree ("country_code");--> statement-breakpoint
 CREATE INDEX "event_attendees_event_index" ON "event_attendees" USING btree ("event_id","state","updated_at","member_id");--> statement-breakpoint
 CREATE INDEX "event_attendees_member_index" ON "event_attendees" USING btree ("member_id","state");--> statement-breakpoint
-CREATE INDEX "events_city_index" ON "events" USING btree ("city_id","start_at","id");--> statement-breakpoint
-CREATE INDEX "events_creator_index" ON "events" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "event_attendees_inviter_index" ON "event_attendees" USING btree ("inviter_id") WHERE "event_attendees"."inviter_id" is not null;--> statement-breakpoint
+CREATE INDEX "events_city_index" ON "events" USING btree ("city_id","start_at","id","end_at");--> statement-breakpoint
+CREATE INDEX "events_start_index" ON "events" USING btree ("start_at","id","end_at");--> statement-breakpoint
+CREATE INDEX "events_host_index" ON "events" USING btree ("host_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "events_creator_index" ON "events" USING btree ("creator_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "events_series_index" ON "events" USING btree ("series_id") WHERE "events"."series_id" is not null;--> statement-breakpoint
 CREATE INDEX "events_host_group_index" ON "events" USING btree ("host_group_id") WHERE "events"."host_group_id" is not null;--> statement-breakpoint
 CREATE INDEX "events_host_page_index" ON "events" USING btree ("host_page_id") WHERE "events"."host_page_id" is not null;--> statement-breakpoint
@@ -675,7 +681,7 @@ CREATE INDEX "posts_event_index" ON "posts" USING btree ("event_id") WHERE "post
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_follower_index" ON "follows" USING btree ("follower_id","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "follows_member_index" ON "follows" USING btree ("member_id","created_at","follower_id");--> statement-breakpoint
-CREATE INDEX "follows_page_index" ON "follows" USING btree ("page_id") WHERE "follows"."page_id" is not null;--> statement-breakpoint
+CREATE INDEX "follows_page_index" ON "follows" USING btree ("page_id","created_at","follower_id") WHERE "follows"."page_id" is not null;--> statement-breakpoint
 CREATE INDEX "follows_group_index" ON "follows" USING btree ("group_id") WHERE "follows"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "articles_time_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_country_index" ON "articles" USING btree ("country_code","kind","published_at","id");--> statement-breakpoint
