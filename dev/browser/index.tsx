@@ -1,6 +1,8 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { startPhoneNotifications } from '@/screens/notifications/startPhoneNotifications';
 import { BrowserApp } from './BrowserApp';
+import { browserServices } from './browserServices';
 import { launchParameters } from './launchParameters';
 import { mountControlPanel } from './panel/mountControlPanel';
 import { PreviewPage } from './panel/PreviewPage';
@@ -10,6 +12,8 @@ import { usePreviewControls } from './services/previewControls';
 window.addEventListener('setPreviewControls', event =>
   usePreviewControls.setState((event as CustomEvent).detail),
 );
+
+startPhoneNotifications(browserServices);
 
 if (launchParameters.isAppOnly) {
   registerRootComponent(BrowserApp);

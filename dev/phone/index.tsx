@@ -1,5 +1,6 @@
 // The entry point of debug builds: the native services, connected to the development server.
 import { registerRootComponent } from 'expo';
+import { startPhoneNotifications } from '@/screens/notifications/startPhoneNotifications';
 import type { AppServices } from '@/services/appServices';
 import { createNativeServices } from '@/services/native';
 import App from '../../App';
@@ -11,4 +12,5 @@ const apiUrl =
 
 const services: AppServices = { ...createNativeServices(apiUrl), billing };
 
+startPhoneNotifications(services);
 registerRootComponent(() => <App services={services} />);

@@ -8,7 +8,9 @@ import type { FileService } from './files';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map/mapView';
 import type { NetworkService } from './network';
+import type { NotificationTray } from './notificationTray';
 import type { PhotoPicker } from './photoPicker';
+import type { PushService } from './push';
 import type { ScreenProtection } from './screenProtection';
 import type { AppStorage, SecureStorage } from './storage';
 
@@ -19,6 +21,8 @@ export interface AppServices {
   secureStorage: SecureStorage;
   storage: AppStorage;
   network: NetworkService;
+  push: PushService;
+  notificationTray: NotificationTray;
   billing: BillingService;
   photoPicker: PhotoPicker;
   faceModel: FaceModel;

@@ -3,6 +3,7 @@ import { BillingSection } from './BillingSection';
 import { DeviceSection } from './DeviceSection';
 import { LoginSection } from './LoginSection';
 import { MailSection } from './MailSection';
+import { NotificationSection } from './NotificationSection';
 
 export function ControlPanel(): ReactElement {
   return (
@@ -10,6 +11,7 @@ export function ControlPanel(): ReactElement {
       <LoginSection />
       <DeviceSection />
       <BillingSection />
+      <NotificationSection />
       <MailSection />
     </>
   );

@@ -7,8 +7,10 @@ import { faceModel } from './faceModel';
 import { files } from './files';
 import { location } from './location';
 import { network } from './network';
+import { notificationTray } from './notificationTray';
 import { photoPicker } from './photoPicker';
 import { usePreviewControls } from './previewControls';
+import { push } from './push';
 import { screenProtection } from './screenProtection';
 import { createTabStorage } from './storage';
 
@@ -18,6 +20,8 @@ export function createBrowserServices(apiUrl: string): AppServices {
     secureStorage: createTabStorage('secureStorage'),
     storage: createTabStorage('storage'),
     network,
+    push,
+    notificationTray,
     billing: createFakeBilling(
       'google',
       createTabStorage('store'),

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { AppIconName } from '@/services/appIcon';
 import type { DevicePosition } from '@/services/location';
+import type { TrayNotification } from '@/services/notificationTray';
 import type { BillingOutcome } from '../../billing/fakeReceipt';
 
 /** The state of the simulated phone. The control panel edits it and the stand-ins read it. */
@@ -12,6 +13,9 @@ export interface PreviewControls {
   hasRequestedLocation: boolean;
   billingOutcome: BillingOutcome;
   isOffline: boolean;
+  areNotificationsDenied: boolean;
+  /** Newest first. */
+  trayNotifications: TrayNotification[];
   /** The photo that the next pick returns. When null, the picker opens a file chooser. */
   nextPhotoUrl: string | null;
   appIconName: AppIconName;
@@ -28,6 +32,8 @@ export const usePreviewControls = create<PreviewControls>()(
       hasRequestedLocation: false,
       billingOutcome: 'succeed',
       isOffline: false,
+      areNotificationsDenied: false,
+      trayNotifications: [],
       nextPhotoUrl: null,
       appIconName: 'default',
     }),

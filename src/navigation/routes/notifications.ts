@@ -1,3 +1,7 @@
+import { NotificationSession } from '@/screens/notifications/NotificationSession';
+import { NotificationSettingsScreen } from '@/screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { BROWSING_STATES } from '../accountStates';
 import type { AreaRoutes } from '../types';
 
 export type NotificationsParamList = {
@@ -6,5 +10,9 @@ export type NotificationsParamList = {
 };
 
 export const notificationsRoutes: AreaRoutes = {
-  screens: {},
+  screens: {
+    Notifications: { component: NotificationsScreen },
+    NotificationSettings: { component: NotificationSettingsScreen },
+  },
+  sessionComponents: [{ component: NotificationSession, states: ['rejected', ...BROWSING_STATES] }],
 };

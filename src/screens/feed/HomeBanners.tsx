@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ReviewBanner } from '@/components/ReviewBanner';
 import { createStyles } from '@/theme';
 import { ChallengeBanner } from '../challenge/ChallengeBanner';
+import { PermissionBanner } from '../notifications/PermissionBanner';
 
 /** Each banner renders nothing when it does not apply. */
 export function HomeBanners(): ReactElement {
@@ -10,6 +11,7 @@ export function HomeBanners(): ReactElement {
   return (
     <View style={styles.banners}>
       <ReviewBanner />
+      <PermissionBanner isDismissible />
       <ChallengeBanner />
     </View>
   );

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Wordmark } from '@/components/Wordmark';
 import { useOpenDrawer } from '@/navigation/drawerContext';
 import { createStyles } from '@/theme';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 export function HomeTopBar(): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function HomeTopBar(): ReactElement {
       <View style={styles.title}>
         <Wordmark />
       </View>
+      <NotificationBell />
     </View>
   );
 }

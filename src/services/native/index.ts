@@ -8,7 +8,9 @@ import { location } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
 import { createNetworkService } from './network';
+import { notificationTray } from './notificationTray';
 import { photoPicker } from './photoPicker';
+import { createPushService } from './push';
 import { screenProtection } from './screenProtection';
 import { secureStorage, storage } from './storage';
 
@@ -18,6 +20,8 @@ export function createNativeServices(apiUrl: string): AppServices {
     secureStorage,
     storage,
     network: createNetworkService(apiUrl),
+    push: createPushService({ apiUrl, secureStorage, storage }),
+    notificationTray,
     billing,
     photoPicker,
     faceModel,
