@@ -98,7 +98,8 @@ test('premium filters switch off and lock at expiry', async ({ openApp, server }
   server.clock.advance(PREMIUM_DAY_COUNT * DAY_MS);
   await server.runDueJobs();
   await expect(getMemberButton(page, 'Yusuf')).toHaveCount(2);
-  await expect(page.getByRole('button', { name: 'Identity, Premium' })).toBeVisible();
+  await tapButton(page, 'Identity, Premium');
+  await expect(page.getByRole('heading', { name: 'Go further' })).toBeVisible();
 });
 
 test('offline, a follow rolls back and search shows a notice', async ({ openApp, server }) => {

@@ -10,6 +10,7 @@ import { createStyles } from '@/theme';
 
 const MONTH_COUNTS: Partial<Record<PlanId, number>> = { '3m': 3, '12m': 12 };
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const MAX_TWO_COLUMN_PRICE_LENGTH = 8;
 
 interface PlanPickerProps {
   plans: Plan[];
@@ -21,7 +22,9 @@ export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatCurrency } = useFormat();
-  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isSingleColumn =
+    useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ||
+    plans.some(plan => plan.displayPrice.length > MAX_TWO_COLUMN_PRICE_LENGTH);
 
   function getCaption({ id, price, currency }: Plan): string {
     const monthCount = MONTH_COUNTS[id];
@@ -52,7 +55,6 @@ export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps): Re
 
 const useStyles = createStyles(({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  // A long price widens its card, which then takes a whole row.
-  card: { flexGrow: 1, minWidth: '47%', gap: spacing.xxs },
-  fullWidth: { width: '100%' },
+  card: { flexGrow: 1, flexBasis: '40%', gap: spacing.xxs },
+  fullWidth: { flexBasis: '100%' },
 }));

@@ -8,7 +8,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { i18n } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
-import { resumePurchases } from './purchaseFlow';
+import { applyPremiumChange, resumePurchases } from './purchaseFlow';
 import { usePremiumExpiry } from './usePremiumExpiry';
 
 function refreshBillingStatus(): Promise<void> {
@@ -18,7 +18,7 @@ function refreshBillingStatus(): Promise<void> {
 /** Confirms interrupted purchases and ends premium on time, whichever screen is open. */
 export function PremiumSession(): null {
   const { billing } = useServices();
-  const { status, isPremium } = useMe();
+  const { status, isPremium, premiumUntil } = useMe();
   const canConfirm = useIsOnline() && status === 'approved';
 
   const confirmUnfinishedPurchases = useCallback(async () => {
@@ -32,6 +32,7 @@ export function PremiumSession(): null {
     () => billing.subscribeToTransactions(() => void confirmUnfinishedPurchases()),
     [billing, confirmUnfinishedPurchases],
   );
+  useEffect(() => applyPremiumChange(isPremium), [isPremium, premiumUntil]);
   useSocketEvent('account.changed', refreshBillingStatus);
   usePremiumExpiry();
   return null;

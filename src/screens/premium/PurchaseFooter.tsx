@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -19,8 +19,14 @@ export function PurchaseFooter({ plan }: { plan: Plan | undefined }): ReactEleme
   const phase = usePurchasePhase();
   const isOnline = useIsOnline();
   const requireApproval = useRequireApproval();
+  // With large text, the footer would otherwise cover the plans.
+  const maxHeight = useWindowDimensions().height / 2;
   return (
-    <View style={styles.footer}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={{ maxHeight }}
+      contentContainerStyle={styles.footer}
+    >
       {phase !== 'idle' && phase !== 'buying' && phase !== 'restoring' && (
         <PurchaseBanner phase={phase} />
       )}
@@ -44,7 +50,7 @@ export function PurchaseFooter({ plan }: { plan: Plan | undefined }): ReactEleme
           </AppText>
         </>
       )}
-    </View>
+    </ScrollView>
   );
 }
 

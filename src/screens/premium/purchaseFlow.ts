@@ -46,6 +46,16 @@ export function clearPurchaseResult(): void {
   );
 }
 
+/** Reconciles the phase with a change of premium that was not the response to a receipt. */
+export function applyPremiumChange(isPremium: boolean): void {
+  const phase = usePurchasePhase.getState();
+  if (isPremium && (isAwaitingConfirmation(phase) || phase === 'failed')) {
+    usePurchasePhase.setState('confirmed');
+  } else if (!isPremium && phase === 'confirmed') {
+    usePurchasePhase.setState('idle');
+  }
+}
+
 async function confirmReceipt(billing: BillingService, receipt: Receipt): Promise<ReceiptResult> {
   let result: ReceiptResult = 'confirmed';
   try {

@@ -112,8 +112,7 @@ export const billing: BillingService = {
     if (receipt) {
       return receipt;
     }
-    // On Android, a dismissed payment sheet can resolve with no purchase instead of rejecting.
-    throw new BillingError(purchases.length === 0 ? 'cancelled' : 'paymentPending');
+    throw new BillingError(purchases.length === 0 ? 'failed' : 'paymentPending');
   },
   async restore() {
     await connectToStore();
