@@ -100,8 +100,13 @@ for (const [trigger, resumePurchase] of Object.entries({
   });
 }
 
-test('a pending member is not charged', async ({ openApp, server }) => {
+test('a pending member can read the terms and is not charged', async ({ openApp, server }) => {
   const page = await openApp(await server.createMember({ status: 'pending' }), { link: 'premium' });
+  for (const name of ['Terms of use', 'Privacy notice']) {
+    await tapButton(page, name);
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await tapButton(page, 'Back');
+  }
   await tapButton(page, BUY_MONTH_LABEL);
   await expect(getText(page, /^Your profile is under review\. You can do this/)).toBeVisible();
   expect(await readStorePurchase(page)).toBeNull();

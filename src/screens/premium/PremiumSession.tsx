@@ -29,7 +29,7 @@ export function PremiumSession(): null {
 
   useForegroundEffect(confirmUnfinishedPurchases);
   useEffect(
-    () => billing.subscribeToTransactions(() => void confirmUnfinishedPurchases()),
+    () => billing.subscribeToTransactions(confirmUnfinishedPurchases),
     [billing, confirmUnfinishedPurchases],
   );
   useEffect(() => applyPremiumChange(isPremium), [isPremium, premiumUntil]);
