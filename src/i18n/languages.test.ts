@@ -1,5 +1,6 @@
+import { LANGUAGES } from '@carnation/contract';
 import { afterEach, expect, it, vi } from 'vitest';
-import { resolveLanguage, resources } from './languages';
+import { resolveLanguage } from './languages';
 
 afterEach(() => vi.unstubAllGlobals());
 
@@ -7,11 +8,16 @@ it('falls back to English when no device language is supported', () => {
   expect(resolveLanguage('system', ['th', null])).toBe('en');
 });
 
+it('prefers the chosen language, then the first supported device language', () => {
+  expect(resolveLanguage('de', ['ar'])).toBe('de');
+  expect(resolveLanguage('system', ['th', 'ar', 'en'])).toBe('ar');
+});
+
 it('loads plural rules for every language with only the Intl APIs of Hermes', async () => {
   const { Collator, DateTimeFormat, NumberFormat, PluralRules, getCanonicalLocales } = Intl;
   vi.stubGlobal('Intl', { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales });
   await import('./pluralRules');
-  for (const language of Object.keys(resources)) {
+  for (const language of LANGUAGES) {
     for (const count of [0, 1, 2, 3, 11, 100]) {
       expect(new Intl.PluralRules(language).select(count)).toBe(
         new PluralRules(language).select(count),

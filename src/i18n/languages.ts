@@ -1,28 +1,27 @@
-import { en } from './locales/en';
+import { LANGUAGES, type Language } from '@carnation/contract';
 
-/** A language needs an entry here, one in LANGUAGE_NAMES and its data in pluralRules.ts. */
-export const resources = {
-  en: { translation: en },
-};
+export type LanguagePreference = 'system' | Language;
 
-export type LanguageCode = keyof typeof resources;
-export type LanguagePreference = 'system' | LanguageCode;
-
-export const DEFAULT_LANGUAGE: LanguageCode = 'en';
+export const DEFAULT_LANGUAGE: Language = 'en';
 
 /** Each language's name in that language. */
-export const LANGUAGE_NAMES: Record<LanguageCode, string> = {
+export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
+  es: 'Español',
+  pt: 'Português',
+  fr: 'Français',
+  de: 'Deutsch',
+  ar: 'العربية',
 };
 
-function isLanguageCode(code: string | null): code is LanguageCode {
-  return code !== null && Object.keys(resources).includes(code);
+function isLanguage(code: string | null): code is Language {
+  return LANGUAGES.some(language => language === code);
 }
 
 /** Returns `preference`, or for "system" the first supported entry of `deviceLanguageCodes`. */
 export function resolveLanguage(
   preference: LanguagePreference,
   deviceLanguageCodes: readonly (string | null)[],
-): LanguageCode {
-  return [preference, ...deviceLanguageCodes].find(isLanguageCode) ?? DEFAULT_LANGUAGE;
+): Language {
+  return [preference, ...deviceLanguageCodes].find(isLanguage) ?? DEFAULT_LANGUAGE;
 }

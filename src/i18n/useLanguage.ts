@@ -1,6 +1,7 @@
+import type { Language } from '@carnation/contract';
 import { useTranslation } from 'react-i18next';
-import { resolveLanguage, type LanguageCode } from './languages';
+import { resolveLanguage } from './languages';
 
-export function useLanguage(): LanguageCode {
+export function useLanguage(): Language {
   return resolveLanguage('system', [useTranslation().i18n.language]);
 }

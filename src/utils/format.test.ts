@@ -3,14 +3,14 @@ import fc from 'fast-check';
 import { createInstance } from 'i18next';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { resources } from '@/i18n/languages';
+import { en } from '@/i18n/locales/en';
 import { createDateFormatters } from './formatDate';
 import { createNumberFormatters } from './formatNumber';
 import { isolateBidiText, WEB_LINK_PATTERN } from './formatUserText';
 import { formatValidationIssue } from './formatValidationIssue';
 
 const t = await createInstance().init({
-  resources,
+  resources: { en: { translation: en } },
   lng: 'en',
   interpolation: { escapeValue: false },
 });

@@ -1,8 +1,8 @@
+import type { Language } from '@carnation/contract';
 import { useEffect, useRef } from 'react';
 import { useMe } from '@/api/me';
 import { useSaveLanguage } from '@/api/settings';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { LanguageCode } from '@/i18n/languages';
 import { useLanguage } from '@/i18n/useLanguage';
 
 /**
@@ -14,7 +14,7 @@ export function LanguageSynchronizer(): null {
   const accountLanguage = useMe().language;
   const isOnline = useIsOnline();
   const { mutate: saveLanguage } = useSaveLanguage();
-  const synchronizedLanguage = useRef<LanguageCode | null>(null);
+  const synchronizedLanguage = useRef<Language | null>(null);
 
   useEffect(() => {
     if (!isOnline || synchronizedLanguage.current === language) {

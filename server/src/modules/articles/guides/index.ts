@@ -1,8 +1,13 @@
 import type { Article, Language } from '@carnation/contract';
 import { requireFound } from '../../../core/errors';
+import { ar } from './ar';
+import { de } from './de';
 import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { pt } from './pt';
 
-const GUIDE_TEXTS: Partial<Record<Language, typeof en>> = { en };
+const GUIDE_TEXTS: Record<Language, typeof en> = { en, es, pt, fr, de, ar };
 
 /** The built-in guides by article id. They share a date, so lists show them by descending id. */
 export const GUIDE_NAMES: Record<string, keyof typeof en> = {
@@ -15,5 +20,5 @@ export function getGuideContent(
   articleId: string,
   language: Language,
 ): Pick<Article, 'title' | 'body'> {
-  return (GUIDE_TEXTS[language] ?? en)[requireFound(GUIDE_NAMES[articleId])];
+  return GUIDE_TEXTS[language][requireFound(GUIDE_NAMES[articleId])];
 }
