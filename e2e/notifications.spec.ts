@@ -85,9 +85,7 @@ test('follows notifications from the tray and the bell to their targets, until s
 
 test('shows a banner while the notification permission is denied', async ({ openApp, server }) => {
   const page = await openApp(await server.createMember(), { areNotificationsDenied: true });
-  const banner = page
-    .getByRole('status')
-    .filter({ hasText: 'Notifications are off on this phone' });
+  const banner = page.getByRole('status').filter({ hasText: 'Notifications are off' });
   await banner.getByRole('button', { name: 'Dismiss' }).click();
   await expect(banner).toBeHidden();
   await tapButton(page, 'Notifications');

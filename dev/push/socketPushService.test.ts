@@ -11,7 +11,9 @@ import { setUpTestServer } from '../testing/setUpTestServer';
 const server = await setUpTestServer();
 const { followSource } = createPostFixtures(server);
 
-afterEach(() => void getSocket().disconnect());
+afterEach(() => {
+  getSocket().disconnect();
+});
 
 /** Creates the push service of a signed-in member who has one unread notification. */
 async function createPhone() {
@@ -25,7 +27,9 @@ async function createPhone() {
   getSocket().auth = { token: member.token };
   const push = createSocketPushService(services, () => 'token');
   const notificationCounts = [];
-  push.onMessage(async ({ notifications }) => void notificationCounts.push(notifications.length));
+  push.onMessage(async ({ notifications }) => {
+    notificationCounts.push(notifications.length);
+  });
   return { member, services, push, notificationCounts };
 }
 

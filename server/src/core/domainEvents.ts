@@ -41,6 +41,8 @@ export interface DomainEvents {
       isFirstUnread: boolean;
     }[];
   };
+  /** Published before the content of the message is removed. */
+  'message.unsending': { messageId: string };
   /** No unread message is left: they were read, cleared, unsent or have expired. */
   'conversation.read': { conversationId: string; readerId: string };
 }

@@ -69,11 +69,9 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
         <IconTile {...APPEARANCES[type]} isRound />
       )}
       <View style={styles.texts}>
-        <AppText variant={isRead ? 'body' : 'bodyStrong'}>
-          {formatNotificationTitle(type, actor?.displayName)}
-        </AppText>
+        <AppText variant="bodyStrong">{formatNotificationTitle(type, actor?.displayName)}</AppText>
         {!!text && (
-          <UserText variant="label" tone="body" numberOfLines={2}>
+          <UserText variant="label" tone="secondary" numberOfLines={2}>
             {text}
           </UserText>
         )}

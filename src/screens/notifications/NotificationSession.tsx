@@ -31,7 +31,9 @@ function useDeviceRegistration(): void {
       isRegistered.current = false;
     }
   }, [push, device]);
-  useEffect(() => void registerDevice(), [registerDevice]);
+  useEffect(() => {
+    void registerDevice();
+  }, [registerDevice]);
   useSocketEvent('connect', registerDevice);
 }
 
@@ -48,7 +50,9 @@ export function NotificationSession(): null {
   useSocketEvent('notifications.changed', scheduleRefresh);
   useSocketEvent('connect', scheduleRefresh);
   // The default preferences depend on `isProtected`.
-  useEffect(() => void invalidateEndpoints(endpoints.listNotificationPreferences), [isProtected]);
+  useEffect(() => {
+    void invalidateEndpoints(endpoints.listNotificationPreferences);
+  }, [isProtected]);
   useEffect(() => {
     if (pressedId !== null) {
       markRead({ id: pressedId });

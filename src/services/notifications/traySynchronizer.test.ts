@@ -11,7 +11,9 @@ function createPhone() {
   const displayHistory = [];
   const tray = {
     listDisplayedIds: async () => [...displayedIds],
-    cancel: async id => void displayedIds.delete(id),
+    cancel: async id => {
+      displayedIds.delete(id);
+    },
     async display({ target }) {
       displayedIds.add(target.id);
       displayHistory.push(target.id);

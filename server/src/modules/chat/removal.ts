@@ -45,15 +45,24 @@ async function removeContent(
   }
 }
 
+async function removeLockedMessage(
+  transaction: ServerContext,
+  conversationId: string,
+  messageId: string,
+): Promise<void> {
+  await publishEvent(transaction, 'message.unsending', { messageId });
+  await removeContent(transaction, [conversationId], selectUnsent(messageId));
+  await announceChanges(transaction, [conversationId]);
+}
+
 export async function unsendMessage(
   context: RequestContext,
   { id }: Input<'unsendMessage'>,
 ): Promise<void> {
   const { conversationId } = requireFound(await findOwnMessage(context, id));
-  await withLockedConversation(context, conversationId, async transaction => {
-    await removeContent(transaction, [conversationId], selectUnsent(id));
-    await announceChanges(transaction, [conversationId]);
-  });
+  await withLockedConversation(context, conversationId, transaction =>
+    removeLockedMessage(transaction, conversationId, id),
+  );
 }
 
 /** Removes the content of a message for both members, without an access check. */
@@ -62,8 +71,7 @@ export function removeMessage(context: ServerContext, id: string): Promise<void>
     const conversationId = await findConversationIdOfSentMessage(transaction, id);
     if (conversationId) {
       await lockConversations(transaction, [conversationId]);
-      await removeContent(transaction, [conversationId], selectUnsent(id));
-      await announceChanges(transaction, [conversationId]);
+      await removeLockedMessage(transaction, conversationId, id);
     }
   });
 }

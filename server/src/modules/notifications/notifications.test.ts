@@ -15,7 +15,7 @@ import { accounts, deviceTokens, members, notifications } from '../../db/schema'
 
 const server = await setUpTestServer();
 const { db } = server.context;
-const { moderator, createMembers, createPost, findCase, followSource } =
+const { moderator, createMembers, createPost, deleteAccount, findCase, followSource } =
   await createModerationFixtures(server);
 
 const listTypes = async member => (await listNotifications(member)).map(item => item.type).sort();
@@ -57,6 +57,21 @@ test('sends a name and text to the phone only with previews, and nothing with pu
   await reader.api.call(endpoints.updateNotificationPreference, { type: 'message', push: false });
   expect(await listPushNotifications(reader)).toEqual([]);
   expect(await countUnread(reader)).toBe(1);
+});
+
+test('replaces a preview only when its own message is unsent', async () => {
+  const [sender, reader] = await createChatPair(server, {}, { showNotificationPreviews: true });
+  await registerDevice(reader);
+  const [first, second] = await Promise.all(
+    ['One', 'Two', 'Three'].map(text => sender.sendText(text)),
+  );
+  const [{ id }] = await listPushNotifications(reader);
+  await sender.api.call(endpoints.unsendMessage, { id: second.id });
+  expect(await listPushNotifications(reader)).toMatchObject([{ id, text: 'One' }]);
+  await sender.api.call(endpoints.unsendMessage, { id: first.id });
+  expect(await listPushNotifications(reader)).toMatchObject([
+    { id: expect.not.stringMatching(id), text: 'Three' },
+  ]);
 });
 
 test('deletes the device token with its session', async () => {
@@ -113,6 +128,7 @@ const updateMember = (member, changes) =>
 test.each([
   ['is blocked', (actor, reader) => reader.api.call(endpoints.blockMember, { memberId: actor.id })],
   ['blocks', (actor, reader) => actor.api.call(endpoints.blockMember, { memberId: reader.id })],
+  ['deletes the account', actor => deleteAccount(actor)],
   ['is banned', actor => updateMember(actor, { status: 'banned' })],
 ])('withholds list, count, push and e-mail when the actor %s', async (_name, hideActor) => {
   const [actor, reader] = await createChatPair(server);

@@ -1,7 +1,6 @@
 import { MAX_UNREAD_NOTIFICATION_COUNT } from '@carnation/contract';
 import type { NotificationType, Paged, PagingQuery, PushNotification } from '@carnation/contract';
 import { and, eq, not, sql } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
 import { memberSummaryColumns } from '../../access/memberSummary';
 import type { MemberSummaryRow } from '../../access/memberSummary';
 import { isNotificationVisible } from '../../access/notificationVisibility';

@@ -1,7 +1,11 @@
 import type { Subscriptions } from '../../core/context';
 import { createNotifications, signalRecipients } from './delivery';
 import { findEventRecipients, findModeratorIds } from './recipientRepository';
-import { deleteMessageNotification, updateAsRead } from './writeRepository';
+import {
+  deleteMessageNotification,
+  replacePreviewNotification,
+  updateAsRead,
+} from './writeRepository';
 
 export const subscriptions: Subscriptions = {
   'messages.created': (context, { messages }) =>
@@ -19,6 +23,9 @@ export const subscriptions: Subscriptions = {
 
   'conversation.read': async (context, { conversationId, readerId }) =>
     signalRecipients(context, await deleteMessageNotification(context, conversationId, readerId)),
+
+  'message.unsending': async (context, { messageId }) =>
+    signalRecipients(context, await replacePreviewNotification(context, messageId)),
 
   'member.followed': (context, { followerId, memberId }) =>
     createNotifications(context, 'follow', [
@@ -75,6 +82,6 @@ export const subscriptions: Subscriptions = {
     createNotifications(
       context,
       'report_handled',
-      [...new Set(reporterIds)].map(recipientId => ({ recipientId, subjectId: caseId })),
+      reporterIds.map(recipientId => ({ recipientId, subjectId: caseId })),
     ),
 };

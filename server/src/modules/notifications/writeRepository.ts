@@ -92,6 +92,25 @@ export function deleteMessageNotification(
   return deleteMessageStatement(db, { conversationId, readerId });
 }
 
+/** Gives a new id to the notification that previews `messageId`, so that phones replace it. */
+export async function replacePreviewNotification(
+  { db }: ServerContext,
+  messageId: string,
+): Promise<ChangedRecipient[]> {
+  const { rows } = await db.execute<ChangedRecipient>(sql`with changed as (
+      update notifications set id = gen_random_uuid()
+      from messages message
+        join participants side on side.conversation_id = message.conversation_id and side.member_id <> message.sender_id
+        join members reader on reader.id = side.member_id and reader.show_notification_previews
+      where message.id = ${messageId} and subject_id = message.conversation_id and recipient_id = reader.id
+        and message.sequence = (select min(unread.sequence) from messages unread
+          where unread.conversation_id = message.conversation_id and unread.sender_id = message.sender_id
+            and unread.sequence > side.read_sequence and unread.state = 'sent')
+      returning recipient_id
+    ) ${selectChangedRecipients}`);
+  return rows;
+}
+
 export interface ReadFilter {
   id?: string;
   actorId?: string;

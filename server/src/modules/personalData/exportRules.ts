@@ -168,6 +168,16 @@ export const EXPORT_RULES: ExportRule[] = [
   defineExportRule('moderator-decisions', auditEntries, 'memberId', ['action', 'createdAt'], {
     condition: ne(auditEntries.action, 'reports_dismissed'),
   }),
+  defineExportRule('notifications', schema.notifications, 'recipientId', [
+    'type',
+    'isRead',
+    'createdAt',
+  ]),
+  defineExportRule('notification-preferences', schema.notificationPreferences, 'memberId', [
+    'type',
+    'push',
+    'email',
+  ]),
   defineExportRule('feedback', schema.feedback, 'memberId', ['text', 'diagnostics', 'createdAt']),
 ];
 
@@ -177,6 +187,7 @@ export const UNEXPORTED_REFERENCES: Record<string, AnyPgColumn[]> = {
     schema.blocks.blockedId,
     follows.memberId,
     visits.viewedId,
+    schema.notifications.actorId,
     schema.reportCases.ownerId,
   ],
   recordAboutAnotherMember: [auditEntries.moderatorId],

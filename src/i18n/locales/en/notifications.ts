@@ -30,8 +30,8 @@ export const notifications = {
   },
   reportThanks: 'A moderator has looked into it. Thank you for telling us.',
   permission: {
-    title: 'Notifications are off on this phone',
-    message: "You won't hear about new messages here. E-mails still follow your settings.",
+    title: 'Notifications are off',
+    message: "This phone won't alert you. E-mails still follow your settings.",
     action: 'Open phone settings',
   },
   settings: {
@@ -49,7 +49,7 @@ export const notifications = {
       moderation: 'Moderation queues',
     },
     footnote:
-      "E-mails never include names or messages, and we only send one if you haven't seen the news within two minutes. While the app is closed, push notifications can be late, sometimes by hours.",
+      "E-mails never include names or messages, and we only send one if you haven't opened the notification within two minutes. While the app is closed, push notifications can be late, sometimes by hours.",
     previews: 'Show previews',
     previewsHint:
       'Names and messages appear in push notifications, where anyone near your phone could read them.',
