@@ -1,4 +1,4 @@
-import { DEFAULT_RATE_LIMITS } from '@carnation/contract';
+import { DEFAULT_RATE_LIMITS, MAX_UPLOAD_BYTES } from '@carnation/contract';
 import type { Operator, RateLimit, RateLimitName } from '@carnation/contract';
 import { z } from 'zod';
 
@@ -6,17 +6,37 @@ export type Environment = Record<string, string | undefined>;
 
 export class ConfigurationError extends Error {}
 
+export interface S3Config {
+  /** The bucket's address, without a trailing slash. */
+  url: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
 export interface Config {
   databaseUrl: string;
   databasePoolSize: number;
+  /** 0 disables the timeout. */
+  databaseQueryTimeoutMs: number;
   host: string;
   port: number;
   /** The address at which clients reach the server, without a trailing slash. */
   publicUrl: string;
   secretKey: string;
+  previousSecretKeys: string[];
   smtpUrl: string;
   mailFrom: string;
+  /** Unused when `s3` is set. */
   mediaDirectory: string;
+  s3?: S3Config;
+  redisUrl?: string;
+  metricsHost: string;
+  metricsPort?: number;
+  maxConcurrentRequestCount: number;
+  maxSocketCount: number;
+  uploadBufferBytes: number;
+  sessionCheckIntervalMs: number;
   /** Named in the legal documents. */
   operator: Operator;
   trustedProxies: string[];
@@ -45,6 +65,34 @@ export function readVariable<Value>(
 }
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
+const portSchema = z.coerce.number().int().min(0).max(65535);
+const secondsSchema = z.coerce.number().int().min(0).max(86_400);
+const secretKeySchema = z.string().min(32);
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''));
+
+function createListSchema(separator: RegExp): z.ZodType<string[]> {
+  return z
+    .string()
+    .default('')
+    .transform(text =>
+      text
+        .split(separator)
+        .map(item => item.trim())
+        .filter(Boolean),
+    );
+}
+
+function readS3Config(environment: Environment): S3Config | undefined {
+  const url = readVariable(environment, 'S3_URL', baseUrlSchema.optional());
+  return url === undefined
+    ? undefined
+    : {
+        url,
+        region: readVariable(environment, 'S3_REGION', z.string().default('us-east-1')),
+        accessKeyId: readVariable(environment, 'S3_ACCESS_KEY_ID', z.string()),
+        secretAccessKey: readVariable(environment, 'S3_SECRET_ACCESS_KEY', z.string()),
+      };
+}
 
 /** `codesPerIp` is overridden by RATE_LIMIT_CODES_PER_IP, and so on. */
 function readRateLimits(environment: Environment): Config['rateLimits'] {
@@ -64,26 +112,45 @@ function readRateLimits(environment: Environment): Config['rateLimits'] {
 export function readConfig(environment: Environment): Config {
   const read = <Value>(name: string, schema: z.ZodType<Value>): Value =>
     readVariable(environment, name, schema);
+  const s3 = readS3Config(environment);
   return {
     databaseUrl: read(
       'DATABASE_URL',
       z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
     ),
     databasePoolSize: read('DATABASE_POOL_SIZE', positiveIntegerSchema.min(3).default(20)),
+    databaseQueryTimeoutMs:
+      read('DATABASE_QUERY_TIMEOUT_SECONDS', secondsSchema.default(60)) * 1000,
     host: read('HOST', z.string().default('127.0.0.1')),
-    port: read('PORT', z.coerce.number().int().min(0).max(65535).default(4000)),
-    publicUrl: read('PUBLIC_URL', z.url({ protocol: /^https?$/ })).replace(/\/+$/, ''),
-    secretKey: read('SECRET_KEY', z.string().min(32)),
+    port: read('PORT', portSchema.default(4000)),
+    publicUrl: read('PUBLIC_URL', baseUrlSchema),
+    secretKey: read('SECRET_KEY', secretKeySchema),
+    previousSecretKeys: read(
+      'PREVIOUS_SECRET_KEYS',
+      createListSchema(/,/).pipe(z.array(secretKeySchema)),
+    ),
     smtpUrl: read('SMTP_URL', z.url({ protocol: /^smtps?$/ })),
     mailFrom: read('MAIL_FROM', z.string().includes('@')),
-    mediaDirectory: read('MEDIA_DIRECTORY', z.string()),
+    mediaDirectory: s3 ? '' : read('MEDIA_DIRECTORY', z.string()),
+    s3,
+    redisUrl: read('REDIS_URL', z.url({ protocol: /^rediss?$/ }).optional()),
+    metricsHost: read('METRICS_HOST', z.string().default('127.0.0.1')),
+    metricsPort: read('METRICS_PORT', portSchema.min(1).optional()),
+    maxConcurrentRequestCount: read('MAX_CONCURRENT_REQUESTS', positiveIntegerSchema.default(1000)),
+    maxSocketCount: read('MAX_SOCKETS', positiveIntegerSchema.default(30_000)),
+    uploadBufferBytes:
+      read(
+        'UPLOAD_BUFFER_MB',
+        positiveIntegerSchema.min(MAX_UPLOAD_BYTES / 1024 ** 2).default(250),
+      ) *
+      1024 ** 2,
+    sessionCheckIntervalMs:
+      read('SESSION_CHECK_INTERVAL_SECONDS', secondsSchema.min(1).default(15)) * 1000,
     operator: {
       name: read('OPERATOR_NAME', z.string().nullable().default(null)),
       contactEmail: read('CONTACT_EMAIL', z.email().nullable().default(null)),
     },
-    trustedProxies: read('TRUSTED_PROXIES', z.string().default(''))
-      .split(/[\s,]+/)
-      .filter(Boolean),
+    trustedProxies: read('TRUSTED_PROXIES', createListSchema(/[\s,]/)),
     sandboxPurchaseEmails: read('SANDBOX_PURCHASE_EMAILS', z.string().toLowerCase().default(''))
       .split(/[\s,]+/)
       .filter(Boolean),
