@@ -4,6 +4,7 @@ import { seedChats } from './seedChats';
 import { seedChallenges } from './seedChallenges';
 import { seedPresence } from './seedPresence';
 import type { SeedContext, Seeder } from './seedContext';
+import { seedEvents } from './seedEvents';
 import { seedGroups, seedPages } from './seedGroups';
 import { createSeedMembers, seedFollows } from './seedMembers';
 import { seedFeedback } from './seedFeedback';
@@ -21,6 +22,7 @@ const SEEDERS: Seeder[] = [
   seedPosts,
   seedGroups,
   seedPages,
+  seedEvents,
   seedChats,
   seedModeration,
   seedFeedback,

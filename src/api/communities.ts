@@ -11,6 +11,8 @@ export const COMMUNITY_DEPENDENT_ENDPOINTS = [
   endpoints.listPages,
   endpoints.getPage,
   endpoints.listPostDestinations,
+  endpoints.listEvents,
+  endpoints.getEvent,
   endpoints.getPost,
   ...POST_LIST_ENDPOINTS,
 ];

@@ -47,6 +47,8 @@ export function useSetMembership(isMember: boolean): ApiMutation<'joinGroup' | '
     invalidates: [
       ...GROUP_ENDPOINTS,
       endpoints.listGroupMembers,
+      endpoints.listEvents,
+      endpoints.getEvent,
       endpoints.getFeed,
       endpoints.listPostDestinations,
     ],

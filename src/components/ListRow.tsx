@@ -24,6 +24,8 @@ interface ListRowProps {
   isPadded?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
+  role?: 'checkbox';
+  'aria-checked'?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,12 +1,25 @@
+import type { City, HostType } from '@carnation/contract';
+import { AttendeesScreen } from '@/screens/events/AttendeesScreen';
+import { EventDetailScreen } from '@/screens/events/EventDetailScreen';
+import { EventFormScreen } from '@/screens/events/EventFormScreen';
+import { EventsScreen } from '@/screens/events/EventsScreen';
+import { InviteScreen } from '@/screens/events/InviteScreen';
 import type { AreaRoutes } from '../types';
 
 export type EventsParamList = {
   Events: undefined;
   EventDetail: { eventId: string };
-  EventForm:
-    { hostType?: 'user' | 'group' | 'page'; hostId?: string; eventId?: string } | undefined;
+  EventForm: { hostType?: HostType; hostId?: string; city?: City; eventId?: string } | undefined;
+  EventAttendees: { eventId: string };
+  EventInvite: { eventId: string };
 };
 
 export const eventsRoutes: AreaRoutes = {
-  screens: {},
+  screens: {
+    Events: { component: EventsScreen },
+    EventDetail: { component: EventDetailScreen },
+    EventForm: { component: EventFormScreen },
+    EventAttendees: { component: AttendeesScreen },
+    EventInvite: { component: InviteScreen },
+  },
 };

@@ -1,16 +1,23 @@
-import { COMING_OUT_GROUP_ID, type Community, type CommunityKind } from '@carnation/contract';
+import {
+  COMING_OUT_GROUP_ID,
+  endpoints,
+  type Community,
+  type CommunityKind,
+} from '@carnation/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { invalidateEndpoints } from '@/api/cache';
 import type { PostListQuery } from '@/api/posts';
 import type { MenuAction } from '@/components/ActionMenu';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import type { CommunitySummary } from '@/components/communities/summarizeCommunity';
 import { EmptyState } from '@/components/EmptyState';
+import { UpcomingEvents } from '@/components/events/UpcomingEvents';
 import { FloatingButton } from '@/components/FloatingButton';
 import { PostList } from '@/components/posts/PostList';
 import { Screen } from '@/components/Screen';
@@ -56,12 +63,18 @@ export function CommunityDetail({
   const menu = community.id !== COMING_OUT_GROUP_ID && (
     <CommunityMenu kind={kind} community={community} ownerActions={ownerActions} />
   );
+  const openEventForm = (): void =>
+    navigation.navigate('EventForm', {
+      hostType: kind,
+      hostId: community.id,
+      city: community.city ?? undefined,
+    });
 
   return (
     <Screen header={<ScreenHeader title={t(`${kind}s.detailTitle`)} actions={menu} />}>
       <PostList
         query={posts}
-        onRefresh={onRefresh}
+        onRefresh={() => Promise.all([onRefresh(), invalidateEndpoints(endpoints.listEvents)])}
         hasFloatingButton={canPost}
         header={
           <View style={styles.sections}>
@@ -75,6 +88,10 @@ export function CommunityDetail({
               action
             )}
             {children}
+            <UpcomingEvents
+              filters={{ hostId: community.id }}
+              onCreate={canPost && community.id !== COMING_OUT_GROUP_ID ? openEventForm : undefined}
+            />
             <SectionHeader title={t('communities.posts')} />
           </View>
         }

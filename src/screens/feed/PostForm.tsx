@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCreatePost, usePostDestinations, useUpdatePost } from '@/api/posts';
 import { Button } from '@/components/Button';
+import { DestinationField, type Destination } from '@/components/DestinationField';
 import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
 import { PhotoField } from '@/components/PhotoField';
@@ -21,7 +22,6 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePhotoAttachment } from '@/hooks/usePhotoAttachment';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { DestinationField, type Destination } from './DestinationField';
 import { PostPositionField } from './PostPositionField';
 
 const postFormSchema = z.object({

@@ -73,7 +73,6 @@ function createListReader(name: string, indexCondition: SQL): EventReader {
   return createEventReader(
     `list_${name}_events`,
     sql`${indexCondition} and ${keyset.condition}
-      and ${events.startAt} > ${sql.placeholder('startsAfter')}::timestamptz
       and ${events.startAt} < ${sql.placeholder('startsBefore')}::timestamptz
       and ${events.endAt} > ${sql.placeholder('endsAfter')}::timestamptz
       and (${cityIdParam} is null or ${events.cityId} = ${cityIdParam})
@@ -116,10 +115,14 @@ export function findEvents(
     startsBefore = 'infinity',
   } = input;
   const listName = input.relation ?? (hostId ? 'host' : cityId ? 'city' : 'all');
-  // The duration limit gives the index scan a lower bound, so it skips older events.
-  const startsAfter = new Date(endsAfter.getTime() - MAX_EVENT_DURATION_DAYS * DAY_MS);
-  const filters = { cityId, hostId, startsAfter, startsBefore, endsAfter };
+  // No earlier event can still be running, so the index scan of the first page starts here.
+  const earliestStart = new Date(endsAfter.getTime() - MAX_EVENT_DURATION_DAYS * DAY_MS);
+  const filters = { cityId, hostId, startsBefore, endsAfter };
   return keyset.readPage(input, params =>
-    LIST_READERS[listName](context, { ...filters, ...params }),
+    LIST_READERS[listName](context, {
+      ...filters,
+      ...params,
+      cursorTime: input.cursor ? params.cursorTime : earliestStart,
+    }),
   );
 }

@@ -6,10 +6,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePostDestinations } from '@/api/posts';
-import { QueryView } from '@/components/QueryView';
-import { SelectField } from '@/components/SelectField';
-import { SettingsRow } from '@/components/SettingsRow';
-import { Sheet } from '@/components/Sheet';
+import { QueryView } from './QueryView';
+import { SelectField } from './SelectField';
+import { SettingsRow } from './SettingsRow';
+import { Sheet } from './Sheet';
 
 const SCOPE_ICONS = { profile: UserRound, group: UsersRound, page: Store };
 
@@ -19,12 +19,15 @@ export interface Destination {
 }
 
 interface DestinationFieldProps {
+  /** The translation keys of the label and the hints start with this. */
+  textPrefix?: 'feed.composer' | 'events.form';
   value: Destination;
   onChange: (destination: Destination) => void;
-  isDisabled: boolean;
+  isDisabled?: boolean;
 }
 
 export function DestinationField({
+  textPrefix = 'feed.composer',
   value: { scope, scopeId },
   onChange,
   isDisabled,
@@ -42,13 +45,13 @@ export function DestinationField({
   return (
     <View>
       <SelectField
-        label={t('feed.composer.destination')}
+        label={t(`${textPrefix}.destination`)}
         value={
           scope === 'profile'
-            ? t('feed.composer.ownProfile')
+            ? t(`${textPrefix}.ownProfile`)
             : (selected?.name ?? t(`feed.composer.scopes.${scope}`))
         }
-        hint={t(`feed.composer.audiences.${selected?.isSupportGroup ? 'supportGroup' : scope}`)}
+        hint={t(`${textPrefix}.audiences.${selected?.isSupportGroup ? 'supportGroup' : scope}`)}
         icon={SCOPE_ICONS[scope]}
         isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
@@ -56,12 +59,12 @@ export function DestinationField({
       <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title={t('feed.composer.destination')}
+        title={t(`${textPrefix}.destination`)}
       >
         <View>
           <SettingsRow
             type="radio"
-            title={t('feed.composer.ownProfile')}
+            title={t(`${textPrefix}.ownProfile`)}
             icon={SCOPE_ICONS.profile}
             isSelected={scope === 'profile'}
             onPress={() => selectDestination({ scope: 'profile' })}

@@ -1,0 +1,31 @@
+import type { CommunityEvent } from '@carnation/contract';
+import { useTranslation } from 'react-i18next';
+import { useSetAttendance } from '@/api/events';
+import { useFormat } from '@/hooks/useFormat';
+import { useRequireApproval } from '@/hooks/useRequireApproval';
+
+interface Attendance {
+  /** The event is neither past nor cancelled. */
+  isOpen: boolean;
+  isGoing: boolean;
+  countLabel: string;
+  setAttendance: (state: 'going' | 'declined') => void;
+}
+
+export function useAttendance(event: CommunityEvent): Attendance {
+  const { t } = useTranslation();
+  const { formatCount } = useFormat();
+  const requireApproval = useRequireApproval();
+  const mutation = useSetAttendance();
+  const { id, attendeeCount: count } = event;
+  const isOpen = !event.isPast && !event.isCancelled;
+  return {
+    isOpen,
+    isGoing: event.attendanceState === 'going',
+    countLabel: t(isOpen ? 'events.goingCount' : 'events.joinedCount', {
+      count,
+      amount: formatCount(count),
+    }),
+    setAttendance: state => requireApproval(() => mutation.mutate({ id, state })),
+  };
+}
