@@ -102,9 +102,9 @@ for (const [trigger, resumePurchase] of Object.entries({
 
 test('a pending member can read the terms and is not charged', async ({ openApp, server }) => {
   const page = await openApp(await server.createMember({ status: 'pending' }), { link: 'premium' });
-  for (const name of ['Terms of use', 'Privacy notice']) {
+  for (const name of ['Terms', 'Privacy notice']) {
     await tapButton(page, name);
-    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
     await tapButton(page, 'Back');
   }
   await tapButton(page, BUY_MONTH_LABEL);
