@@ -14,7 +14,7 @@ export interface EventSample {
 
 // prettier-ignore
 export const EVENT_SAMPLES: EventSample[] = [
-  { title: 'Quiz night', creatorName: 'André', hostName: 'The Lavender Room', schedule: [2, 20, 2.5, 3], venue: ['The Lavender Room', 41.943, -87.649], attendeeNames: 'Tayo Walt Zoë Eli Arjun Jonas Robin Diego Malik',
+  { title: 'Quiz night', creatorName: 'André', hostName: 'The Lavender Room', schedule: [4, 20, 2.5, 3], venue: ['The Lavender Room', 41.943, -87.649], attendeeNames: 'Tayo Walt Zoë Eli Arjun Jonas Robin Diego Malik',
     description: 'Six rounds, one of them all divas. Come alone and we’ll find you a team.\n\nFree entry and step-free access.' },
   { title: 'Easy 5K and pastries', creatorName: 'Malik', hostName: 'Sunday Runners', schedule: [0, 9, 2, 2], venue: ['Lincoln Park, by the conservatory', 41.925, -87.637], attendeeNames: 'Jonas Marcus Arjun Kenji Sam',
     description: 'We run at talking pace and nobody gets left behind. Walkers are welcome to meet us at the bakery.' },

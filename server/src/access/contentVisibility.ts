@@ -47,7 +47,7 @@ export const isPostVisible = nestSql(sql<boolean>`${posts.authorId} = ${viewerId
   and (${posts.scope} = 'page' or ${matchesMember(posts.authorId, isMemberListed)})
   and ${matchesParent(groups, posts.groupId, areGroupPostsVisible)}
   and ${matchesParent(pages, posts.pageId, isPageVisible)}
-  and ${matchesParent(events, posts.eventId, sql`not ${events.isHidden}`)})`);
+  and ${matchesParent(events, posts.eventId, sql`not ${events.isHidden} and ${isCityVisible(events.cityId)}`)})`);
 
 /** For the comments of a post that the viewer is known to see. */
 export const isCommentListed = nestSql(sql<boolean>`${comments.authorId} = ${viewerId}

@@ -185,3 +185,19 @@ test('deleting a support group cancels its events and reveals no participant', a
     { isCancelled: true, hostName: null, creator: null, areAttendeesVisible: false },
   ]);
 });
+
+test('a pending viewer gets no announcement of an event that moved to a high-risk country', async () => {
+  const owner = await server.createMember();
+  const viewer = await server.createMember({ status: 'pending' });
+  const { scopeId: hostId } = await createPage(owner);
+  const { id } = await createEvent(owner, { hostType: 'page', hostId });
+  expect(await listIds(viewer, endpoints.listPagePosts, { id: hostId })).toHaveLength(1);
+
+  await owner.api.call(endpoints.updateEvent, {
+    id,
+    cityId: CITY_IDS.kampala,
+    lat: 0.316,
+    lng: 32.582,
+  });
+  expect(await listIds(viewer, endpoints.listPagePosts, { id: hostId })).toEqual([]);
+});

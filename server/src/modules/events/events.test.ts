@@ -1,5 +1,4 @@
 import { DAY_MS, endpoints, HOUR_MS } from '@carnation/contract';
-import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
@@ -7,8 +6,6 @@ import { CITY_IDS } from '../../../../dev/seed/cityIds';
 import { createEventFixtures } from '../../../../dev/testing/eventFixtures';
 import { createPostFixtures } from '../../../../dev/testing/postFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
-import { publishEvent } from '../../core/context';
-import { accounts } from '../../db/schema';
 import { removeEvent } from './writeRepository';
 
 const server = await setUpTestServer();
@@ -286,8 +283,7 @@ test("deleting an account cancels its own and its page's future events", async (
     });
   }
   server.clock.advance(HOUR_MS);
-  await publishEvent(server.context, 'account.deleting', { accountId: host.id });
-  await server.context.db.delete(accounts).where(eq(accounts.id, host.id));
+  await host.api.call(endpoints.deleteAccount);
 
   const expected = {
     isCancelled: true,
