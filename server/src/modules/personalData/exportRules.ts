@@ -190,7 +190,7 @@ export const UNEXPORTED_REFERENCES: Record<string, AnyPgColumn[]> = {
     schema.notifications.actorId,
     schema.reportCases.ownerId,
   ],
-  recordAboutAnotherMember: [auditEntries.moderatorId],
+  recordAboutAnotherMember: [auditEntries.moderatorId, eventAttendees.inviterId],
   /** The export has the conversation ids and the photos that exported rows refer to. */
   exportedThroughAnotherTable: [
     schema.conversations.firstMemberId,

@@ -10,6 +10,7 @@ const RETAINED_REFERENCES = [
   'audit_entries.moderatorId',
   'conversations.firstMemberId',
   'conversations.secondMemberId',
+  'event_attendees.inviterId',
   'events.creatorId',
   'groups.ownerId',
   'messages.senderId',
