@@ -7,7 +7,7 @@ import { InviteScreen } from '@/screens/events/InviteScreen';
 import type { AreaRoutes } from '../types';
 
 export type EventsParamList = {
-  Events: undefined;
+  Events: { city: City } | undefined;
   EventDetail: { eventId: string };
   EventForm: { hostType?: HostType; hostId?: string; city?: City; eventId?: string } | undefined;
   EventAttendees: { eventId: string };

@@ -1,4 +1,4 @@
-import type { Group } from '@carnation/contract';
+import type { City, Group } from '@carnation/contract';
 import { GroupDetailScreen } from '@/screens/groups/GroupDetailScreen';
 import { GroupFormScreen } from '@/screens/groups/GroupFormScreen';
 import { GroupMembersScreen } from '@/screens/groups/GroupMembersScreen';
@@ -7,7 +7,7 @@ import { GroupsScreen } from '@/screens/groups/GroupsScreen';
 import type { AreaRoutes } from '../types';
 
 export type GroupsParamList = {
-  Groups: undefined;
+  Groups: { city: City } | undefined;
   GroupDetail: { groupId: string };
   GroupForm: { group: Group } | undefined;
   GroupMembers: { groupId: string };

@@ -1,11 +1,11 @@
-import type { Page } from '@carnation/contract';
+import type { City, Page } from '@carnation/contract';
 import { PageDetailScreen } from '@/screens/pages/PageDetailScreen';
 import { PageFormScreen } from '@/screens/pages/PageFormScreen';
 import { PagesScreen } from '@/screens/pages/PagesScreen';
 import type { AreaRoutes } from '../types';
 
 export type PagesParamList = {
-  Pages: undefined;
+  Pages: { city: City } | undefined;
   PageDetail: { pageId: string };
   PageForm: { page: Page } | undefined;
 };

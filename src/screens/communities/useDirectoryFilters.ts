@@ -17,11 +17,13 @@ export interface DirectoryFilters<Relation, Category> extends FilterValues<Relat
   updateFilters: (changes: Partial<FilterValues<Relation, Category>>) => void;
 }
 
-export function useDirectoryFilters<Relation, Category>(): DirectoryFilters<Relation, Category> {
+export function useDirectoryFilters<Relation, Category>(
+  initialCity?: City,
+): DirectoryFilters<Relation, Category> {
   const { currentCity } = useMe();
   const [values, setValues] = useState<FilterValues<Relation, Category>>({
     searchText: '',
-    city: currentCity ?? undefined,
+    city: initialCity ?? currentCity ?? undefined,
   });
   const { searchText, relation } = values;
   const activeValues: typeof values = relation ? { searchText, relation } : values;

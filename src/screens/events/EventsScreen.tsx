@@ -26,12 +26,12 @@ interface Filters {
   relation?: EventRelation;
 }
 
-export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactElement {
+export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): ReactElement {
   const { t } = useTranslation();
   const requireApproval = useRequireApproval();
   const currentCity = useMe().currentCity ?? undefined;
   const [publicFilters, setPublicFilters] = useState<Filters>({
-    city: currentCity,
+    city: route.params?.city ?? currentCity,
     dateFilter: 'any',
   });
   // The member's own lists start unfiltered, so that no invitation to another city is missed.

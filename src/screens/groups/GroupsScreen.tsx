@@ -9,9 +9,9 @@ import { CommunityDirectory } from '../communities/CommunityDirectory';
 import { useDirectoryFilters } from '../communities/useDirectoryFilters';
 import { getCategoryOptions } from './getCategoryOptions';
 
-export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElement {
+export function GroupsScreen({ route, navigation }: ScreenProps<'Groups'>): ReactElement {
   const { t } = useTranslation();
-  const filters = useDirectoryFilters<GroupRelation, GroupCategory>();
+  const filters = useDirectoryFilters<GroupRelation, GroupCategory>(route.params?.city);
   const groups = useGroups({ ...filters.search, category: filters.category });
   return (
     <CommunityDirectory

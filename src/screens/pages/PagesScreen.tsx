@@ -9,9 +9,9 @@ import { CommunityDirectory } from '../communities/CommunityDirectory';
 import { useDirectoryFilters } from '../communities/useDirectoryFilters';
 import { getTypeOptions } from './getTypeOptions';
 
-export function PagesScreen({ navigation }: ScreenProps<'Pages'>): ReactElement {
+export function PagesScreen({ route, navigation }: ScreenProps<'Pages'>): ReactElement {
   const { t } = useTranslation();
-  const filters = useDirectoryFilters<PageRelation, PageType>();
+  const filters = useDirectoryFilters<PageRelation, PageType>(route.params?.city);
   const pages = usePages({ ...filters.search, type: filters.category });
   return (
     <CommunityDirectory

@@ -2,6 +2,7 @@ import { DAY_MS, endpoints, HOUR_MS } from '@carnation/contract';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { CITY_IDS } from '../../../../dev/seed/cityIds';
+import { createMemberContent } from '../../../../dev/testing/memberContent';
 import { PREMIUM_DAY_COUNT } from '../../../../dev/testing/memberFactory';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { onlineMembers, presences } from '../../db/schema';
@@ -141,4 +142,31 @@ test('a post stays on the map for 7 days, and pending viewers get none in a high
   expect(await findPin(pending, kampalaPost, CITY_IDS.kampala)).toBeUndefined();
   server.clock.advance(7 * DAY_MS);
   expect(await findPin(viewer, post)).toBeUndefined();
+});
+
+test('a group has a pin at its meeting point, and a weekly event one for its next date', async () => {
+  const [host, viewer] = await createMembers({}, {});
+  const ids = await createMemberContent(server, host, 'Picnic');
+  const getTime = hourCount =>
+    new Date(server.clock.now().getTime() + hourCount * HOUR_MS).toISOString();
+  const event = await host.api.call(endpoints.createEvent, {
+    title: 'Quiz',
+    venue: 'Bar',
+    startAt: getTime(1),
+    endAt: getTime(2),
+    dateCount: 3,
+    ...CHICAGO_POSITION,
+  });
+  const listQuizPins = async () =>
+    (await viewer.api.call(endpoints.listPins, { id: CITY_IDS.chicago })).items.filter(
+      pin => pin.title === 'Quiz',
+    );
+
+  expect(await findPin(viewer, { id: ids.groups })).toMatchObject({
+    type: 'group',
+    memberCount: 1,
+  });
+  expect(await listQuizPins()).toMatchObject([{ id: event.id }]);
+  server.clock.advance(2 * HOUR_MS);
+  expect(await listQuizPins()).toEqual([expect.not.objectContaining({ id: event.id })]);
 });
