@@ -4,7 +4,7 @@ import type { AccountContext } from '../core/context';
 import { requireFound } from '../core/errors';
 import { comments, events, groups, pages, posts } from '../db/schema';
 import { nestSql } from '../db/sqlFragments';
-import { isMemberActive, isMemberListed, isMemberVisible, matchesMember } from './memberVisibility';
+import { isMemberActive, isMemberListed, matchesMember } from './memberVisibility';
 import { isViewerApproved, viewerId } from './viewer';
 
 type ContentTable = typeof groups | typeof pages | typeof events | typeof posts | typeof comments;
@@ -36,7 +36,7 @@ export const isPageVisible = nestSql(sql<boolean>`${pages.ownerId} = ${viewerId}
 export const isEventVisible =
   nestSql(sql<boolean>`${events.creatorId} is not distinct from ${viewerId} or (
   not ${events.isHidden} and ${isCityVisible(events.cityId)}
-  and (${events.hostType} = 'page' or ${events.creatorId} is null or ${matchesMember(events.creatorId, isMemberVisible)})
+  and (${events.hostType} = 'page' or ${events.creatorId} is null or ${matchesMember(events.creatorId, isMemberListed)})
   and ${matchesParent(groups, events.hostGroupId, isGroupVisible)}
   and ${matchesParent(pages, events.hostPageId, isPageVisible)})`);
 
