@@ -38,6 +38,8 @@ export async function startLocalServer(
     overrides.logger ?? pino({ level: 'warn', serializers: { error: stdSerializers.err } });
   const config = readConfig({
     PORT: '0',
+    // Data generators run statements that take minutes.
+    DATABASE_QUERY_TIMEOUT_SECONDS: '0',
     PUBLIC_URL: 'http://127.0.0.1',
     SECRET_KEY: 'development-key-that-protects-nothing',
     SMTP_URL: inbox.smtpUrl,

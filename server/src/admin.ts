@@ -4,7 +4,8 @@ import { createProductionDependencies } from './productionDependencies';
 import { createServerContext } from './server';
 
 async function main(): Promise<void> {
-  const dependencies = createProductionDependencies(process.env);
+  // Running instances notice the change at their next session check, so Redis is not needed.
+  const dependencies = await createProductionDependencies({ ...process.env, REDIS_URL: undefined });
   console.log(await runAdminCommand(createServerContext(dependencies), process.argv.slice(2)));
   await dependencies.pool.end();
 }

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
-import type pg from 'pg';
 import type { ServerContext } from './core/context';
 import { createRateLimiter } from './core/rateLimiter';
 import type { RateCounterFactory } from './core/rateLimiter';
@@ -11,15 +10,18 @@ import { migrateDatabase } from './db/migrate';
 import { withTransaction } from './db/transaction';
 import { createHttpApp } from './http/httpApp';
 import { startJobRunner } from './jobs/jobRunner';
+import { startMetricsServer } from './metrics/metricsServer';
 import { serverModules } from './modules';
+import { limitConnections } from './realtime/connectionLimits';
 import { startOnlineTracker } from './realtime/onlineTracker';
+import { startResynchronization } from './realtime/resynchronization';
+import { startSessionChecks } from './realtime/sessionCheck';
 import { createSocketServer, requireSocketSessions } from './realtime/socketServer';
 
 type DerivedDependency = 'db' | 'io' | 'rateLimiter' | 'subscriptions' | 'commitCallbacks';
 
 /** What an entry point hands in. */
 export interface ServerDependencies extends Omit<ServerContext, DerivedDependency> {
-  pool: pg.Pool;
   createRateCounter: RateCounterFactory;
 }
 
@@ -33,16 +35,17 @@ export interface RunningServer {
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 /** Longer than the idle timeout of common reverse proxies, which would otherwise reuse a closed connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+/** After a restart, all clients connect at once. */
+const LISTEN_BACKLOG = 4096;
 
 export function createServerContext({
-  pool,
   createRateCounter,
   ...adapters
 }: ServerDependencies): ServerContext {
   return {
     ...adapters,
-    db: createDatabase(pool),
-    io: createSocketServer(),
+    db: createDatabase(adapters.pool),
+    io: createSocketServer(adapters.redis),
     rateLimiter: createRateLimiter(adapters.config.rateLimits, createRateCounter),
     subscriptions: serverModules.flatMap(module => module.subscriptions ?? []),
   };
@@ -61,7 +64,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { pool, config } = dependencies;
   const context = createServerContext(dependencies);
-  await migrateDatabase(pool, () => withTransaction(context, loadReferenceData));
+  await migrateDatabase(context, () => withTransaction(context, loadReferenceData));
 
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
@@ -69,15 +72,19 @@ export async function startServer(
   );
   context.io.attach(httpServer);
   requireSocketSessions(context);
-  await once(httpServer.listen(config.port, config.host), 'listening');
+  limitConnections(context);
+  const stopMetrics = config.metricsPort ? [await startMetricsServer(context, httpServer)] : [];
+  await once(httpServer.listen(config.port, config.host, LISTEN_BACKLOG), 'listening');
   const stopCallbacks = [
     ...serverModules.flatMap(module => module.start?.(context) ?? []),
     startOnlineTracker(context),
+    startSessionChecks(context),
     await startJobRunner(
       context,
-      pool,
       serverModules.flatMap(module => module.jobs ?? []),
     ),
+    ...(context.redis ? [startResynchronization(context.io, context.redis)] : []),
+    ...stopMetrics,
   ];
 
   return {

@@ -64,6 +64,13 @@ export function readVariable<Value>(
   return result.data;
 }
 
+/** Awaits the first use of the service that the variable `name` configures. */
+export function requireUsable<Value>(name: string, attempt: Promise<Value>): Promise<Value> {
+  return attempt.catch((error: NodeJS.ErrnoException) => {
+    throw new ConfigurationError(`cannot use ${name}: ${error.message || error.code}`);
+  });
+}
+
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const portSchema = z.coerce.number().int().min(0).max(65535);
 const secondsSchema = z.coerce.number().int().min(0).max(86_400);

@@ -1,3 +1,4 @@
+import type pg from 'pg';
 import type { AccountViewer, MemberViewer, ViewerParams } from '../access/viewer';
 import type { ReceiptVerifiers } from '../billing/receiptVerifier';
 import type { Database } from '../db/database';
@@ -10,6 +11,7 @@ import type { Config } from './config';
 import type { DomainEventName, DomainEvents } from './domainEvents';
 import type { Logger } from './logger';
 import type { RateLimiter } from './rateLimiter';
+import type { RedisClients } from './redis';
 
 export type Subscriptions = {
   [Name in DomainEventName]?: (
@@ -23,6 +25,10 @@ export interface ServerContext {
   config: Config;
   /** The pool, or the open transaction inside `withTransaction`. */
   db: Database;
+  /** For infrastructure. Queries go through `db`, so that they join an open transaction. */
+  pool: pg.Pool;
+  /** Set when several instances run. */
+  redis?: RedisClients;
   clock: Clock;
   logger: Logger;
   mailer: Mailer;

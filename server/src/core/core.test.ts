@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { readConfig } from './config';
 import { createLogger } from './logger';
@@ -15,20 +16,49 @@ test.each(Object.keys(REQUIRED_VARIABLES))('readConfig names %s when it is missi
   expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: '' })).toThrow(`${name} is not set`);
 });
 
-test.each(['DATABASE_URL', 'PUBLIC_URL', 'SECRET_KEY', 'PORT', 'RATE_LIMIT_READS'])(
-  'readConfig names %s when it is invalid',
-  name => {
-    expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: 'wrong' })).toThrow(
-      `${name} is invalid`,
-    );
-  },
-);
+test.each([
+  'DATABASE_URL',
+  'PUBLIC_URL',
+  'SECRET_KEY',
+  'PREVIOUS_SECRET_KEYS',
+  'PORT',
+  'REDIS_URL',
+  'S3_URL',
+  'RATE_LIMIT_READS',
+])('readConfig names %s when it is invalid', name => {
+  expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: 'wrong' })).toThrow(
+    `${name} is invalid`,
+  );
+});
 
 test('readConfig applies a rate limit override', () => {
   expect(readConfig({ ...REQUIRED_VARIABLES, RATE_LIMIT_CODES_PER_IP: '900' })).toMatchObject({
     publicUrl: 'https://api.example.com',
     rateLimits: { codesPerIp: { limit: 900, windowSeconds: 3600 } },
   });
+});
+
+test('docs/configuration.md names every variable that readConfig reads', () => {
+  const s3Variables = {
+    S3_URL: 'https://s3.example.com/media',
+    S3_ACCESS_KEY_ID: 'id',
+    S3_SECRET_ACCESS_KEY: 'key',
+  };
+  const readNames = [];
+  readConfig(
+    new Proxy(
+      { ...REQUIRED_VARIABLES, ...s3Variables },
+      {
+        get(variables, name) {
+          readNames.push(name);
+          return variables[name];
+        },
+      },
+    ),
+  );
+  const manual = readFileSync('docs/configuration.md', 'utf8');
+  expect(readNames).toContain('S3_REGION');
+  expect(readNames.filter(name => !manual.includes(`\`${name}\``))).toEqual([]);
 });
 
 test('the logger writes the type and frames of an error and never its message', () => {

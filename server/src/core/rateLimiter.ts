@@ -13,8 +13,12 @@ export interface RateLimiter {
   refund(name: RateLimitName, key: string): Promise<void>;
 }
 
-export const createMemoryRateCounter: RateCounterFactory = (name, { limit, windowSeconds }) =>
-  new RateLimiterMemory({ keyPrefix: name, points: limit, duration: windowSeconds });
+export function createMemoryRateCounter(
+  name: RateLimitName,
+  { limit, windowSeconds }: RateLimit,
+): RateLimiterMemory {
+  return new RateLimiterMemory({ keyPrefix: name, points: limit, duration: windowSeconds });
+}
 
 export function createRateLimiter(
   rateLimits: Record<RateLimitName, RateLimit>,

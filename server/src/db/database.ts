@@ -10,17 +10,28 @@ import type { Logger } from '../core/logger';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const SESSION_SETTINGS = [
+  'TimeZone=UTC',
+  // JIT compilation takes longer than any of this server's queries.
+  'jit=off',
+  // PostgreSQL releases the locks of an instance whose host has vanished after 30 s, not 2 hours.
+  'tcp_keepalives_idle=15',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+];
 
 export function createPool(
-  config: Pick<Config, 'databaseUrl' | 'databasePoolSize'>,
+  config: Pick<Config, 'databaseUrl' | 'databasePoolSize' | 'databaseQueryTimeoutMs'>,
   logger: Logger,
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any of this server's queries.
-    options: '-c jit=off -c TimeZone=UTC',
+    query_timeout: config.databaseQueryTimeoutMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });
   const logError = (error: Error): void => logger.error({ error }, 'database connection failed');
   // An `error` event without a listener ends the process.

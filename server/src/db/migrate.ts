@@ -1,16 +1,18 @@
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Logger, runMigrations } from 'graphile-worker';
-import type pg from 'pg';
+import type { ServerContext } from '../core/context';
 import { MIGRATIONS_DIRECTORY } from '../paths';
-import { createDatabase } from './database';
+import { createDatabase, createPool } from './database';
 
 const MIGRATION_LOCK_KEY = 2_276_284;
 
 /** Applies the migrations and then runs `loadReferenceData`, on one instance at a time. */
 export async function migrateDatabase(
-  pool: pg.Pool,
+  { config, logger }: Pick<ServerContext, 'config' | 'logger'>,
   loadReferenceData: () => Promise<void>,
 ): Promise<void> {
+  // A migration, and the wait for that of another instance, can exceed the query timeout.
+  const pool = createPool({ ...config, databaseQueryTimeoutMs: 0 }, logger);
   const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
@@ -20,5 +22,6 @@ export async function migrateDatabase(
   } finally {
     // Closing the connection releases the advisory lock.
     client.release(true);
+    await pool.end();
   }
 }

@@ -1,10 +1,34 @@
+import type pg from 'pg';
+import { isUnavailableError } from '../core/availability';
 import type { ServerContext } from '../core/context';
-import { getDatabaseErrorCode } from './database';
+import { createDatabase, getDatabaseErrorCode } from './database';
+import type { Database } from './database';
 
 type CommitCallback = NonNullable<ServerContext['commitCallbacks']>[number];
 
 const DEADLOCK_DETECTED = '40P01';
 const MAX_ATTEMPT_COUNT = 4;
+
+const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+
+/** Given the pool, Drizzle never releases a connection on which BEGIN fails, and reuses one that timed out. */
+async function runPoolTransaction<Result>(
+  pool: pg.Pool,
+  operation: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  const db = databasesByClient.get(client) ?? createDatabase(client);
+  databasesByClient.set(client, db);
+  let isBroken = false;
+  try {
+    return await db.transaction(operation);
+  } catch (error) {
+    isBroken = isUnavailableError(error);
+    throw error;
+  } finally {
+    client.release(isBroken);
+  }
+}
 
 /** The data is committed by now, so a failure is logged and does not fail the request. */
 async function runCommitCallback(context: ServerContext, callback: CommitCallback): Promise<void> {
@@ -38,7 +62,7 @@ export async function withTransaction<Context extends ServerContext, Result>(
   for (let attemptCount = 1; ; attemptCount += 1) {
     const commitCallbacks: CommitCallback[] = [];
     try {
-      const result = await context.db.transaction(db =>
+      const result = await runPoolTransaction(context.pool, db =>
         operation({ ...context, db, commitCallbacks }),
       );
       await Promise.all(commitCallbacks.map(callback => runCommitCallback(context, callback)));

@@ -4,18 +4,33 @@ import { Router } from 'express';
 import type { Request, Response } from 'express';
 import { requireAccess } from '../access/accountState';
 import { authenticate, parseBearerToken } from '../access/authenticate';
+import { createCapacity } from '../core/availability';
+import type { Capacity } from '../core/availability';
 import type { ServerContext } from '../core/context';
+import { getReservedUploadBytes } from './loadShedding';
 import { readRequestInput } from './requestInput';
 import type { Download, PublicContext, Route } from './route';
 
 async function runRoute(
   serverContext: ServerContext,
+  uploadCapacity: Capacity,
   { endpoint, handle }: Route,
   request: Request,
   response: Response,
 ): Promise<unknown> {
-  const callHandler = async (context: ServerContext | PublicContext): Promise<unknown> =>
-    handle(context as never, (await readRequestInput(endpoint, request, response)) as never);
+  const callHandler = async (context: ServerContext | PublicContext): Promise<unknown> => {
+    const releaseBytes = uploadCapacity.reserve(
+      endpoint.isUpload ? getReservedUploadBytes(request) : 0,
+    );
+    try {
+      return await handle(
+        context as never,
+        (await readRequestInput(endpoint, request, response)) as never,
+      );
+    } finally {
+      releaseBytes();
+    }
+  };
 
   if (endpoint.access === 'public') {
     return callHandler({ ...serverContext, ipAddress: request.ip ?? '' });
@@ -60,13 +75,15 @@ function countPathParams({ endpoint }: Route): number {
 
 export function createContractRouter(context: ServerContext, routes: Route[]): Router {
   const router = Router();
+  const uploadCapacity = createCapacity('UPLOAD_BUFFER_MB', context.config.uploadBufferBytes);
   // A literal path such as /groups/joined must be tried before /groups/:id.
   for (const route of routes.toSorted(
     (first, second) => countPathParams(first) - countPathParams(second),
   )) {
     const { method, path } = route.endpoint;
     router[method.toLowerCase() as Lowercase<HttpMethod>](path, async (request, response) => {
-      await sendResult(route.endpoint, await runRoute(context, route, request, response), response);
+      const result = await runRoute(context, uploadCapacity, route, request, response);
+      await sendResult(route.endpoint, result, response);
     });
   }
   return router;

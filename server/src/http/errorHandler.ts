@@ -1,12 +1,11 @@
 import type { ErrorRequestHandler } from 'express';
+import { isUnavailableError } from '../core/availability';
 import { ApiError, NotFoundError } from '../core/errors';
 import type { Logger } from '../core/logger';
 import { getDatabaseErrorCode } from '../db/database';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
-/** SQLSTATE classes 08, 53 and 57 (connection, resources, shutdown), and socket and disk errors. */
-const UNAVAILABLE_CODE_PATTERN = /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
 
 /** Maps any exception to what the client receives, and logs those that are not the client's fault. */
 export function toApiError(error: unknown, logger: Logger): ApiError {
@@ -22,7 +21,7 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
     return new ApiError('conflict', 'the resource already exists');
   }
   logger.error({ error }, 'request failed');
-  return UNAVAILABLE_CODE_PATTERN.test(code)
+  return isUnavailableError(error)
     ? new ApiError('service_unavailable', 'a dependency of the server is unavailable')
     : new ApiError('internal_error', 'the server failed to handle the request');
 }

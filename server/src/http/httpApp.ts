@@ -8,6 +8,7 @@ import type { Logger } from '../core/logger';
 import type { ServerModule } from '../core/serverModule';
 import { createContractRouter } from './contractRouter';
 import { createErrorHandler } from './errorHandler';
+import { createRequestLimiter } from './loadShedding';
 import { createOpenApiDocument } from './openApi';
 
 /** Logs the route pattern and never the URL, which can hold ids and search text. */
@@ -51,6 +52,7 @@ export function createHttpApp(
     next();
   });
   app.use(
+    createRequestLimiter(context),
     createContractRouter(
       context,
       modules.flatMap(module => module.routes ?? []),

@@ -28,6 +28,10 @@ async function readJsonBody(request: Request, response: Response): Promise<unkno
 }
 
 async function readUploadedFile(request: Request, response: Response): Promise<Buffer> {
+  // Multer would wait forever for a request that was aborted during its authentication.
+  if (request.destroyed) {
+    throw new InvalidFieldError('file', 'was not sent completely');
+  }
   try {
     await parseMultipartBody(request, response);
     return requireFound(request.file).buffer;

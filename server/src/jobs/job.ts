@@ -15,6 +15,10 @@ export interface JobOptions {
   key?: string;
 }
 
+function getJobKey({ name }: Job<never>, key: string): string {
+  return `${name}:${key}`;
+}
+
 /** Inside a transaction, the job exists only if the transaction commits. A failed job is retried with backoff. */
 export async function enqueueJob<Payload>(
   context: Pick<ServerContext, 'db'>,
@@ -24,5 +28,16 @@ export async function enqueueJob<Payload>(
 ): Promise<void> {
   await context.db.execute(sql`select from graphile_worker.add_job(
     ${job.name}::text, ${JSON.stringify(payload)}::json,
-    run_at := ${runAt?.toISOString() ?? null}::timestamptz, job_key := ${key ? `${job.name}:${key}` : null}::text)`);
+    run_at := ${runAt?.toISOString() ?? null}::timestamptz, job_key := ${key ? getJobKey(job, key) : null}::text)`);
+}
+
+/** Removes the waiting job that was enqueued with `key`. */
+export async function cancelJob(
+  context: Pick<ServerContext, 'db'>,
+  job: Job<never>,
+  key: string,
+): Promise<void> {
+  await context.db.execute(
+    sql`select from graphile_worker.remove_job(${getJobKey(job, key)}::text)`,
+  );
 }

@@ -1,16 +1,29 @@
 import { MAX_PAYLOAD_BYTES } from '@carnation/contract';
+import { createAdapter } from '@socket.io/redis-adapter';
 import { Server } from 'socket.io';
 import { requireAccess } from '../access/accountState';
 import { authenticate, parseBearerToken } from '../access/authenticate';
+import { createCapacity } from '../core/availability';
 import type { ServerContext } from '../core/context';
+import type { RedisClients } from '../core/redis';
 import { toApiError } from '../http/errorHandler';
+import { formatEntitlements } from './sessionCheck';
 import type { MemberSocket, SocketServer } from './types';
 
-export function createSocketServer(): SocketServer {
+const MAX_PENDING_HANDSHAKE_COUNT = 2000;
+
+export function createSocketServer(redis?: RedisClients): SocketServer {
   return new Server({
     transports: ['websocket'],
     maxHttpBufferSize: MAX_PAYLOAD_BYTES,
     serveClient: false,
+    adapter:
+      redis &&
+      createAdapter(redis.publisher, redis.subscriber, {
+        key: 'carnation',
+        requestsTimeout: 2000,
+        publishOnSpecificResponseChannel: true,
+      }),
   });
 }
 
@@ -20,16 +33,27 @@ async function authenticateSocket(context: ServerContext, socket: MemberSocket):
   const token =
     parseBearerToken(headers.authorization) ??
     (typeof auth.token === 'string' ? auth.token : undefined);
+  // `fetchSockets` copies the handshake through Redis, so it must keep no token or IP address.
+  Object.assign(socket.handshake, { headers: {}, auth: {}, address: '' });
   const { viewer } = await authenticate(context, token);
   requireAccess(viewer, 'notBanned');
   await context.rateLimiter.consume('reads', viewer.id);
-  socket.data = { accountId: viewer.id, sessionId: viewer.sessionId };
+  socket.data = {
+    accountId: viewer.id,
+    sessionId: viewer.sessionId,
+    checkedEntitlements: formatEntitlements(viewer.role, viewer.isPremium),
+  };
 }
 
 /** A refused handshake reaches the client as `connect_error`, with the error code as its message. */
 export function requireSocketSessions(context: ServerContext): void {
+  const capacity = createCapacity('its limit of pending handshakes', MAX_PENDING_HANDSHAKE_COUNT);
+  async function admitSocket(socket: MemberSocket): Promise<void> {
+    const releaseSlot = capacity.reserve();
+    await authenticateSocket(context, socket).finally(releaseSlot);
+  }
   context.io.use((socket, next) => {
-    authenticateSocket(context, socket).then(
+    admitSocket(socket).then(
       () => next(),
       error => next(new Error(toApiError(error, context.logger).code)),
     );

@@ -1,28 +1,46 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@carnation/contract';
 import type { Photo } from '@carnation/contract';
+import { isUnavailableError, StorageError } from '../../core/availability';
+import { getTimeFromNow, systemClock } from '../../core/clock';
 import type { AccountContext, ServerContext } from '../../core/context';
 import { InvalidFieldError } from '../../core/errors';
+import { withTransaction } from '../../db/transaction';
+import { cancelJob, enqueueJob } from '../../jobs/job';
 import { getPhotoKey, parsePhotoUrl, PHOTO_VARIANTS, toPhoto } from '../../storage/photoUrls';
 import type { StoredPhoto } from '../../storage/photoUrls';
-import { deletePhotoFiles } from './cleanup';
+import { deletePhotoFiles, deletePhotoFilesJob } from './cleanup';
 import { processImage } from './imageProcessing';
 import type { ProcessedImage } from './imageProcessing';
 import { findOwnUpload, insertUpload } from './repository';
 
-/** Writes the files before the row, so that no row refers to a missing file. */
+/**
+ * Writes the files before the row, so that no row refers to a missing file. A job, cancelled with the
+ * row's commit, deletes the files that a crash or an outage leaves.
+ */
 export async function storeUpload(
   context: ServerContext,
   ownerId: string,
   { files, ...properties }: ProcessedImage,
 ): Promise<StoredPhoto> {
   const photo = { id: randomUUID(), ...properties };
+  const payload = { uploadIds: [photo.id] };
+  // The queue runs on system time.
+  const runAt = getTimeFromNow(systemClock, HOUR_MS);
+  await enqueueJob(context, deletePhotoFilesJob, payload, { key: photo.id, runAt });
   try {
     for (const variant of PHOTO_VARIANTS) {
       await context.storage.write(getPhotoKey(photo.id, variant), files[variant]);
     }
-    await insertUpload(context, ownerId, photo);
+    await withTransaction(context, async transaction => {
+      await insertUpload(transaction, ownerId, photo);
+      await cancelJob(transaction, deletePhotoFilesJob, photo.id);
+    });
   } catch (error) {
-    await deletePhotoFiles(context, { uploadIds: [photo.id] });
+    // After a lost database connection, the row may have been committed.
+    if (error instanceof StorageError || !isUnavailableError(error)) {
+      await deletePhotoFiles(context, payload);
+    }
     throw error;
   }
   return photo;

@@ -94,7 +94,9 @@ function decideOutcome(
   const { senderId, conversationId, clientId, text } = request;
   const senderRefusal = findSenderRefusal(facts);
   if (facts.duplicate && !senderRefusal) {
-    return { type: 'duplicate', request, message: facts.duplicate };
+    const recipientId =
+      facts.state === 'active' && facts.lastSequence > 0 ? facts.recipientId : undefined;
+    return { type: 'duplicate', request, message: facts.duplicate, recipientId };
   }
   const accessRefusal = senderRefusal ?? findTargetRefusal(candidate);
   if (!accessRefusal && !hasLocks) {

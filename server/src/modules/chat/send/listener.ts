@@ -1,9 +1,11 @@
 import { messageSendSchema } from '@carnation/contract';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { ServerContext } from '../../../core/context';
 import { ApiError, parseInput } from '../../../core/errors';
 import type { StopCallback } from '../../../core/serverModule';
 import { toApiError } from '../../../http/errorHandler';
+import { emitToAccount } from '../../../realtime/emit';
 import type { MemberSocket } from '../../../realtime/types';
 import { parsePhotoUrl } from '../../../storage/photoUrls';
 import { toMessage } from '../mappers';
@@ -11,7 +13,7 @@ import { commitBatch } from './commitBatch';
 import { FOREIGN_PHOTO_REFUSAL } from './decisions';
 import { createSendQueue } from './sendQueue';
 import type { FinalOutcome } from './sendQueue';
-import type { Refusal, SendRequest } from './types';
+import type { DuplicateOutcome, Refusal, SendRequest } from './types';
 
 /** Lets a client match the error to its request although the rest of the payload is invalid. */
 const echoedPayloadSchema = z.object({ clientId: z.string().max(100) });
@@ -40,6 +42,24 @@ function emitRefusal(
   socket.emit('error', { code, clientId, message, retryAfterMs: retryAfterMs ?? null });
 }
 
+const announcedResendIds = new LRUCache<string, true>({ max: 10_000 });
+
+/**
+ * A resend can follow a crash between commit and delivery, which the recipient's instance did not
+ * notice. Resends are not rate-limited, so each message is announced once.
+ */
+function announceResend(
+  context: ServerContext,
+  { request, message, recipientId }: DuplicateOutcome,
+): void {
+  if (recipientId && !announcedResendIds.has(message.id)) {
+    announcedResendIds.set(message.id, true);
+    emitToAccount(context, recipientId, 'conversation.changed', {
+      conversationId: request.conversationId,
+    });
+  }
+}
+
 function deliverOutcome(context: ServerContext, outcome: FinalOutcome): void {
   const { socket, senderId, clientId } = outcome.request;
   if (outcome.type === 'refused') {
@@ -59,6 +79,8 @@ function deliverOutcome(context: ServerContext, outcome: FinalOutcome): void {
       const viewer = { id: accountId, canSeeReceipts: false };
       socket.to(accountId).emit('message.new', toMessage(context, outcome.message, viewer));
     }
+  } else {
+    announceResend(context, outcome);
   }
 }
 

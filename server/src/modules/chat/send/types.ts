@@ -25,9 +25,17 @@ export interface CreatedOutcome {
   textHash: string | null;
 }
 
+export interface DuplicateOutcome {
+  type: 'duplicate';
+  request: SendRequest;
+  message: Omit<MessageAck, 'clientId'>;
+  /** Set if an earlier batch stored the message and the conversation is still active. */
+  recipientId?: string;
+}
+
 export type SendOutcome =
   | CreatedOutcome
-  | { type: 'duplicate'; request: SendRequest; message: Omit<MessageAck, 'clientId'> }
+  | DuplicateOutcome
   | { type: 'refused'; request: SendRequest; refusal: Refusal }
   /** Another transaction holds the lock of the conversation or of the sender. */
   | { type: 'deferred'; request: SendRequest };
