@@ -1,4 +1,5 @@
 // Runs every test suite, even after one has failed, and prints the combined totals.
+// With the argument `cluster`, it runs the tests of several instances and faults instead.
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -29,11 +30,17 @@ const playwrightReportSchema = z
 const reportDirectory = mkdtempSync(path.join(tmpdir(), 'carnation-tests-'));
 const reportFile = path.join(reportDirectory, 'report.json');
 
-const RUNNERS: TestRunner[] = [
-  {
-    args: ['vitest', 'run', '--reporter=default', '--reporter=json', `--outputFile=${reportFile}`],
+function createVitestRunner(configFile: string): TestRunner {
+  const reportArgs = ['--reporter=default', '--reporter=json', `--outputFile=${reportFile}`];
+  return {
+    args: ['vitest', 'run', `--config=${configFile}`, ...reportArgs],
     reportSchema: jestReportSchema,
-  },
+  };
+}
+
+const CLUSTER_RUNNERS = [createVitestRunner('vitest.cluster.config.mts')];
+const RUNNERS: TestRunner[] = [
+  createVitestRunner('vitest.config.mts'),
   { args: ['jest', '--json', `--outputFile=${reportFile}`], reportSchema: jestReportSchema },
   { args: ['playwright', 'test', '--reporter=list,json'], reportSchema: playwrightReportSchema },
 ];
@@ -51,7 +58,7 @@ function runSuite({ args, reportSchema }: TestRunner): TestCounts {
   return status === 0 ? counts : { ...counts, failedCount: Math.max(1, counts.failedCount) };
 }
 
-const results = RUNNERS.map(runSuite);
+const results = (process.argv[2] === 'cluster' ? CLUSTER_RUNNERS : RUNNERS).map(runSuite);
 rmSync(reportDirectory, { recursive: true });
 
 const passedCount = results.reduce((sum, result) => sum + result.passedCount, 0);

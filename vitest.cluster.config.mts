@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+import baseConfig from './vitest.config.mts';
+
+export default defineConfig({
+  resolve: baseConfig.resolve,
+  test: {
+    include: ['cluster-tests/*.test.ts'],
+    globalSetup: ['dev/production/buildServer.ts'],
+    maxWorkers: 2,
+    testTimeout: 240_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 60_000, interval: 100 } },
+  },
+});
