@@ -7,7 +7,7 @@ export default defineConfig({
     include: ['cluster-tests/*.test.ts'],
     globalSetup: ['dev/production/buildServer.ts'],
     maxWorkers: 2,
-    testTimeout: 240_000,
+    testTimeout: 420_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000, interval: 100 } },
   },

@@ -12,6 +12,8 @@ import { findLogEntries, readMetric, setUpCluster } from './support/cluster';
 import { listStoredKeys } from './support/mediaDirectory';
 
 const SOCKET_COUNT = 10_000;
+/** One process runs all clients, so on a busy machine the default of 20 s would abort their own attempts. */
+const CONNECT_TIMEOUT_MS = 200_000;
 const MAX_RESIDENT_BYTES = 1024 ** 3;
 const DISK_BYTES = 1024 ** 2;
 const FREE_BYTES = 4096;
@@ -76,7 +78,12 @@ test('10,000 sockets that connect at once are all accepted, within 1 GB', async 
   const { network } = createSessionServices(instance.url);
   const refusals = [];
   const sockets = Array.from({ length: SOCKET_COUNT }, () =>
-    io(instance.url, { autoConnect: false, forceNew: true, transports: ['websocket'] }),
+    io(instance.url, {
+      autoConnect: false,
+      forceNew: true,
+      transports: ['websocket'],
+      timeout: CONNECT_TIMEOUT_MS,
+    }),
   );
   const stopCallbacks = sockets.map((socket, index) =>
     maintainConnection(socket, {
@@ -88,7 +95,7 @@ test('10,000 sockets that connect at once are all accepted, within 1 GB', async 
   onTestFinished(() => stopCallbacks.forEach(stop => stop()));
 
   await expect
-    .poll(() => sockets.filter(socket => socket.connected).length, { timeout: 180_000 })
+    .poll(() => sockets.filter(socket => socket.connected).length, { timeout: CONNECT_TIMEOUT_MS })
     .toBe(SOCKET_COUNT);
   expect(refusals).toEqual([]);
   expect(await readMetric(instance, 'process_resident_memory_bytes')).toBeLessThan(

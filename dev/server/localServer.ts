@@ -35,7 +35,8 @@ export async function startLocalServer(
   const clock = createAdjustableClock();
   const receiptVerifiers = createFakeReceiptVerifiers(clock);
   const logger =
-    overrides.logger ?? pino({ level: 'warn', serializers: { error: stdSerializers.err } });
+    overrides.logger ??
+    pino({ level: 'warn', serializers: { error: stdSerializers.err }, redact: ['error.client'] });
   const config = readConfig({
     PORT: '0',
     // Data generators run statements that take minutes.

@@ -158,9 +158,9 @@ export function readConfig(environment: Environment): Config {
       contactEmail: read('CONTACT_EMAIL', z.email().nullable().default(null)),
     },
     trustedProxies: read('TRUSTED_PROXIES', createListSchema(/[\s,]/)),
-    sandboxPurchaseEmails: read('SANDBOX_PURCHASE_EMAILS', z.string().toLowerCase().default(''))
-      .split(/[\s,]+/)
-      .filter(Boolean),
+    sandboxPurchaseEmails: read('SANDBOX_PURCHASE_EMAILS', createListSchema(/[\s,]/)).map(email =>
+      email.toLowerCase(),
+    ),
     logLevel: read(
       'LOG_LEVEL',
       z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
