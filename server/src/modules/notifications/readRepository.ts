@@ -1,6 +1,8 @@
 import { MAX_UNREAD_NOTIFICATION_COUNT } from '@carnation/contract';
 import type { NotificationType, Paged, PagingQuery, PushNotification } from '@carnation/contract';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { memberSummaryColumns } from '../../access/memberSummary';
 import type { MemberSummaryRow } from '../../access/memberSummary';
 import { isNotificationVisible } from '../../access/notificationVisibility';
@@ -36,6 +38,22 @@ const keyset = createKeyset(createdAt, id);
 const targetId = sql<string>`coalesce(${comments.postId}, ${subjectId})`;
 const subjectText = sql<string | null>`coalesce(${comments.text}, ${events.title})`;
 
+const newestFirst = sql.join(keyset.order, sql`, `);
+
+/** `limit 1` rules out a hash join, which would read and sort all of the member's notifications. */
+function joinRow(idColumn: AnyPgColumn, reference: AnyPgColumn): SQL {
+  const { table } = idColumn;
+  return sql`left join lateral (select * from ${table} where ${idColumn} = ${reference} limit 1) ${table} on true`;
+}
+
+const fromVisibleNotifications = sql`from ${notifications}
+  ${joinRow(members.id, actorId)} ${joinRow(conversations.id, subjectId)}
+  ${joinRow(comments.id, subjectId)} ${joinRow(events.id, subjectId)}
+  where ${isNotificationVisible}`;
+
+const isOnPage = sql`${id} = any(array(select ${id} ${fromVisibleNotifications}
+  and ${keyset.condition} order by ${newestFirst} limit ${keyset.limit}))`;
+
 const listQuery = prepareQuery('list_notifications', db =>
   db
     .select({
@@ -50,12 +68,10 @@ const listQuery = prepareQuery('list_notifications', db =>
     })
     .from(notifications)
     .leftJoin(members, eq(members.id, actorId))
-    .leftJoin(conversations, eq(conversations.id, subjectId))
     .leftJoin(comments, eq(comments.id, subjectId))
     .leftJoin(events, eq(events.id, subjectId))
-    .where(and(isNotificationVisible, keyset.condition))
-    .orderBy(...keyset.order)
-    .limit(keyset.limit),
+    .where(isOnPage)
+    .orderBy(...keyset.order),
 );
 
 export function findNotifications(
@@ -65,12 +81,7 @@ export function findNotifications(
   return keyset.readPage(paging, params => listQuery(db).execute({ ...viewerParams, ...params }));
 }
 
-const fromUnreadNotifications = sql`from ${notifications}
-  left join ${members} on ${members.id} = ${actorId}
-  left join ${conversations} on ${conversations.id} = ${subjectId}
-  left join ${comments} on ${comments.id} = ${subjectId}
-  left join ${events} on ${events.id} = ${subjectId}
-  where ${isNotificationVisible} and ${not(isRead)}`;
+const fromUnreadNotifications = sql`${fromVisibleNotifications} and not ${isRead}`;
 
 const countStatement = prepareStatement<{ unreadCount: number }>(
   'count_unread_notifications',
@@ -117,7 +128,7 @@ const pushStatement = prepareStatement<PushNotification>(
       and ${createdAt} >= (select ${sessions.createdAt} from ${sessions}
         join ${deviceTokens} on ${deviceTokens.sessionId} = ${sessions.id}
         where ${sessions.id} = ${sql.placeholder('sessionId')})
-    order by ${sql.join(keyset.order, sql`, `)} limit ${MAX_PUSH_NOTIFICATION_COUNT}`,
+    order by ${newestFirst} limit ${MAX_PUSH_NOTIFICATION_COUNT}`,
 );
 
 /** Finds the unread notifications of `types` since sign-in. Empty without a device token. */
