@@ -4,8 +4,9 @@ import App from './App';
 import { startPhoneNotifications } from './src/screens/notifications/startPhoneNotifications';
 import { parseReleaseApiUrl } from './src/services/apiUrl';
 import { createNativeServices } from './src/services/native';
+import { NativeLayoutDirection } from './src/services/native/NativeLayoutDirection';
 
 const services = createNativeServices(parseReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL));
 
 startPhoneNotifications(services);
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <NativeLayoutDirection><App services={services} /></NativeLayoutDirection>);

@@ -8,6 +8,7 @@ import outfitSemiBold from '@/assets/fonts/Outfit-SemiBold.ttf';
 import yesevaOneRegular from '@/assets/fonts/YesevaOne-Regular.ttf';
 import { openLink } from '@/navigation/navigationRef';
 import App from '../../App';
+import { BrowserLayoutDirection } from './BrowserLayoutDirection';
 import { browserServices } from './browserServices';
 import { launchParameters } from './launchParameters';
 
@@ -28,5 +29,5 @@ export function BrowserApp(): ReactElement | null {
       openLink(launchParameters.link);
     }
   }, []);
-  return areFontsLoaded ? <App services={browserServices} /> : null;
+  return areFontsLoaded ? <BrowserLayoutDirection><App services={browserServices} /></BrowserLayoutDirection> : null;
 }

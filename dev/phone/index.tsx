@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { startPhoneNotifications } from '@/screens/notifications/startPhoneNotifications';
 import type { AppServices } from '@/services/appServices';
 import { createNativeServices } from '@/services/native';
+import { NativeLayoutDirection } from '@/services/native/NativeLayoutDirection';
 import App from '../../App';
 import { billing } from './billing';
 
@@ -13,4 +14,4 @@ const apiUrl =
 const services: AppServices = { ...createNativeServices(apiUrl), billing };
 
 startPhoneNotifications(services);
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <NativeLayoutDirection><App services={services} /></NativeLayoutDirection>);

@@ -1,5 +1,7 @@
+import { getLanguageDirection, type TextDirection } from '@carnation/contract';
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { I18nManager, Text, type TextProps } from 'react-native';
+import { useLanguage } from '@/i18n/useLanguage';
 import {
   createStyles,
   MAX_FONT_SCALE,
@@ -13,6 +15,8 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   isCentered?: boolean;
+  /** Sets the alignment and the line height. Defaults to the direction of the app's language. */
+  textDirection?: TextDirection;
 }
 
 const DEFAULT_TONES: Partial<Record<TextVariant, Tone>> = {
@@ -21,19 +25,30 @@ const DEFAULT_TONES: Partial<Record<TextVariant, Tone>> = {
   overline: 'secondary',
 };
 
+/** Arabic script has taller ascenders and deeper descenders than the Latin typeface. */
+const RTL_LINE_HEIGHT_RATIO = 1.6;
+
 export function AppText({
   variant = 'body',
   tone = DEFAULT_TONES[variant] ?? 'default',
   isCentered = false,
+  textDirection,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const styles = useStyles();
-  const color = useTheme().colors[TONE_COLOR_NAMES[tone]];
+  const { colors, typography } = useTheme();
+  const language = useLanguage();
+  const direction = textDirection ?? getLanguageDirection(language);
+  const { fontSize, lineHeight } = typography[variant];
+  const textStyle = {
+    color: colors[TONE_COLOR_NAMES[tone]],
+    lineHeight: direction === 'rtl' ? Math.round(fontSize * RTL_LINE_HEIGHT_RATIO) : lineHeight,
+  };
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles[variant], { color }, isCentered && styles.centered, style]}
+      style={[styles[variant], styles[direction], textStyle, isCentered && styles.centered, style]}
       {...textProps}
     />
   );
@@ -41,5 +56,8 @@ export function AppText({
 
 const useStyles = createStyles(theme => ({
   ...theme.typography,
+  // A native right-to-left layout swaps "left" and "right".
+  ltr: { textAlign: I18nManager.isRTL ? 'right' : 'left' },
+  rtl: { textAlign: I18nManager.isRTL ? 'left' : 'right' },
   centered: { textAlign: 'center' },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import ParsedText from 'react-native-parsed-text';
+import { detectTextDirection } from '@/i18n/bidi';
 import { createStyles } from '@/theme';
 import { stripBidiControls, WEB_LINK_PATTERN } from '@/utils/formatUserText';
 import { AppText, type AppTextProps } from './AppText';
@@ -23,8 +24,10 @@ export function UserText({
 }: UserTextProps): ReactElement {
   const styles = useStyles();
   const text = stripBidiControls(children);
+  // Prose is aligned by its own script; names and titles stay beside the rest of their row.
+  const isProse = hasLinks || (textProps.variant === undefined && textProps.numberOfLines !== 1);
   return (
-    <AppText style={[styles.text, style]} {...textProps}>
+    <AppText textDirection={isProse ? detectTextDirection(text) : undefined} style={[styles.text, style]} {...textProps}>
       {hasLinks ? <LinkedText text={text} /> : text}
     </AppText>
   );

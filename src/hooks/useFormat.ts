@@ -2,6 +2,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { getFormatLocale } from '@/i18n/languageStore';
 import { createDateFormatters, type DateFormatters } from '@/utils/formatDate';
 import { createNumberFormatters, type NumberFormatters } from '@/utils/formatNumber';
 
@@ -15,7 +16,7 @@ AppState.addEventListener('change', () => formattersByLanguage.clear());
 function createFormatters(t: TFunction, language: string): Formatters {
   const [{ regionCode }] = getLocales();
   const [{ uses24hourClock }] = getCalendars();
-  const locale = regionCode ? `${language}-${regionCode}` : language;
+  const locale = getFormatLocale(language);
   return {
     ...createDateFormatters(t, locale, uses24hourClock),
     ...createNumberFormatters(t, locale, regionCode === 'US' || regionCode === 'GB'),

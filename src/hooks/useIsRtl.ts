@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
+import { getLanguageDirection } from '@carnation/contract';
+import { useLanguage } from '@/i18n/useLanguage';
 
 export function useIsRtl(): boolean {
-  const { i18n } = useTranslation();
-  return i18n.dir() === 'rtl';
+  return getLanguageDirection(useLanguage()) === 'rtl';
 }

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@carnation/contract';
 import { afterEach, expect, it, vi } from 'vitest';
-import { resolveLanguage } from './languages';
+import { createFormatLocale, resolveLanguage } from './languages';
 
 afterEach(() => vi.unstubAllGlobals());
 
@@ -11,6 +11,12 @@ it('falls back to English when no device language is supported', () => {
 it('prefers the chosen language, then the first supported device language', () => {
   expect(resolveLanguage('de', ['ar'])).toBe('de');
   expect(resolveLanguage('system', ['th', 'ar', 'en'])).toBe('ar');
+});
+
+it.each(['EG', 'SA', 'IR', null])('formats Gregorian years and ASCII digits in ar-%s', regionCode => {
+  const locale = createFormatLocale('ar', regionCode);
+  expect(new Date('2027-06-01').toLocaleDateString(locale, { year: 'numeric' })).toBe('2027');
+  expect(new Intl.NumberFormat(locale).format(250)).toBe('250');
 });
 
 it('loads plural rules for every language with only the Intl APIs of Hermes', async () => {

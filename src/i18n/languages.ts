@@ -25,3 +25,12 @@ export function resolveLanguage(
 ): Language {
   return [preference, ...deviceLanguageCodes].find(isLanguage) ?? DEFAULT_LANGUAGE;
 }
+
+/**
+ * Fixes the calendar and the digits: some Arabic regions default to the Hijri calendar or to
+ * Arabic-Indic digits, which would contradict the years, ages and codes in the texts.
+ */
+export function createFormatLocale(language: string, regionCode: string | null): string {
+  const locale = regionCode ? `${language}-${regionCode}` : language;
+  return language === 'ar' ? `${locale}-u-ca-gregory-nu-latn` : locale;
+}

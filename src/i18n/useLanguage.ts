@@ -1,7 +1,6 @@
 import type { Language } from '@carnation/contract';
-import { useTranslation } from 'react-i18next';
-import { resolveLanguage } from './languages';
+import { useLanguageStore } from './languageStore';
 
 export function useLanguage(): Language {
-  return resolveLanguage('system', [useTranslation().i18n.language]);
+  return useLanguageStore(state => state.language);
 }

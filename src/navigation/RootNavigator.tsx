@@ -1,8 +1,9 @@
-import { hasAccess, type Me } from '@carnation/contract';
+import { getLanguageDirection, hasAccess, type Me } from '@carnation/contract';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
+import { useLanguage } from '@/i18n/useLanguage';
 import { useOptionalMe } from '@/api/me';
 import { SignInCodeScreen } from '@/screens/auth/SignInCodeScreen';
 import { SignInEmailScreen } from '@/screens/auth/SignInEmailScreen';
@@ -40,6 +41,7 @@ function getAvailableScreens(me: Me | null): typeof SCREENS {
 
 export function RootNavigator(): ReactElement {
   const me = useOptionalMe();
+  const direction = getLanguageDirection(useLanguage());
   const theme = useNavigationTheme();
   const initialRouteName = INITIAL_ROUTES[me?.status ?? 'signedOut'];
   return (
@@ -48,6 +50,7 @@ export function RootNavigator(): ReactElement {
       key={initialRouteName}
       ref={navigationRef}
       theme={theme}
+      direction={direction}
       documentTitle={{ enabled: false }}
       onReady={openPendingRoute}
     >

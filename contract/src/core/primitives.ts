@@ -28,3 +28,8 @@ export const instantSchema = z.iso
 export const LANGUAGES = ['en', 'es', 'pt', 'fr', 'de', 'ar'] as const;
 export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
+export type TextDirection = 'ltr' | 'rtl';
+
+export function getLanguageDirection(language: Language): TextDirection {
+  return language === 'ar' ? 'rtl' : 'ltr';
+}

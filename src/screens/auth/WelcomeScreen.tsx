@@ -12,6 +12,7 @@ import fourthAvatar from '@/assets/images/welcome-avatar-4.png';
 import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { LanguagePicker } from '@/components/LanguagePicker';
 import { Logo } from '@/components/Logo';
 import { Wordmark } from '@/components/Wordmark';
 import type { ScreenProps } from '@/navigation/types';
@@ -31,6 +32,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       {isFocused && <StatusBar barStyle="light-content" />}
       <SafeAreaView style={styles.fill}>
         <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+          <LanguagePicker buttonTone="onPrimary" />
           <View style={styles.hero}>
             <Logo size={124} color={colors.onPrimary} />
             <Wordmark size={44} tone="onPrimary" />

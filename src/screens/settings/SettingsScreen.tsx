@@ -5,7 +5,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import Crown from 'lucide-react-native/icons/crown';
 import FileText from 'lucide-react-native/icons/file-text';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import Languages from 'lucide-react-native/icons/languages';
 import Library from 'lucide-react-native/icons/library';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import MessageSquareHeart from 'lucide-react-native/icons/message-square-heart';
@@ -15,18 +14,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { AppText } from '@/components/AppText';
+import { ChoicePicker } from '@/components/ChoicePicker';
+import { LanguagePicker } from '@/components/LanguagePicker';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
-import { LANGUAGE_NAMES } from '@/i18n/languages';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { ScreenProps } from '@/navigation/types';
 import { useServices } from '@/services/ServicesContext';
 import { usePreferencesStore } from '@/stores/preferences';
 import { isolateBidiText } from '@/utils/formatUserText';
 import { AccountActions } from './AccountActions';
-import { ChoiceRow } from './ChoiceRow';
 
 const ACCOUNT_LINKS = [
   { route: 'PrivacySettings', titleKey: 'navigation.entries.PrivacySettings', icon: ShieldCheck },
@@ -45,7 +44,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { t } = useTranslation();
   const { email } = useMe();
   const { device } = useServices();
-  const { theme, language, setTheme, setLanguage } = usePreferencesStore();
+  const { theme, setTheme } = usePreferencesStore();
   const { documents } = getLegalTexts(useLanguage());
   const routeNames = useNavigationState(state => state.routeNames);
   const system = t('settings.systemDefault');
@@ -68,21 +67,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         )}
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.display')}>
-        <ChoiceRow
+        <ChoicePicker
           icon={SunMoon}
           title={t('settings.theme.title')}
           labels={{ system, light: t('settings.theme.light'), dark: t('settings.theme.dark') }}
           value={theme}
           onChange={setTheme}
         />
-        <ChoiceRow
-          icon={Languages}
-          title={t('settings.language.title')}
-          footnote={t('settings.language.footnote')}
-          labels={{ system, ...LANGUAGE_NAMES }}
-          value={language}
-          onChange={setLanguage}
-        />
+        <LanguagePicker />
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.about')}>
         <SettingsRow

@@ -1,4 +1,4 @@
-import { getLegalTexts, LEGAL_DOCUMENT_IDS, LEGAL_REVISION_DATE } from '@carnation/contract';
+import { getLanguageDirection, getLegalTexts, LEGAL_DOCUMENT_IDS, LEGAL_REVISION_DATE } from '@carnation/contract';
 import type { Language, LegalDocumentId, Operator } from '@carnation/contract';
 import escapeHtml from 'escape-html';
 import { marked } from 'marked';
@@ -43,7 +43,7 @@ export function renderLegalPage(
     id => `<a href="${escapeHtml(publicUrl)}/${id}">${escapeHtml(documents[id].title)}</a>`,
   );
   return `<!doctype html>
-<html lang="${language}" dir="${language === 'ar' ? 'rtl' : 'ltr'}">
+<html lang="${language}" dir="${getLanguageDirection(language)}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
