@@ -9,4 +9,8 @@ import { NativeLayoutDirection } from './src/services/native/NativeLayoutDirecti
 const services = createNativeServices(parseReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL));
 
 startPhoneNotifications(services);
-registerRootComponent(() => <NativeLayoutDirection><App services={services} /></NativeLayoutDirection>);
+registerRootComponent(() => (
+  <NativeLayoutDirection>
+    <App services={services} />
+  </NativeLayoutDirection>
+));

@@ -13,7 +13,10 @@ async function getLeftEdge(locator: Locator) {
   return (await locator.boundingBox())!.x;
 }
 
-test('switches to Arabic on Welcome, mirrors the layout and keeps the code left to right', async ({ openApp, server }) => {
+test('switches to Arabic on Welcome, mirrors the layout and keeps the code left to right', async ({
+  openApp,
+  server,
+}) => {
   const email = 'arabic-reader@example.com';
   const page = await openApp();
   await chooseLanguage(page, /^Language: English/, 'العربية');
@@ -32,7 +35,10 @@ test('switches to Arabic on Welcome, mirrors the layout and keeps the code left 
   expect((await server.inbox.waitForMail(email)).subject).toBe('رمز التأكيد');
 });
 
-test('starts in the device language, and the account and server texts follow a change', async ({ openApp, server }) => {
+test('starts in the device language, and the account and server texts follow a change', async ({
+  openApp,
+  server,
+}) => {
   const member = await server.createMember({ cityId: CITY_IDS.bangkok });
   const getAccountLanguage = async () => (await member.api.call(endpoints.getMe, {})).language;
   const page = await openApp(member, { locale: 'ar-EG' });

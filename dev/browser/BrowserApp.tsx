@@ -29,5 +29,9 @@ export function BrowserApp(): ReactElement | null {
       openLink(launchParameters.link);
     }
   }, []);
-  return areFontsLoaded ? <BrowserLayoutDirection><App services={browserServices} /></BrowserLayoutDirection> : null;
+  return areFontsLoaded ? (
+    <BrowserLayoutDirection>
+      <App services={browserServices} />
+    </BrowserLayoutDirection>
+  ) : null;
 }

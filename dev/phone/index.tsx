@@ -14,4 +14,8 @@ const apiUrl =
 const services: AppServices = { ...createNativeServices(apiUrl), billing };
 
 startPhoneNotifications(services);
-registerRootComponent(() => <NativeLayoutDirection><App services={services} /></NativeLayoutDirection>);
+registerRootComponent(() => (
+  <NativeLayoutDirection>
+    <App services={services} />
+  </NativeLayoutDirection>
+));

@@ -27,7 +27,11 @@ export function UserText({
   // Prose is aligned by its own script; names and titles stay beside the rest of their row.
   const isProse = hasLinks || (textProps.variant === undefined && textProps.numberOfLines !== 1);
   return (
-    <AppText textDirection={isProse ? detectTextDirection(text) : undefined} style={[styles.text, style]} {...textProps}>
+    <AppText
+      textDirection={isProse ? detectTextDirection(text) : undefined}
+      style={[styles.text, style]}
+      {...textProps}
+    >
       {hasLinks ? <LinkedText text={text} /> : text}
     </AppText>
   );

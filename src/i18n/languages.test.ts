@@ -13,11 +13,14 @@ it('prefers the chosen language, then the first supported device language', () =
   expect(resolveLanguage('system', ['th', 'ar', 'en'])).toBe('ar');
 });
 
-it.each(['EG', 'SA', 'IR', null])('formats Gregorian years and ASCII digits in ar-%s', regionCode => {
-  const locale = createFormatLocale('ar', regionCode);
-  expect(new Date('2027-06-01').toLocaleDateString(locale, { year: 'numeric' })).toBe('2027');
-  expect(new Intl.NumberFormat(locale).format(250)).toBe('250');
-});
+it.each(['EG', 'SA', 'IR', null])(
+  'formats Gregorian years and ASCII digits in ar-%s',
+  regionCode => {
+    const locale = createFormatLocale('ar', regionCode);
+    expect(new Date('2027-06-01').toLocaleDateString(locale, { year: 'numeric' })).toBe('2027');
+    expect(new Intl.NumberFormat(locale).format(250)).toBe('250');
+  },
+);
 
 it('loads plural rules for every language with only the Intl APIs of Hermes', async () => {
   const { Collator, DateTimeFormat, NumberFormat, PluralRules, getCanonicalLocales } = Intl;

@@ -1,4 +1,9 @@
-import { getLanguageDirection, getLegalTexts, LEGAL_DOCUMENT_IDS, LEGAL_REVISION_DATE } from '@carnation/contract';
+import {
+  getLanguageDirection,
+  getLegalTexts,
+  LEGAL_DOCUMENT_IDS,
+  LEGAL_REVISION_DATE,
+} from '@carnation/contract';
 import type { Language, LegalDocumentId, Operator } from '@carnation/contract';
 import escapeHtml from 'escape-html';
 import { marked } from 'marked';
