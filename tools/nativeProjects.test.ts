@@ -30,15 +30,23 @@ it.each(LANGUAGES)('both projects declare and translate the language %s', langua
   const stringsPath = `Carnation/${language}.lproj/InfoPlist.strings`;
   expect(infoPlist).toContain(`<string>${language}</string>`);
   expect(xcodeProject).toContain(stringsPath);
-  expect(readFileSync(`ios/${stringsPath}`, 'utf8').match(usageKeyPattern)).toEqual(infoPlist.match(usageKeyPattern));
+  expect(readFileSync(`ios/${stringsPath}`, 'utf8').match(usageKeyPattern)).toEqual(
+    infoPlist.match(usageKeyPattern),
+  );
 
-  const readResource = (fileName: string) => readFileSync(`android/app/src/main/res/${fileName}`, 'utf8');
-  const listStringNames = (directory: string) => readResource(`${directory}/strings.xml`).match(/name="\w+">/g);
+  const readResource = (fileName: string) =>
+    readFileSync(`android/app/src/main/res/${fileName}`, 'utf8');
+  const listStringNames = (directory: string) =>
+    readResource(`${directory}/strings.xml`).match(/name="\w+">/g);
   expect(readResource('xml/locales_config.xml')).toContain(`"${language}"`);
-  expect(listStringNames(language === 'en' ? 'values' : `values-${language}`)).toEqual(listStringNames('values'));
+  expect(listStringNames(language === 'en' ? 'values' : `values-${language}`)).toEqual(
+    listStringNames('values'),
+  );
 });
 
 it('has no expo-localization setting that resets the layout direction on each reload', () => {
-  expect(infoPlist + readFileSync('android/app/src/main/res/values/strings.xml', 'utf8')).not.toContain('ExpoLocalization_');
+  expect(
+    infoPlist + readFileSync('android/app/src/main/res/values/strings.xml', 'utf8'),
+  ).not.toContain('ExpoLocalization_');
   expect(manifest).toContain('android:supportsRtl="true"');
 });
