@@ -12,6 +12,7 @@ import { AccountProvider } from '@/navigation/AccountProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useIncomingLinks } from '@/navigation/useIncomingLinks';
 import { CrashBoundary } from '@/screens/crash/CrashBoundary';
+import { AppLockGate, FirstUnlockGate } from '@/screens/safety/AppLockGate';
 import type { AppServices } from '@/services/appServices';
 import { ServicesProvider } from '@/services/ServicesContext';
 
@@ -29,15 +30,19 @@ export default function App({ services }: AppProps): ReactElement {
           <I18nextProvider i18n={i18n}>
             <ServicesProvider services={services}>
               <QueryClientProvider client={queryClient}>
-                {/* The inner boundary keeps the session mounted, so that it can offer feedback. */}
-                <CrashBoundary>
-                  <AccountProvider>
-                    <CrashBoundary>
-                      <RootNavigator />
-                    </CrashBoundary>
-                    <OverlayHost />
-                  </AccountProvider>
-                </CrashBoundary>
+                <AppLockGate>
+                  {/* The inner boundary keeps the session mounted, so that it can offer feedback. */}
+                  <CrashBoundary>
+                    <AccountProvider>
+                      <CrashBoundary>
+                        <FirstUnlockGate>
+                          <RootNavigator />
+                        </FirstUnlockGate>
+                      </CrashBoundary>
+                      <OverlayHost />
+                    </AccountProvider>
+                  </CrashBoundary>
+                </AppLockGate>
               </QueryClientProvider>
             </ServicesProvider>
           </I18nextProvider>

@@ -3,6 +3,7 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@formatjs',
+  '@noble',
   '@react-navigation',
   '@shopify/flash-list',
   'github-slugger',

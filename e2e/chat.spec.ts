@@ -4,6 +4,7 @@ import { createChatPair } from '../dev/testing/chatActions';
 import type { ChatSide } from '../dev/testing/chatActions';
 import { openTab, setPreviewControls, tapButton, waitForPersistedText } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { togglePrivacySwitch } from './support/safetyActions';
 
 const getComposer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 const getText = (page: Page, text: string | RegExp) =>
@@ -63,7 +64,7 @@ test('acceptance 7: a premium sender sees a read tick until the reader turns rec
   await expect(ticks).toHaveCount(1);
 
   await tapButton(readerPage, 'Back');
-  await reader.api.call(endpoints.updateMe, { shareReadReceipts: false });
+  await togglePrivacySwitch(readerPage, 'Share read receipts');
 
   await sendText(senderPage, 'Second message');
   await openThread(readerPage, sender);

@@ -36,7 +36,7 @@ test('keeps the address and offers a retry while the server is unreachable', asy
   await page.route('**/auth/code', route => route.abort());
   await getWelcomeButton(page).click();
   await submitEmail(page, 'retry@example.com');
-  await expect(page.getByText(/can’t reach Carnation/)).toBeVisible();
+  await expect(page.getByText(/can’t connect/)).toBeVisible();
 
   await page.unroute('**/auth/code');
   await tapButton(page, 'Try again');

@@ -6,6 +6,7 @@ import { billingEndpoints } from './areas/billing';
 import { chatEndpoints } from './areas/chat';
 import { challengeEndpoints } from './areas/challenge';
 import { cityEndpoints } from './areas/cities';
+import { credentialEndpoints } from './areas/credentials';
 import { groupEndpoints } from './areas/groups';
 import { pageEndpoints } from './areas/pages';
 import { eventEndpoints } from './areas/events';
@@ -29,6 +30,7 @@ export const endpoints = {
   ...chatEndpoints,
   ...challengeEndpoints,
   ...cityEndpoints,
+  ...credentialEndpoints,
   ...groupEndpoints,
   ...pageEndpoints,
   ...eventEndpoints,

@@ -32,7 +32,12 @@ export function createSessionServices(apiUrl: string): AppServices {
       getUnfinishedReceipts: async () => [],
       subscribeToTransactions: () => () => undefined,
     },
-    device: { appVersion: '1.0.0', model: 'Test phone' },
+    device: {
+      appVersion: '1.0.0',
+      model: 'Test phone',
+      getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
+    },
+    appIcon: { getCurrentIcon: () => 'default' },
     photoPicker: { clearTemporaryFiles: async () => undefined },
     files: { clearTemporaryFiles: async () => undefined },
   };

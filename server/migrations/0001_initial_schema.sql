@@ -18,6 +18,13 @@ CREATE TYPE "public"."report_reason" AS ENUM('fake_profile', 'underage', 'harass
 CREATE TYPE "public"."report_state" AS ENUM('open', 'actioned', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."report_target_type" AS ENUM('user', 'photo', 'post', 'comment', 'message', 'group', 'page', 'event');--> statement-breakpoint
 CREATE TYPE "public"."presence_activity" AS ENUM('coffee', 'drinks', 'sightseeing', 'sports', 'chat', 'other');--> statement-breakpoint
+CREATE TABLE "account_pins" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"salt" text NOT NULL,
+	"pin_hash" text NOT NULL,
+	"reset_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -33,6 +40,14 @@ CREATE TABLE "accounts" (
 CREATE TABLE "banned_addresses" (
 	"email_hash" text PRIMARY KEY NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pin_attempts" (
+	"account_id" uuid NOT NULL,
+	"scope" text NOT NULL,
+	"failure_count" integer NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	CONSTRAINT "pin_attempts_account_id_scope_pk" PRIMARY KEY("account_id","scope")
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -237,6 +252,7 @@ CREATE TABLE "members" (
 	"invisible" boolean DEFAULT false NOT NULL,
 	"share_read_receipts" boolean DEFAULT true NOT NULL,
 	"show_notification_previews" boolean DEFAULT false NOT NULL,
+	"default_message_lifetime_hours" integer,
 	"follower_count" integer DEFAULT 0 NOT NULL,
 	"following_count" integer DEFAULT 0 NOT NULL,
 	"consented_at" timestamp (3) with time zone NOT NULL,
@@ -521,6 +537,8 @@ CREATE TABLE "presences" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "account_pins" ADD CONSTRAINT "account_pins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pin_attempts" ADD CONSTRAINT "pin_attempts_account_id_account_pins_account_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."account_pins"("account_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ads" ADD CONSTRAINT "ads_photo_id_uploads_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_subscriptions" ADD CONSTRAINT "store_subscriptions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -601,7 +619,7 @@ ALTER TABLE "presences" ADD CONSTRAINT "presences_member_id_members_id_fk" FOREI
 ALTER TABLE "presences" ADD CONSTRAINT "presences_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_last_active_index" ON "accounts" USING btree ("last_active_at");--> statement-breakpoint
 CREATE INDEX "accounts_moderator_index" ON "accounts" USING btree ("id") WHERE "accounts"."role" = 'moderator';--> statement-breakpoint
-CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "ads_created_index" ON "ads" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "ads_active_index" ON "ads" USING btree ("country_code") WHERE "ads"."is_active";--> statement-breakpoint
 CREATE INDEX "ads_photo_index" ON "ads" USING btree ("photo_id") WHERE "ads"."photo_id" is not null;--> statement-breakpoint

@@ -12,7 +12,7 @@ export function useVerifyCode(): ApiMutation<'verifyCode'> {
   const services = useServices();
   return useEndpointMutation(endpoints.verifyCode, {
     isErrorShownInline: true,
-    onSuccess: ({ token }) => startSession(services, token),
+    onSuccess: ({ token }, { pin }) => startSession(services, token, pin),
   });
 }
 

@@ -1,8 +1,15 @@
 import { Image } from 'expo-image';
 import { resolveConfirmation } from '@/components/confirmAction';
 import { hideNotice } from '@/components/notices';
+import {
+  disableAppLock,
+  eraseDevicePin,
+  restoreAppLock,
+  saveDevicePin,
+} from '@/services/appLock/devicePin';
 import type { AppServices } from '@/services/appServices';
 import { readStoredSession, SESSION_MARKER_KEY, SESSION_TOKEN_KEY } from '@/services/storedSession';
+import { useAppLock } from '@/stores/appLock';
 import { runSignOutCleanups, useSession } from '@/stores/session';
 import { startQueryPersistence } from './persistence';
 import { queryClient } from './queryClient';
@@ -19,7 +26,8 @@ async function discardSession(services: AppServices, token: string | null): Prom
   queryClient.clear();
   await Promise.allSettled([
     token !== null && enqueueRevocation(secureStorage, token),
-    secureStorage.removeItem(SESSION_TOKEN_KEY),
+    // The PIN is erased after the token, so that an interruption leaves no unlocked session.
+    secureStorage.removeItem(SESSION_TOKEN_KEY).then(() => eraseDevicePin(services)),
     services.storage.clear(),
     services.photoPicker.clearTemporaryFiles(),
     services.files.clearTemporaryFiles(),
@@ -32,6 +40,8 @@ async function discardSession(services: AppServices, token: string | null): Prom
 /** Resumes the stored session and its cached content, without waiting for the network. */
 export async function restoreSession(services: AppServices): Promise<void> {
   try {
+    // The session is not resumed when its lock is unreadable.
+    await restoreAppLock(services);
     const { token, hasMarker } = await readStoredSession(services);
     if (token !== null && hasMarker) {
       await startQueryPersistence(services);
@@ -44,13 +54,20 @@ export async function restoreSession(services: AppServices): Promise<void> {
   }
 }
 
-export async function startSession(services: AppServices, token: string): Promise<void> {
+/** `pin` is the account's PIN, if it has one. It then locks this device too. */
+export async function startSession(
+  services: AppServices,
+  token: string,
+  pin?: string,
+): Promise<void> {
   await signOut(services);
   // A session remains in storage if the keychain was unreadable at launch.
   const previousSession = await readStoredSession(services);
   if (previousSession.hasMarker) {
     await discardSession(services, previousSession.token);
   }
+  await (pin === undefined ? disableAppLock(services) : saveDevicePin(services, pin));
+  useAppLock.setState({ isLocked: false, nextAttemptTime: 0 });
   await services.secureStorage.setItem(SESSION_TOKEN_KEY, token);
   await services.storage.setItem(SESSION_MARKER_KEY, 'true');
   await startQueryPersistence(services);

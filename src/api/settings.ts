@@ -1,6 +1,7 @@
 import { endpoints, EXPORT_FILE_NAME } from '@carnation/contract';
 import { showNotice } from '@/components/notices';
 import { i18n } from '@/i18n';
+import { withSystemDialog } from '@/services/appLock/backgroundLock';
 import type { AppServices } from '@/services/appServices';
 import { useServices } from '@/services/ServicesContext';
 import { useSession } from '@/stores/session';
@@ -37,12 +38,14 @@ export function useDeleteAccount(): ApiMutation<'deleteAccount'> {
 
 export function shareAccountExport({ apiUrl, files }: AppServices): Promise<void> {
   const { path, downloadType } = endpoints.exportAccount;
-  return files.shareRemoteFile({
-    fileName: EXPORT_FILE_NAME,
-    mimeType: downloadType,
-    url: apiUrl + path,
-    token: useSession.getState().token ?? '',
-  });
+  return withSystemDialog(() =>
+    files.shareRemoteFile({
+      fileName: EXPORT_FILE_NAME,
+      mimeType: downloadType,
+      url: apiUrl + path,
+      token: useSession.getState().token ?? '',
+    }),
+  );
 }
 
 export function useCreateFeedback(): ApiMutation<'createFeedback'> {

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { createBackgroundLockListener } from '@/services/appLock/backgroundLock';
 import type { AppServices } from '@/services/appServices';
 import { initializeSocket } from '@/services/realtime/socket';
 import { configureClient } from './client';
@@ -20,7 +21,9 @@ export function startApi(services: AppServices): () => void {
       void sendRevocations(secureStorage);
     }
   });
+  const updateAppLock = createBackgroundLockListener(services.device.platform);
   const appStateSubscription = AppState.addEventListener('change', state => {
+    updateAppLock(state);
     focusManager.setFocused(state !== 'background');
     if (state === 'active') {
       void sendRevocations(secureStorage);

@@ -1,5 +1,6 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { create } from 'zustand';
+import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { NoticeHost } from './NoticeHost';
 
@@ -11,6 +12,7 @@ const useHostStackStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }))
  */
 export function OverlayHost(): ReactElement | null {
   const hostId = useId();
+  const isBehindLock = useIsBehindLock();
   const isTopmost = useHostStackStore(({ hostIds }) => hostIds.at(-1) === hostId);
 
   useEffect(() => {
@@ -22,7 +24,7 @@ export function OverlayHost(): ReactElement | null {
     };
   }, [hostId]);
 
-  if (!isTopmost) {
+  if (!isTopmost || isBehindLock) {
     return null;
   }
   return (

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Keyboard, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import { enqueueModal, useHasNestedModal, useIsFirstInModalQueue } from './modalQueue';
 
 const ParentModalContext = createContext<string | null>(null);
@@ -32,13 +33,15 @@ export function QueuedModal({
   const parentId = useContext(ParentModalContext);
   const isFirstInQueue = useIsFirstInModalQueue({ id, parentId });
   const hasNestedModal = useHasNestedModal(id);
+  // A native modal would cover the lock screen.
+  const isBehindLock = useIsBehindLock();
 
   useEffect(() => {
     Keyboard.dismiss();
     return enqueueModal({ id, parentId });
   }, [id, parentId]);
 
-  if (!isFirstInQueue) {
+  if (!isFirstInQueue || isBehindLock) {
     return null;
   }
   return (

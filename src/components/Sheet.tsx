@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import { confirmDiscard } from './confirmAction';
 import { OverlayHost } from './OverlayHost';
 import { QueuedModal } from './QueuedModal';
@@ -22,8 +23,13 @@ export function Sheet({
   ...contentProps
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const isVisible = useIsFocused() && isOpen;
+  const isBehindLock = useIsBehindLock();
+  const isVisible = useIsFocused() && isOpen && !isBehindLock;
   const [isPanelShown, setIsPanelShown] = useState(false);
+  // Locking unmounts the panel without its closing animation.
+  if (isBehindLock && isPanelShown) {
+    setIsPanelShown(false);
+  }
   // The closing animation shows the last content, even if the owner has already cleared it.
   const visibleContentProps = useRef(contentProps);
   if (isVisible) {

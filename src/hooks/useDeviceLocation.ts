@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { create } from 'zustand';
 import { showNotice } from '@/components/notices';
 import { i18n } from '@/i18n';
+import { withSystemDialog } from '@/services/appLock/backgroundLock';
 import type { DevicePosition, PermissionStatus } from '@/services/location';
 import { useServices } from '@/services/ServicesContext';
 import { useForegroundEffect } from './useForegroundEffect';
@@ -35,12 +36,12 @@ export function useDeviceLocation(): DeviceLocation {
     if ((await readStatus()) === 'blocked') {
       await location.openSystemSettings();
     } else {
-      storeStatus(await location.requestPermission());
+      storeStatus(await withSystemDialog(() => location.requestPermission()));
     }
   }, [location, readStatus]);
 
   const requestPosition = useCallback(async () => {
-    if (storeStatus(await location.requestPermission()) !== 'granted') {
+    if (storeStatus(await withSystemDialog(() => location.requestPermission())) !== 'granted') {
       showNotice(i18n.t('profile.location.denied'), {
         variant: 'warning',
         action: { label: i18n.t('profile.openSettings'), onPress: location.openSystemSettings },

@@ -4,6 +4,7 @@ import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ActionMenu } from '@/components/ActionMenu';
 import { showNotice } from '@/components/notices';
+import { withSystemDialog } from '@/services/appLock/backgroundLock';
 import { PhotoPickerError, type LocalPhoto, type PhotoSource } from '@/services/photoPicker';
 import { useServices } from '@/services/ServicesContext';
 import { getErrorMessage } from '@/utils/errorMessage';
@@ -32,7 +33,9 @@ export function usePhotoPicker(onPick: (photo: LocalPhoto) => unknown): PhotoPic
   }
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
-    const photo = await photoPicker.pickPhoto(source).catch(showPickerError);
+    const photo = await withSystemDialog(() => photoPicker.pickPhoto(source)).catch(
+      showPickerError,
+    );
     if (photo !== null) {
       onPick(photo);
     }

@@ -5,9 +5,10 @@ import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useOptionalMe } from '@/api/me';
+import { SignedOutScreen } from '@/screens/auth/SignedOutScreen';
 import { SignInCodeScreen } from '@/screens/auth/SignInCodeScreen';
 import { SignInEmailScreen } from '@/screens/auth/SignInEmailScreen';
-import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { SignInPinScreen } from '@/screens/auth/SignInPinScreen';
 import { ArrivalWarning } from '@/screens/rights/ArrivalWarning';
 import { getDefaultStates, INITIAL_ROUTES } from './accountStates';
 import { MainDrawer } from './MainDrawer';
@@ -20,9 +21,10 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const shellRoutes: AreaRoutes = {
   screens: {
-    Welcome: { component: WelcomeScreen, states: ['signedOut'] },
+    Welcome: { component: SignedOutScreen, states: ['signedOut'] },
     SignInEmail: { component: SignInEmailScreen, states: ['signedOut'] },
     SignInCode: { component: SignInCodeScreen, states: ['signedOut'] },
+    SignInPin: { component: SignInPinScreen, states: ['signedOut'] },
     Tabs: { component: MainDrawer },
   },
 };

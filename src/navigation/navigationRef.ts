@@ -1,4 +1,5 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import { useAppLock } from '@/stores/appLock';
 import { registerSignOutCleanup } from '@/stores/session';
 import { parseLink, type RouteTarget } from './parseLink';
 import type { RootStackParamList, RouteName } from './types';
@@ -20,6 +21,7 @@ registerSignOutCleanup(() => {
 export function openPendingRoute(): void {
   if (
     pendingTarget !== null &&
+    !useAppLock.getState().isLocked &&
     navigationRef.isReady() &&
     navigationRef.getRootState()?.routeNames.includes(pendingTarget.name)
   ) {

@@ -14,6 +14,7 @@ export type RootStackParamList = AreaParamList & {
   Welcome: undefined;
   SignInEmail: undefined;
   SignInCode: { email: string };
+  SignInPin: { email: string; code: string; resetAt?: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

@@ -11,6 +11,7 @@ import {
 } from '../core/primitives';
 import { createNameSchema, createTextSchema } from '../core/validation';
 import { citySchema } from './cities';
+import { lifetimeHoursSchema } from './messageLifetime';
 import { photoSchema, photoUrlSchema } from './uploads';
 
 export const MAX_DISPLAY_NAME_LENGTH = 30;
@@ -53,6 +54,8 @@ export const privacySettingsSchema = z.object({
   invisible: z.boolean(),
   shareReadReceipts: z.boolean(),
   showNotificationPreviews: z.boolean(),
+  /** Applies to new conversations and, when it is set, to existing ones without a lifetime. */
+  defaultMessageLifetimeHours: lifetimeHoursSchema,
 });
 export type PrivacySettings = z.infer<typeof privacySettingsSchema>;
 

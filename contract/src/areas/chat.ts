@@ -10,6 +10,7 @@ import {
 } from '../core/query';
 import { createTextSchema } from '../core/validation';
 import { memberSummarySchema } from './memberSummary';
+import { lifetimeHoursSchema } from './messageLifetime';
 import { photoSchema, photoUrlSchema } from './uploads';
 
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -17,10 +18,6 @@ export const MAX_SEQUENCE = 2 ** 31 - 1;
 /** One text may go to this many conversations without a reply in an hour. */
 export const MAX_SAME_TEXT_CONVERSATION_COUNT = 20;
 export const MAX_CONVERSATION_LOOKUP_COUNT = 50;
-export const MESSAGE_LIFETIME_HOURS = [24, 168] as const;
-
-const lifetimeHoursSchema = z.literal(MESSAGE_LIFETIME_HOURS).nullable();
-export type MessageLifetimeHours = z.infer<typeof lifetimeHoursSchema>;
 
 /** Only `sent` has content. `erased`: the sender deleted the account. `expired`: drop the message. */
 export const MESSAGE_STATES = ['sent', 'unsent', 'erased', 'expired'] as const;

@@ -13,6 +13,8 @@ export const ERROR_STATUSES = {
 
   unauthenticated: 401,
   invalid_code: 401,
+  pin_required: 401,
+  invalid_pin: 401,
 
   forbidden: 403,
   onboarding_required: 403,
@@ -41,6 +43,7 @@ export const ERROR_STATUSES = {
   not_found: 404,
 
   conflict: 409,
+  email_unavailable: 409,
   already_answered: 409,
   challenge_has_entries: 409,
   receipt_in_use: 409,
@@ -54,6 +57,7 @@ export const ERROR_STATUSES = {
   unsupported_media_type: 415,
 
   rate_limited: 429,
+  pin_locked: 429,
 
   internal_error: 500,
   store_unreachable: 503,

@@ -1,3 +1,5 @@
+import type { MessageLifetimeHours } from '@carnation/contract';
+
 /**
  * What one module tells the others. Subscribers run in the publisher's transaction, so their writes
  * commit or roll back with the change that caused them.
@@ -16,6 +18,7 @@ export interface DomainEvents {
   'member.visibilityChanged': { memberId: string };
   /** The member's home, device or chosen city may have changed. */
   'member.relocated': { memberId: string };
+  'member.messageLifetimeSet': { memberId: string; lifetimeHours: MessageLifetimeHours };
   'member.followed': { followerId: string; memberId: string };
   'member.blocked': { blockerId: string; blockedId: string };
   'member.unblocked': { blockerId: string; blockedId: string };

@@ -71,6 +71,8 @@ export function prepareStatement<Row extends pg.QueryResultRow>(
   };
 }
 
+export const UNIQUE_VIOLATION = '23505';
+
 /** Returns the SQLSTATE or socket error code of a failed query. */
 export function getDatabaseErrorCode(error: unknown): string | undefined {
   if (!(error instanceof Error)) {

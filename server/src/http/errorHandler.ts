@@ -2,10 +2,9 @@ import type { ErrorRequestHandler } from 'express';
 import { isUnavailableError } from '../core/availability';
 import { ApiError, NotFoundError } from '../core/errors';
 import type { Logger } from '../core/logger';
-import { getDatabaseErrorCode } from '../db/database';
+import { getDatabaseErrorCode, UNIQUE_VIOLATION } from '../db/database';
 
 const FOREIGN_KEY_VIOLATION = '23503';
-const UNIQUE_VIOLATION = '23505';
 
 /** Maps any exception to what the client receives, and logs those that are not the client's fault. */
 export function toApiError(error: unknown, logger: Logger): ApiError {

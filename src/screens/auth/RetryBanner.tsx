@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { hasErrorCode } from '@/utils/apiError';
-import { getErrorMessage } from '@/utils/errorMessage';
+import { getUnbrandedErrorMessage } from '@/utils/errorMessage';
 
 interface RetryBannerProps {
   error: Error | null;
@@ -11,14 +11,15 @@ interface RetryBannerProps {
 
 export function RetryBanner({ error, onRetry }: RetryBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  if (error === null) {
+  // `pin_required` leads to the next step and is not a failure.
+  if (error === null || hasErrorCode(error, 'pin_required')) {
     return null;
   }
-  const isRetryable = !hasErrorCode(error, 'rate_limited', 'account_banned');
+  const isRetryable = !hasErrorCode(error, 'rate_limited', 'account_banned', 'email_unavailable');
   return (
     <Banner
       variant="danger"
-      message={getErrorMessage(error)}
+      message={getUnbrandedErrorMessage(error)}
       action={isRetryable ? { label: t('common.retry'), onPress: onRetry } : undefined}
     />
   );

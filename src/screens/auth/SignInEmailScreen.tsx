@@ -12,11 +12,15 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getActiveLanguage } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { EMAIL_INPUT_PROPS } from './emailInputProps';
 import { RetryBanner } from './RetryBanner';
+import { useIsSignInNeutral } from './useIsSignInNeutral';
 
-export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): ReactElement {
+export function SignInEmailScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isNeutral = useIsSignInNeutral();
   const requestCode = useRequestCode();
   const form = useZodForm(endpoints.requestCode.body, { email: '', language: getActiveLanguage() });
 
@@ -31,8 +35,14 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
   return (
     <Screen
       isScrollable
-      padding="form"
-      header={<ScreenHeader />}
+      padding={isNeutral ? 'regular' : 'form'}
+      header={
+        isNeutral ? (
+          <ScreenHeader variant="large" title={t('auth.email.neutralTitle')} />
+        ) : (
+          <ScreenHeader />
+        )
+      }
       footer={
         <Button
           label={t('auth.email.submit')}
@@ -41,23 +51,18 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
         />
       }
     >
-      <TwoToneTitle>{t('auth.email.title')}</TwoToneTitle>
-      <AppText>{t('auth.email.message')}</AppText>
+      {!isNeutral && <TwoToneTitle>{t('auth.email.title')}</TwoToneTitle>}
+      <AppText>{t(isNeutral ? 'auth.email.neutralMessage' : 'auth.email.message')}</AppText>
       <FormTextField
+        {...EMAIL_INPUT_PROPS}
         control={form.control}
         name="email"
         label={t('auth.email.label')}
         placeholder={t('auth.email.placeholder')}
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        autoFocus
-        inputMode="email"
-        enterKeyHint="send"
         onSubmitEditing={() => submitEmail()}
       />
       <RetryBanner error={requestCode.error} onRetry={submitEmail} />
-      <Banner icon={Lock} message={t('auth.email.privacy')} />
+      {!isNeutral && <Banner icon={Lock} message={t('auth.email.privacy')} />}
     </Screen>
   );
 }

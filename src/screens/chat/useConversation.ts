@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useConversationList, useMarkConversationRead } from '@/api/chat';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import type { ChatClient } from '@/services/chat/chatClient';
 import type { Thread } from '@/services/chat/types';
 
@@ -25,8 +26,11 @@ export function useConversation(client: ChatClient, id: string): OpenConversatio
     .data?.pages.flatMap(page => page.items)
     .find(item => item.id === id);
   const { mutate: markRead } = useMarkConversationRead();
+  const isBehindLock = useIsBehindLock();
   const unreadConversation =
-    useIsFocused() && thread?.conversation.unreadCount ? thread.conversation : null;
+    useIsFocused() && !isBehindLock && thread?.conversation.unreadCount
+      ? thread.conversation
+      : null;
 
   useEffect(() => client.openThread(id), [client, id]);
   useForegroundEffect(

@@ -1,6 +1,7 @@
 import type { PlanId, Receipt } from '@carnation/contract';
 import { create } from 'zustand';
 import { submitReceipt } from '@/api/billing';
+import { withSystemDialog } from '@/services/appLock/backgroundLock';
 import { BillingError, type BillingErrorCode, type BillingService } from '@/services/billing';
 import { registerSignOutCleanup, useSession } from '@/stores/session';
 import { ApiError, type ApiErrorCode } from '@/utils/apiError';
@@ -108,7 +109,9 @@ async function runPurchase(
 }
 
 export function buyPlan(billing: BillingService, planId: PlanId): Promise<void> {
-  return runPurchase(billing, 'buying', async () => [await billing.buy(planId)]);
+  return runPurchase(billing, 'buying', async () => [
+    await withSystemDialog(() => billing.buy(planId)),
+  ]);
 }
 
 export function restorePurchases(billing: BillingService): Promise<void> {

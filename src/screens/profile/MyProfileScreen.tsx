@@ -16,6 +16,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createStyles } from '@/theme';
+import { PausedBanner } from './PausedBanner';
 import { PhotoReviewNotes } from './PhotoReviewNotes';
 import { getPhotoState } from './PhotoTileContent';
 import { ProfileCompletion } from './ProfileCompletion';
@@ -75,6 +76,7 @@ export function MyProfileScreen(): ReactElement {
       />
       <View style={styles.sections}>
         <ReviewBanner />
+        <PausedBanner />
         <ProfileStats
           member={{ ...me, displayName: me.displayName ?? '' }}
           rank={publicProfile?.rank}

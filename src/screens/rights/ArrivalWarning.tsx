@@ -1,5 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Scale from 'lucide-react-native/icons/scale';
 import Shield from 'lucide-react-native/icons/shield';
@@ -43,12 +44,22 @@ export function ArrivalWarning(): ReactElement {
     openRoute('PrivacySettings');
   }
 
+  function openPhoneProtection(): void {
+    acknowledgeWarning();
+    openRoute('PhoneProtection');
+  }
+
   return (
     <Sheet
       isOpen={country !== undefined}
       onClose={acknowledgeWarning}
       title={t('title', { country: country?.countryName ?? '' })}
-      footer={<Button label={t('acknowledge')} onPress={acknowledgeWarning} />}
+      footer={
+        <>
+          <Button icon={Lock} label={t('protectPhone')} onPress={openPhoneProtection} />
+          <Button variant="text" label={t('acknowledge')} onPress={acknowledgeWarning} />
+        </>
+      }
     >
       {country && <LegalSituationPanel situation={country} />}
       {me.isProtected ? (

@@ -10,10 +10,12 @@ import type { ScreenProtection } from '../screenProtection';
 const APP_SWITCHER_KEY = 'appSwitcher';
 const MAX_BLUR_INTENSITY = 1;
 
-function setAppSwitcherBlur(isEnabled: boolean): Promise<void> {
-  return isEnabled
-    ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-    : disableAppSwitcherProtectionAsync();
+/** Disables first, because each call that enables adds another native observer. */
+async function setAppSwitcherBlur(isEnabled: boolean): Promise<void> {
+  await disableAppSwitcherProtectionAsync();
+  if (isEnabled) {
+    await enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+  }
 }
 
 /** Android blanks a window with FLAG_SECURE in the app switcher. */

@@ -1,7 +1,7 @@
 import { ROLES } from '@carnation/contract';
 import type { Language } from '@carnation/contract';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimeColumn } from '../columns';
 
 export const roleEnum = pgEnum('account_role', ROLES);
@@ -40,7 +40,31 @@ export const sessions = pgTable(
     createdAt: createTimeColumn().notNull(),
     lastUsedAt: createTimeColumn().notNull(),
   },
-  table => [index('sessions_account_index').on(table.accountId)],
+  table => [index('sessions_account_index').on(table.accountId, table.createdAt, table.id)],
+);
+
+export const accountPins = pgTable('account_pins', {
+  accountId: uuid()
+    .primaryKey()
+    .references(() => accounts.id, { onDelete: 'cascade' }),
+  salt: text().notNull(),
+  pinHash: text().notNull(),
+  /** From this time, a sign-in code alone signs in and removes the PIN. */
+  resetAt: createTimeColumn(),
+});
+
+/** Counted per scope, so that wrong PINs at sign-in cannot lock out a signed-in device. */
+export const pinAttempts = pgTable(
+  'pin_attempts',
+  {
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    scope: text().$type<'signIn' | 'session'>().notNull(),
+    failureCount: integer().notNull(),
+    lockedUntil: createTimeColumn(),
+  },
+  table => [primaryKey({ columns: [table.accountId, table.scope] })],
 );
 
 export const signInCodes = pgTable('sign_in_codes', {

@@ -1,4 +1,5 @@
 import { IDENTITIES, REVIEW_STATES } from '@carnation/contract';
+import type { MessageLifetimeHours } from '@carnation/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -85,6 +86,7 @@ export const members = pgTable(
     invisible: boolean().notNull().default(false),
     shareReadReceipts: boolean().notNull().default(true),
     showNotificationPreviews: boolean().notNull().default(false),
+    defaultMessageLifetimeHours: integer().$type<MessageLifetimeHours>(),
 
     followerCount: integer().notNull().default(0),
     followingCount: integer().notNull().default(0),

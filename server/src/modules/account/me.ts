@@ -34,6 +34,7 @@ function toPrivacySettings(member: MemberRow | null, isPremium: boolean): Privac
     invisible: isPremium && (member?.invisible ?? false),
     shareReadReceipts: member?.shareReadReceipts ?? true,
     showNotificationPreviews: member?.showNotificationPreviews ?? false,
+    defaultMessageLifetimeHours: member?.defaultMessageLifetimeHours ?? null,
   };
 }
 

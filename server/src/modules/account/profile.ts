@@ -124,6 +124,10 @@ export async function updateMe(context: RequestContext, input: Input<'updateMe'>
     if (columns.homeCityId) {
       await publishEvent(transaction, 'member.relocated', { memberId });
     }
+    if (columns.defaultMessageLifetimeHours) {
+      const lifetimeHours = columns.defaultMessageLifetimeHours;
+      await publishEvent(transaction, 'member.messageLifetimeSet', { memberId, lifetimeHours });
+    }
     if (columns.isPaused !== undefined) {
       await publishEvent(transaction, 'member.visibilityChanged', { memberId });
     }

@@ -5,9 +5,10 @@ import { SESSION_IDLE_TIMEOUT_MS } from '../../access/authenticate';
 import { getTimeFromNow } from '../../core/clock';
 import type { ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
+import { getDatabaseErrorCode, UNIQUE_VIOLATION } from '../../db/database';
 import { accounts, bannedAddresses, sessions, signInCodes } from '../../db/schema';
 
-type SignInCode = typeof signInCodes.$inferSelect;
+export type SignInCode = typeof signInCodes.$inferSelect;
 
 export async function upsertSignInCode({ db }: ServerContext, code: SignInCode): Promise<void> {
   await db
@@ -33,6 +34,16 @@ export async function claimSignInAttempt(
     )
     .returning();
   return code;
+}
+
+export async function refundSignInAttempt(
+  { db }: ServerContext,
+  { emailHash, codeHash }: SignInCode,
+): Promise<void> {
+  await db
+    .update(signInCodes)
+    .set({ attemptCount: sql`${signInCodes.attemptCount} - 1` })
+    .where(and(eq(signInCodes.emailHash, emailHash), eq(signInCodes.codeHash, codeHash)));
 }
 
 /** Resolves to false when another request has already used or replaced the code. */
@@ -65,15 +76,29 @@ export async function upsertAccount(
   return requireFound(account).id;
 }
 
-export async function insertSession(
-  { db, clock }: ServerContext,
-  session: { accountId: string; tokenHash: string; deviceName: string },
-): Promise<void> {
-  await db.insert(sessions).values({ ...session, createdAt: clock.now(), lastUsedAt: clock.now() });
+export async function lockAccount({ db }: ServerContext, id: string): Promise<void> {
+  await db
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(eq(accounts.id, id))
+    .for('no key update');
 }
 
-export async function deleteSession({ db }: ServerContext, sessionId: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
+/** Resolves to false when another account has the address `email`. */
+export async function updateEmail(
+  { db }: ServerContext,
+  id: string,
+  email: string,
+): Promise<boolean> {
+  try {
+    await db.update(accounts).set({ email }).where(eq(accounts.id, id));
+    return true;
+  } catch (error) {
+    if (getDatabaseErrorCode(error) === UNIQUE_VIOLATION) {
+      return false;
+    }
+    throw error;
+  }
 }
 
 export async function deleteExpiredCredentials({ db, clock }: ServerContext): Promise<void> {

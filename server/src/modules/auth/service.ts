@@ -1,31 +1,24 @@
-import { randomBytes, randomInt } from 'node:crypto';
-import { MINUTE_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@carnation/contract';
+import { randomBytes } from 'node:crypto';
+import { DAY_MS, PIN_RESET_DELAY_DAYS, SIGN_IN_CODE_LIFETIME_MINUTES } from '@carnation/contract';
 import type { Input, Output } from '@carnation/contract';
 import { hashToken } from '../../access/authenticate';
 import { getTimeFromNow } from '../../core/clock';
-import type { AccountContext, ServerContext } from '../../core/context';
-import { ApiError } from '../../core/errors';
-import { isSignatureValid, signValue } from '../../core/secrets';
+import type { ServerContext } from '../../core/context';
+import { ApiError, requireFound } from '../../core/errors';
+import { signValue } from '../../core/secrets';
+import { withTransaction } from '../../db/transaction';
 import type { PublicContext } from '../../http/route';
-import { getMailTexts } from '../../mail/mailTexts';
-import { disconnectSession } from '../../realtime/emit';
-import {
-  claimSignInAttempt,
-  deleteSession,
-  deleteSignInCode,
-  insertSession,
-  isAddressBanned,
-  upsertAccount,
-  upsertSignInCode,
-} from './repository';
-
-const CODE_PURPOSE = 'sign-in-code';
+import { consumeCode, requireCorrectCode, sendCode } from './codes';
+import { requireCorrectPin, requireUnchangedPin } from './pinCheck';
+import { deletePin, findPinByEmail, schedulePinReset } from './pinRepository';
+import { isAddressBanned, upsertAccount } from './repository';
+import { insertSession } from './sessionRepository';
+import { revokeAllSessions } from './sessions';
 
 export function hashEmail({ config }: ServerContext, email: string): string {
   return signValue(config, 'email', email);
 }
 
-/** The code is mailed directly and not through the job queue, so that it is never stored in clear. */
 export async function requestCode(
   context: PublicContext,
   { email, language }: Input<'requestCode'>,
@@ -35,23 +28,7 @@ export async function requestCode(
     'codesPerIp',
     signValue(context.config, 'ip-address', context.ipAddress),
   );
-  await context.rateLimiter.consume('codesPerAddress', emailHash);
-
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  await upsertSignInCode(context, {
-    emailHash,
-    codeHash: signValue(context.config, CODE_PURPOSE, emailHash + code),
-    language,
-    attemptCount: 0,
-    expiresAt: getTimeFromNow(context.clock, SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
-  });
-  try {
-    await context.mailer.send({ to: email, ...getMailTexts(language).formatCode(code) });
-  } catch (error) {
-    context.logger.error({ error }, 'sign-in code was not sent');
-    await context.rateLimiter.refund('codesPerAddress', emailHash);
-    throw new ApiError('service_unavailable', 'the mail server did not accept the message');
-  }
+  await sendCode(context, { email, emailHash, rateLimitKey: emailHash, language });
   return { expiresInSeconds: SIGN_IN_CODE_LIFETIME_MINUTES * 60 };
 }
 
@@ -68,24 +45,37 @@ export async function createSession(
 
 export async function verifyCode(
   context: PublicContext,
-  { email, code, deviceName }: Input<'verifyCode'>,
+  { email, code, pin, deviceName }: Input<'verifyCode'>,
 ): Promise<Output<'verifyCode'>> {
-  const emailHash = hashEmail(context, email);
-  const storedCode = await claimSignInAttempt(context, emailHash);
-  const isCorrect =
-    storedCode &&
-    isSignatureValid(context.config, CODE_PURPOSE, emailHash + code, storedCode.codeHash);
-  if (!isCorrect || !(await deleteSignInCode(context, storedCode))) {
-    throw new ApiError('invalid_code', 'code is wrong, expired or already used');
-  }
-  if (await isAddressBanned(context, emailHash)) {
+  const storedCode = await requireCorrectCode(context, hashEmail(context, email), code);
+  if (await isAddressBanned(context, storedCode.emailHash)) {
+    await consumeCode(context, storedCode);
     throw new ApiError('account_banned', 'email belongs to a banned account that was deleted');
   }
-  const accountId = await upsertAccount(context, email, storedCode.language);
-  return { token: await createSession(context, accountId, deviceName) };
+  const storedPin = await findPinByEmail(context, email);
+  const isResetDue = !!storedPin?.resetAt && storedPin.resetAt <= context.clock.now();
+  const isPinReset = isResetDue && pin === undefined;
+  if (storedPin && !isPinReset) {
+    await requireCorrectPin(context, storedPin, pin, 'signIn');
+  }
+  return withTransaction(context, async transaction => {
+    await consumeCode(transaction, storedCode);
+    const accountId = await upsertAccount(transaction, email, storedCode.language);
+    await requireUnchangedPin(transaction, accountId, storedPin);
+    if (isPinReset) {
+      await deletePin(transaction, accountId);
+      await revokeAllSessions(transaction, accountId);
+    }
+    return { token: await createSession(transaction, accountId, deviceName) };
+  });
 }
 
-export async function signOut(context: AccountContext): Promise<void> {
-  await deleteSession(context, context.viewer.sessionId);
-  disconnectSession(context, context.viewer.sessionId);
+export async function requestPinReset(
+  context: PublicContext,
+  { email, code }: Input<'requestPinReset'>,
+): Promise<Output<'requestPinReset'>> {
+  await requireCorrectCode(context, hashEmail(context, email), code);
+  const { accountId } = requireFound(await findPinByEmail(context, email));
+  const resetAt = getTimeFromNow(context.clock, PIN_RESET_DELAY_DAYS * DAY_MS);
+  return { resetAt: (await schedulePinReset(context, accountId, resetAt)).toISOString() };
 }

@@ -131,15 +131,17 @@ export async function lockConversationBetween(
   return (await lockMatchingConversations(context, isConversationBetween(oneId, otherId)))[0];
 }
 
-/** Does nothing when the two members have a conversation. */
+/** Uses the shorter default message lifetime. Does nothing when the two have a conversation. */
 export async function insertConversation(
   { db }: ServerContext,
   memberIds: [string, string],
 ): Promise<void> {
   const [firstMemberId, secondMemberId] = [...memberIds].sort();
+  const lifetimeHours = sql`(select min(${members.defaultMessageLifetimeHours}) from ${members}
+    where ${isAnyId(members.id, memberIds)})`;
   const [row] = await db
     .insert(conversations)
-    .values({ firstMemberId, secondMemberId })
+    .values({ firstMemberId, secondMemberId, lifetimeHours })
     .onConflictDoNothing()
     .returning({ conversationId: conversations.id });
   if (row) {

@@ -6,6 +6,7 @@ import { defineRoute } from '../../http/route';
 import { lockConversationBetween, lockConversationsOf } from './conversationRepository';
 import {
   announceChanges,
+  applyDefaultMessageLifetime,
   getConversation,
   getUnreadMessageCount,
   listConversations,
@@ -44,6 +45,7 @@ export const chatModule: ServerModule = {
   ],
   jobs: [expireMessagesJob],
   subscriptions: {
+    'member.messageLifetimeSet': applyDefaultMessageLifetime,
     'account.deleting': (transaction, { accountId }) => eraseMessagesOf(transaction, accountId),
     'member.blocked': announceBlockChange,
     'member.unblocked': announceBlockChange,

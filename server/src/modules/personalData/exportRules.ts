@@ -72,6 +72,8 @@ export const EXPORT_RULES: ExportRule[] = [
     'rejectionReason',
     'createdAt',
   ]),
+  defineExportRule('pinLock', schema.accountPins, 'accountId', ['resetAt']),
+  defineExportRule('pinAttempts', schema.pinAttempts, 'accountId', ['scope', 'failureCount']),
   defineExportRule('devices', schema.sessions, 'accountId', [
     'deviceName',
     'createdAt',

@@ -1,5 +1,6 @@
 export const errors = {
   unknown: 'Something went wrong. Please try again.',
+  connectionFailed: 'We can’t connect right now. Check your connection and try again.',
   codes: {
     offline: 'You’re offline. Try again when you’re connected.',
     unreachable: 'We can’t reach Carnation right now. Check your connection and try again.',
@@ -16,6 +17,10 @@ export const errors = {
     unauthenticated: 'You’ve been signed out. Please sign in again.',
     invalid_code: 'Code not valid. Check the digits or ask for a new code.',
 
+    pin_required: 'Enter your PIN to continue.',
+    invalid_pin: 'Wrong PIN. Try again.',
+    pin_locked: 'Too many wrong tries. Please try again later.',
+    email_unavailable: 'That address can’t be used. Please choose another.',
     forbidden: 'You don’t have permission to do that.',
     onboarding_required: 'Finish your profile first.',
     profile_under_review: 'Your profile is under review. You can do this as soon as it’s approved.',

@@ -55,6 +55,7 @@ export const rights = {
     notProtected:
       'Your phone’s time zone suggests you’re here. Extra protection starts once you’re online and share your location. You can also turn it on yourself.',
     openSettings: 'Privacy and safety',
+    protectPhone: 'Protect this phone',
     acknowledge: 'Got it',
   },
   editor: {

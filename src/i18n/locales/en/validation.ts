@@ -7,6 +7,7 @@ export const validation = {
   invalidCharacters: 'This contains a character we can’t save. Remove it and try again.',
   invalidCode: 'Enter all 6 digits.',
   invalidEmail: 'Enter an e-mail address, like sam@example.com.',
+  unchangedEmail: 'That’s already your address.',
   invalidUrl: 'Enter a full link, starting with https://.',
   invalidBirthYear: 'Check the year of your birth date.',
   endBeforeStart: 'The end must be after the start.',

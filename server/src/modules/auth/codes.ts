@@ -1,0 +1,77 @@
+import { randomInt } from 'node:crypto';
+import { MINUTE_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@carnation/contract';
+import type { Language } from '@carnation/contract';
+import { getTimeFromNow } from '../../core/clock';
+import type { ServerContext } from '../../core/context';
+import { ApiError } from '../../core/errors';
+import { isSignatureValid, signValue } from '../../core/secrets';
+import { getMailTexts } from '../../mail/mailTexts';
+import {
+  claimSignInAttempt,
+  deleteSignInCode,
+  refundSignInAttempt,
+  upsertSignInCode,
+} from './repository';
+import type { SignInCode } from './repository';
+
+const CODE_PURPOSE = 'sign-in-code';
+
+interface CodeRequest {
+  email: string;
+  /** The key under which the code is stored. */
+  emailHash: string;
+  rateLimitKey: string;
+  language: Language;
+}
+
+class InvalidCodeError extends ApiError {
+  constructor() {
+    super('invalid_code', 'code is wrong, expired or already used');
+  }
+}
+
+/** The code is mailed directly and not through the job queue, so that it is never stored in clear. */
+export async function sendCode(
+  context: ServerContext,
+  { email, emailHash, rateLimitKey, language }: CodeRequest,
+): Promise<void> {
+  await context.rateLimiter.consume('codesPerAddress', rateLimitKey);
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  await upsertSignInCode(context, {
+    emailHash,
+    codeHash: signValue(context.config, CODE_PURPOSE, emailHash + code),
+    language,
+    attemptCount: 0,
+    expiresAt: getTimeFromNow(context.clock, SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
+  });
+  try {
+    await context.mailer.send({ to: email, ...getMailTexts(language).formatCode(code) });
+  } catch (error) {
+    context.logger.error({ error }, 'sign-in code was not sent');
+    await context.rateLimiter.refund('codesPerAddress', rateLimitKey);
+    throw new ApiError('service_unavailable', 'the mail server did not accept the message');
+  }
+}
+
+/** Only a wrong `code` uses up an attempt. A right one stays valid until `consumeCode`. */
+export async function requireCorrectCode(
+  context: ServerContext,
+  emailHash: string,
+  code: string,
+): Promise<SignInCode> {
+  const storedCode = await claimSignInAttempt(context, emailHash);
+  if (
+    !storedCode ||
+    !isSignatureValid(context.config, CODE_PURPOSE, emailHash + code, storedCode.codeHash)
+  ) {
+    throw new InvalidCodeError();
+  }
+  await refundSignInAttempt(context, storedCode);
+  return storedCode;
+}
+
+export async function consumeCode(context: ServerContext, storedCode: SignInCode): Promise<void> {
+  if (!(await deleteSignInCode(context, storedCode))) {
+    throw new InvalidCodeError();
+  }
+}
