@@ -23,7 +23,7 @@ test('a member changes the theme, sends feedback, exports and deletes the accoun
   openApp,
   server,
 }) => {
-  const member = await server.createMember();
+  const member = await server.createMember({ isPremium: true });
   const page = await openApp(member);
   await openDrawerEntry(page, 'Settings');
   await tapButton(page, /^Theme/);
@@ -59,6 +59,9 @@ test('a member changes the theme, sends feedback, exports and deletes the accoun
 
   await tapButton(page, 'Delete account');
   await expect(page.getByText('Cancel your subscription first')).toBeVisible();
+  await tapButton(page, 'Manage subscription');
+  await expect(page.getByRole('heading', { name: 'Premium', exact: true })).toBeVisible();
+  await tapButton(page, 'Back');
   await confirmDeletion(page);
   expect((await member.api.send(endpoints.getMe)).status).toBe(401);
   expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain(member.email);

@@ -1,6 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -11,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { useDeleteAccount } from '@/api/settings';
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
 import { Screen } from '@/components/Screen';
@@ -21,6 +19,7 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
 import type { ScreenProps } from '@/navigation/types';
 import { ExplanationRow } from './ExplanationRow';
+import { SubscriptionWarning } from './SubscriptionWarning';
 
 const ACCOUNT_EFFECTS = [{ key: 'account', icon: UserRound }] as const;
 const MEMBER_EFFECTS = [
@@ -63,14 +62,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     >
       <TwoToneTitle>{t('settings.deletion.heading')}</TwoToneTitle>
       <AppText tone="secondary">{t('settings.deletion.message')}</AppText>
-      {hasProfile && (
-        <Banner
-          variant="warning"
-          icon={CreditCard}
-          title={t('settings.deletion.subscriptionTitle')}
-          message={t('settings.deletion.subscription')}
-        />
-      )}
+      {hasProfile && <SubscriptionWarning />}
       <SettingsGroup>
         {(hasProfile ? MEMBER_EFFECTS : ACCOUNT_EFFECTS).map(({ key, icon }) => (
           <ExplanationRow key={key} icon={icon} text={t(`settings.deletion.effects.${key}`)} />

@@ -70,7 +70,7 @@ export function LicensesScreen(): ReactElement {
         onClose={() => setSheet({ ...sheet, isOpen: false })}
         title={sheet.title}
       >
-        <UserText variant="label" hasLinks>
+        <UserText tone="body" hasLinks>
           {sheet.text}
         </UserText>
       </Sheet>

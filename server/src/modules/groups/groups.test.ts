@@ -1,13 +1,9 @@
 import { COMING_OUT_GROUP_ID, endpoints } from '@carnation/contract';
-import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { CITY_IDS } from '../../../../dev/seed/cityIds';
 import { createGroup, createPage } from '../../../../dev/testing/communityActions';
 import { createPostFixtures } from '../../../../dev/testing/postFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
-import { publishEvent } from '../../core/context';
-import { accounts } from '../../db/schema';
-import { withTransaction } from '../../db/transaction';
 
 const server = await setUpTestServer();
 const { createMembers } = createPostFixtures(server);
@@ -32,12 +28,7 @@ async function createJoinedGroup(memberCount, input = {}) {
   return [id, ...members];
 }
 
-function deleteAccount({ id }) {
-  return withTransaction(server.context, async transaction => {
-    await publishEvent(transaction, 'account.deleting', { accountId: id });
-    await transaction.db.delete(accounts).where(eq(accounts.id, id));
-  });
-}
+const deleteAccount = ({ api }) => api.call(endpoints.deleteAccount);
 
 test('a support group shows its members and owner to its members only', async () => {
   const [id, owner, member] = await createJoinedGroup(2, { category: 'support' });

@@ -163,6 +163,12 @@ export const EXPORT_RULES: ExportRule[] = [
     'points',
     'streak',
   ]),
+  defineExportRule('subscriptions', schema.storeSubscriptions, 'memberId', [
+    'store',
+    'planId',
+    'expiresAt',
+    'isAutoRenewing',
+  ]),
   defineExportRule('scores', schema.scores, 'memberId', ['board', 'points']),
   defineExportRule('sent-reports', schema.reports, 'reporterId', ['reason', 'note', 'createdAt']),
   defineExportRule('appeals', schema.appeals, 'memberId', ['text', 'declineReason', 'createdAt']),
