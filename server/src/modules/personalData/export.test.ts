@@ -12,7 +12,7 @@ import { getPhotoKey } from '../../storage/photoUrls';
 import { exportAccount } from './export';
 import { EXPORT_BATCH_SIZE } from './exportRepository';
 
-const server = await setUpTestServer({ environment: { LOG_LEVEL: 'silent' } });
+const server = await setUpTestServer();
 const { createMembers, createPost, createGroup, followSource } = createPostFixtures(server);
 
 const downloadExport = async member => readExport(await member.api.call(endpoints.exportAccount));
