@@ -1,5 +1,4 @@
 import { getLegalTexts } from '@carnation/contract';
-import { useNavigationState } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import Crown from 'lucide-react-native/icons/crown';
@@ -46,7 +45,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { device } = useServices();
   const { theme, setTheme } = usePreferencesStore();
   const { documents } = getLegalTexts(useLanguage());
-  const routeNames = useNavigationState(state => state.routeNames);
   const system = t('settings.systemDefault');
   return (
     <Screen isScrollable header={<ScreenHeader title={t('settings.title')} />}>
@@ -54,17 +52,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         title={t('settings.groups.account')}
         footnote={t('settings.signedInAs', { email: isolateBidiText(email) })}
       >
-        {ACCOUNT_LINKS.filter(({ route }) => routeNames.includes(route)).map(
-          ({ route, titleKey, icon }) => (
-            <SettingsRow
-              key={route}
-              icon={icon}
-              title={t(titleKey)}
-              subtitle={t(`settings.hints.${route}`)}
-              onPress={() => navigation.navigate(route)}
-            />
-          ),
-        )}
+        {ACCOUNT_LINKS.map(({ route, titleKey, icon }) => (
+          <SettingsRow
+            key={route}
+            icon={icon}
+            title={t(titleKey)}
+            subtitle={t(`settings.hints.${route}`)}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.display')}>
         <ChoicePicker

@@ -60,6 +60,7 @@ export const EXPORT_RULES: ExportRule[] = [
     'cellLat',
     'cellLng',
     ...privacySettingsSchema.keyof().options,
+    'defaultMessageLifetimeHours',
     'followerCount',
     'followingCount',
     'consentedAt',
@@ -72,8 +73,8 @@ export const EXPORT_RULES: ExportRule[] = [
     'rejectionReason',
     'createdAt',
   ]),
-  defineExportRule('pinLock', schema.accountPins, 'accountId', ['resetAt']),
-  defineExportRule('pinAttempts', schema.pinAttempts, 'accountId', ['scope', 'failureCount']),
+  defineExportRule('pin-lock', schema.accountPins, 'accountId', ['resetAt']),
+  defineExportRule('pin-attempts', schema.pinAttempts, 'accountId', ['scope', 'failureCount']),
   defineExportRule('devices', schema.sessions, 'accountId', [
     'deviceName',
     'createdAt',
