@@ -7,9 +7,11 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'github-slugger',
+  'kdbush',
   'lucide-react-native',
   'marked',
   'standard-navigation',
+  'supercluster',
 ];
 
 const createProject = platform => ({
