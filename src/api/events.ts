@@ -1,4 +1,5 @@
 import { endpoints, type CommunityEvent, type EndpointInput } from '@carnation/contract';
+import { withSystemDialog } from '@/services/appLock/backgroundLock';
 import { useServices } from '@/services/ServicesContext';
 import { patchEntity, setEndpointData } from './cache';
 import {
@@ -81,6 +82,8 @@ export function useShareEventCalendar(): ApiMutation<'exportEventCalendar'> {
   const endpoint = endpoints.exportEventCalendar;
   return useEndpointMutation(endpoint, {
     onSuccess: content =>
-      files.shareTextFile({ content, fileName: 'event.ics', mimeType: endpoint.downloadType }),
+      withSystemDialog(() =>
+        files.shareTextFile({ content, fileName: 'event.ics', mimeType: endpoint.downloadType }),
+      ),
   });
 }

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { create } from 'zustand';
 import { useIsPushEnabled } from '@/api/notifications';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import { withSystemDialog } from '@/services/appLock/backgroundLock';
 import type { AppStorage } from '@/services/storage';
 import { useServices } from '@/services/ServicesContext';
 import { registerSignOutCleanup } from '@/stores/session';
@@ -32,7 +33,7 @@ export function useNotificationPermissionCheck(): void {
       const promptState = await storage.getItem(PROMPT_STATE_KEY);
       if (isPushEnabled && promptState === null) {
         await storage.setItem(PROMPT_STATE_KEY, 'requested');
-        await notificationTray.requestPermission();
+        await withSystemDialog(() => notificationTray.requestPermission());
       }
       useNotificationPermission.setState({
         isDenied: isPushEnabled && !(await notificationTray.hasPermission()),

@@ -29,6 +29,13 @@ async function addDevice(member, deviceName) {
   return { api: createApiClient(server.url, token) };
 }
 
+async function banAddress(email) {
+  const { db, clock } = server.context;
+  await db
+    .insert(bannedAddresses)
+    .values({ emailHash: hashEmail(server.context, email), createdAt: clock.now() });
+}
+
 async function createMemberWithPin() {
   const member = await server.createMember();
   await member.api.call(endpoints.setPin, { pin: PIN });
@@ -151,10 +158,7 @@ test('changes the e-mail address with the PIN and a code that is valid for nothi
 
 test('refuses a used or banned address only after its code', async () => {
   const [member, owner] = [await server.createMember(), await server.createMember()];
-  const emailHash = hashEmail(server.context, 'banned@example.com');
-  await server.context.db
-    .insert(bannedAddresses)
-    .values({ emailHash, createdAt: server.clock.now() });
+  await banAddress('banned@example.com');
   for (const email of [owner.email, 'banned@example.com']) {
     expect(await send(member, endpoints.requestEmailChange, { email })).toBe(204);
     const code = await readCode(email);
@@ -163,4 +167,21 @@ test('refuses a used or banned address only after its code', async () => {
     );
   }
   expect((await member.api.call(endpoints.getMe)).email).toBe(member.email);
+});
+
+test('a PIN and a ban outlast a change of SECRET_KEY, and the PIN moves to the new key', async () => {
+  const { config } = server.context;
+  const member = await createMemberWithPin();
+  await banAddress('rotated@example.com');
+  Object.assign(config, {
+    secretKey: `${config.secretKey}2`,
+    previousSecretKeys: [config.secretKey],
+  });
+  expect(await (await startSignIn({ email: 'rotated@example.com' })).verify()).toBe(
+    'account_banned',
+  );
+  expect(await send(member, endpoints.verifyPin, { pin: PIN })).toBe(204);
+  config.previousSecretKeys = [];
+  expect(await send(member, endpoints.verifyPin, { pin: PIN })).toBe(204);
+  expect(await (await startSignIn({ email: 'rotated@example.com' })).verify()).toBe(200);
 });

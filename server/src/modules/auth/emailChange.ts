@@ -8,7 +8,6 @@ import { getAccountRows } from '../account/repository';
 import { consumeCode, requireCorrectCode, sendCode } from './codes';
 import { requireViewerPin } from './pinCheck';
 import { isAddressBanned, updateEmail } from './repository';
-import { hashEmail } from './service';
 
 /** Binds a code to the session that passed the PIN check, and keeps it invalid for sign-in. */
 function getCodeKey({ config, viewer }: AccountContext, email: string): string {
@@ -36,7 +35,7 @@ export async function confirmEmailChange(
   { email, code }: Input<'confirmEmailChange'>,
 ): Promise<Me> {
   await consumeCode(context, await requireCorrectCode(context, getCodeKey(context, email), code));
-  const isBanned = await isAddressBanned(context, hashEmail(context, email));
+  const isBanned = await isAddressBanned(context, email);
   if (isBanned || !(await updateEmail(context, context.viewer.id, email))) {
     throw new ApiError('email_unavailable', 'email cannot be used for this account');
   }

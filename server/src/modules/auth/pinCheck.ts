@@ -3,22 +3,52 @@ import { getPinDelayMs } from '@carnation/contract';
 import { getTimeFromNow } from '../../core/clock';
 import type { AccountContext, ServerContext } from '../../core/context';
 import { ApiError } from '../../core/errors';
-import { signValue } from '../../core/secrets';
+import { signValue, signWithAllKeys } from '../../core/secrets';
 import { withTransaction } from '../../db/transaction';
-import { findPin, findPinAttempts, recordCorrectPin, upsertPinAttempts } from './pinRepository';
+import {
+  findPin,
+  findPinAttempts,
+  recordCorrectPin,
+  updatePinHash,
+  upsertPinAttempts,
+} from './pinRepository';
 import type { PinAttemptKey, StoredPin } from './pinRepository';
 import { lockAccount } from './repository';
 
+const PIN_PURPOSE = 'pin';
 const HASH_LENGTH_BYTES = 32;
 const SCRYPT_OPTIONS = { cost: 2 ** 15, maxmem: 64 * 1024 * 1024 };
 
-/** Keyed with SECRET_KEY: the PIN space is small enough to search from a database copy otherwise. */
-export function hashPin({ config }: ServerContext, pin: string, salt: string): Promise<string> {
+function deriveHash(signedPin: string, salt: string): Promise<string> {
   return new Promise((resolve, reject) => {
-    scrypt(signValue(config, 'pin', pin), salt, HASH_LENGTH_BYTES, SCRYPT_OPTIONS, (error, hash) =>
+    scrypt(signedPin, salt, HASH_LENGTH_BYTES, SCRYPT_OPTIONS, (error, hash) =>
       error ? reject(error) : resolve(hash.toString('base64url')),
     );
   });
+}
+
+/** Keyed with SECRET_KEY: the PIN space is small enough to search from a database copy otherwise. */
+export function hashPin({ config }: ServerContext, pin: string, salt: string): Promise<string> {
+  return deriveHash(signValue(config, PIN_PURPOSE, pin), salt);
+}
+
+/** Also accepts a hash that was made with a previous SECRET_KEY, and renews it with the current one. */
+async function comparePin(
+  context: ServerContext,
+  storedPin: StoredPin,
+  pin: string,
+): Promise<boolean> {
+  const { salt, pinHash } = storedPin;
+  const hashes = await Promise.all(
+    signWithAllKeys(context.config, PIN_PURPOSE, pin).map(signedPin => deriveHash(signedPin, salt)),
+  );
+  const keyIndex = hashes.findIndex(hash =>
+    timingSafeEqual(Buffer.from(hash), Buffer.from(pinHash)),
+  );
+  if (keyIndex > 0) {
+    await updatePinHash(context, { ...storedPin, pinHash: await hashPin(context, pin, salt) });
+  }
+  return keyIndex >= 0;
 }
 
 /** Locks the account until `transaction` ends, and throws unless its PIN is still `expectedPin`. */
@@ -28,7 +58,7 @@ export async function requireUnchangedPin(
   expectedPin: StoredPin | undefined,
 ): Promise<void> {
   await lockAccount(transaction, accountId);
-  if ((await findPin(transaction, accountId))?.pinHash !== expectedPin?.pinHash) {
+  if ((await findPin(transaction, accountId))?.salt !== expectedPin?.salt) {
     throw new ApiError('conflict', 'the PIN changed during the request');
   }
 }
@@ -64,13 +94,13 @@ export async function requireCorrectPin(
   pin: string | undefined,
   scope: PinAttemptKey['scope'],
 ): Promise<void> {
-  const { accountId, salt, pinHash, resetAt } = storedPin;
+  const { accountId, resetAt } = storedPin;
   if (pin === undefined) {
     const details = resetAt ? { resetAt: resetAt.toISOString() } : undefined;
     throw new ApiError('pin_required', 'the account has a PIN and none was sent', details);
   }
   await claimPinAttempt(context, storedPin, { accountId, scope });
-  if (!timingSafeEqual(Buffer.from(await hashPin(context, pin, salt)), Buffer.from(pinHash))) {
+  if (!(await comparePin(context, storedPin, pin))) {
     throw new ApiError('invalid_pin', 'pin is wrong');
   }
   await recordCorrectPin(context, { accountId, scope });

@@ -39,6 +39,16 @@ export async function insertPin(
   await db.insert(accountPins).values(pin);
 }
 
+export async function updatePinHash(
+  { db }: ServerContext,
+  { accountId, salt, pinHash }: StoredPin,
+): Promise<void> {
+  await db
+    .update(accountPins)
+    .set({ pinHash })
+    .where(and(eq(accountPins.accountId, accountId), eq(accountPins.salt, salt)));
+}
+
 export async function deletePin({ db }: ServerContext, accountId: string): Promise<void> {
   await db.delete(pinAttempts).where(eq(pinAttempts.accountId, accountId));
   await db.delete(accountPins).where(eq(accountPins.accountId, accountId));

@@ -1,12 +1,15 @@
 import { MAX_SIGN_IN_ATTEMPT_COUNT } from '@carnation/contract';
 import type { Language } from '@carnation/contract';
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, lte, sql } from 'drizzle-orm';
 import { SESSION_IDLE_TIMEOUT_MS } from '../../access/authenticate';
 import { getTimeFromNow } from '../../core/clock';
 import type { ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
+import { signWithAllKeys } from '../../core/secrets';
 import { getDatabaseErrorCode, UNIQUE_VIOLATION } from '../../db/database';
 import { accounts, bannedAddresses, sessions, signInCodes } from '../../db/schema';
+
+export const EMAIL_PURPOSE = 'email';
 
 export type SignInCode = typeof signInCodes.$inferSelect;
 
@@ -57,8 +60,12 @@ export async function deleteSignInCode(
   return result.rowCount === 1;
 }
 
-export async function isAddressBanned({ db }: ServerContext, emailHash: string): Promise<boolean> {
-  return (await db.$count(bannedAddresses, eq(bannedAddresses.emailHash, emailHash))) > 0;
+export async function isAddressBanned(
+  { db, config }: ServerContext,
+  email: string,
+): Promise<boolean> {
+  const emailHashes = signWithAllKeys(config, EMAIL_PURPOSE, email);
+  return (await db.$count(bannedAddresses, inArray(bannedAddresses.emailHash, emailHashes))) > 0;
 }
 
 /** Returns the id of the account with the address `email`, and creates the account if there is none. */

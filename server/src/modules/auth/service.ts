@@ -11,12 +11,12 @@ import type { PublicContext } from '../../http/route';
 import { consumeCode, requireCorrectCode, sendCode } from './codes';
 import { requireCorrectPin, requireUnchangedPin } from './pinCheck';
 import { deletePin, findPinByEmail, schedulePinReset } from './pinRepository';
-import { isAddressBanned, upsertAccount } from './repository';
+import { EMAIL_PURPOSE, isAddressBanned, upsertAccount } from './repository';
 import { insertSession } from './sessionRepository';
 import { revokeAllSessions } from './sessions';
 
 export function hashEmail({ config }: ServerContext, email: string): string {
-  return signValue(config, 'email', email);
+  return signValue(config, EMAIL_PURPOSE, email);
 }
 
 export async function requestCode(
@@ -48,7 +48,7 @@ export async function verifyCode(
   { email, code, pin, deviceName }: Input<'verifyCode'>,
 ): Promise<Output<'verifyCode'>> {
   const storedCode = await requireCorrectCode(context, hashEmail(context, email), code);
-  if (await isAddressBanned(context, storedCode.emailHash)) {
+  if (await isAddressBanned(context, email)) {
     await consumeCode(context, storedCode);
     throw new ApiError('account_banned', 'email belongs to a banned account that was deleted');
   }
