@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { useUpdatePrivacySettings } from '@/api/safety';
+import { ChoicePicker } from '@/components/ChoicePicker';
 import { SettingsRow } from '@/components/SettingsRow';
 import { useAppIcon } from '@/hooks/useAppIcon';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppLock } from '@/stores/appLock';
-import { ChoiceRow } from '../settings/ChoiceRow';
 
 const LIFETIME_OPTIONS = { hours0: null, hours24: 24, hours168: 168 } as const;
 
@@ -48,7 +48,7 @@ export function MessageLifetimeRow(): ReactElement {
   const { defaultMessageLifetimeHours } = useMe();
   const updateSettings = useUpdatePrivacySettings();
   return (
-    <ChoiceRow<keyof typeof LIFETIME_OPTIONS>
+    <ChoicePicker<keyof typeof LIFETIME_OPTIONS>
       icon={Timer}
       title={t('chat.lifetime.title')}
       footnote={t('safety.lifetimeFootnote')}
