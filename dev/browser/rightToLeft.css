@@ -7,6 +7,11 @@ html[dir='rtl'] ::placeholder {
   unicode-bidi: plaintext;
 }
 
+/* The web slider measures a drag from its left edge. The native sliders mirror themselves. */
+[role='slider'] {
+  direction: ltr;
+}
+
 /* Outfit has no Arabic glyphs, and a browser's fallback font would lose the weight. */
 @font-face {
   font-family: Outfit-SemiBold;
@@ -25,4 +30,3 @@ html[dir='rtl'] ::placeholder {
   src: local('Noto Sans Arabic Bold'), local('Geeza Pro Bold'), local('Segoe UI Bold');
   unicode-range: U+0600-06FF;
 }
-

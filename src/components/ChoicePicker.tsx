@@ -74,5 +74,5 @@ export function ChoicePicker<Value extends string>({
 }
 
 const useStyles = createStyles(() => ({
-  button: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: 6 },
+  button: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 10 },
 }));

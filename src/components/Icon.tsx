@@ -1,8 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsRtl } from '@/hooks/useIsRtl';
 import { createStyles, TONE_COLOR_NAMES, useTheme, type Tone } from '@/theme';
+
+/** Mirrored by default, because they appear in menus and rows that take only an icon. */
+const DIRECTIONAL_ICONS = [LogOut, Undo2];
 
 interface IconProps {
   icon: LucideIcon;
@@ -19,7 +24,7 @@ export function Icon({
   size = 20,
   tone = 'default',
   isFilled = false,
-  isDirectional = false,
+  isDirectional = DIRECTIONAL_ICONS.includes(Glyph),
 }: IconProps): ReactElement {
   const styles = useStyles();
   const color = useTheme().colors[TONE_COLOR_NAMES[tone]];

@@ -1,6 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { MarkedLexer, type Token, type Tokens } from 'react-native-marked';
+import { useIsRtl } from '@/hooks/useIsRtl';
+import { detectTextDirection, RIGHT_TO_LEFT_MARK } from '@/i18n/bidi';
 import { createStyles } from '@/theme';
 import { stripBidiControls } from '@/utils/formatUserText';
 import { AppText } from './AppText';
@@ -39,6 +41,7 @@ function BlockToken({ token }: { token: Token }): ReactNode {
         <AppText
           role="heading"
           variant={token.depth <= 2 ? 'heading' : 'subheading'}
+          textDirection={detectTextDirection(token.raw)}
           style={styles.heading}
         >
           {renderInlines(token.tokens)}
@@ -50,7 +53,7 @@ function BlockToken({ token }: { token: Token }): ReactNode {
       return <ListToken list={token as Tokens.List} />;
     default:
       return (
-        <AppText style={styles.paragraph}>
+        <AppText textDirection={detectTextDirection(token.raw)} style={styles.paragraph}>
           <InlineToken token={token} />
         </AppText>
       );
@@ -59,12 +62,13 @@ function BlockToken({ token }: { token: Token }): ReactNode {
 
 function ListToken({ list }: { list: Tokens.List }): ReactElement {
   const styles = useStyles();
+  const directionMark = useIsRtl() ? RIGHT_TO_LEFT_MARK : '';
   return (
     <View role="list" style={styles.list}>
       {list.items.map((item, index) => (
         <View key={index} role="listitem" style={styles.listItem}>
           <AppText variant="bodyStrong" tone="primary" style={[styles.paragraph, styles.marker]}>
-            {list.ordered ? `${Number(list.start) + index}.` : '•'}
+            {list.ordered ? `${directionMark}${Number(list.start) + index}.` : '•'}
           </AppText>
           <View style={styles.listContent}>{renderBlocks(item.tokens)}</View>
         </View>

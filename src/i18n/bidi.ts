@@ -1,7 +1,7 @@
 import type { TextDirection } from '@carnation/contract';
 import { isolateBidiText } from '@/utils/formatUserText';
 
-const RIGHT_TO_LEFT_MARK = '\u200F';
+export const RIGHT_TO_LEFT_MARK = '\u200F';
 /** The Hebrew, Arabic, Syriac and Thaana blocks, with their presentation forms. */
 const RTL_CHARACTER_PATTERN = /[\u05D0-\u08C9\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const LETTER_PATTERN = /\p{L}/u;

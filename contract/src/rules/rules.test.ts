@@ -82,6 +82,8 @@ describe('text', () => {
     ['İpek', 'ıpek'],
     ['ΝΊΚΟΣ', 'νικοσ'],
     ['مُحَمَّد', 'محمد'],
+    ['السعودية', 'السعوديه'],
+    ['أفريقيا الوسطى', 'افريقيا الوسطي'],
   ])('searches %j and %j alike', (first, second) => {
     expect(normalizeSearchText(first)).toBe(normalizeSearchText(second));
   });

@@ -19,6 +19,9 @@ const SEARCH_FOLDS: Record<string, string> = {
   ß: 'ss',
   þ: 'th',
   ς: 'σ',
+  // Arabic teh marbuta as heh, and alef maksura as yeh.
+  '\u0629': '\u0647',
+  '\u0649': '\u064a',
   '‘': "'",
   '’': "'",
 };

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsRtl } from '@/hooks/useIsRtl';
 import { createStyles } from '@/theme';
 import { getUnbrandedErrorMessage } from '@/utils/errorMessage';
 import { AppText } from '../AppText';
@@ -27,6 +28,7 @@ export function PinPrompt({
 }: PinPromptProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isRtl = useIsRtl();
   // A ref, because two taps can arrive before the next render.
   const digits = useRef('');
   const [digitCount, setDigitCount] = useState(0);
@@ -66,7 +68,7 @@ export function PinPrompt({
           accessible
           role="img"
           aria-label={t('safety.pin.progress', { digitCount, total: PIN_LENGTH })}
-          style={styles.dots}
+          style={[styles.dots, isRtl && styles.reversed]}
         >
           {Array.from({ length: PIN_LENGTH }, (_, index) => (
             <View key={index} style={[styles.dot, index < digitCount && styles.filledDot]} />
@@ -101,6 +103,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     marginTop: spacing.lg,
     marginBottom: spacing.xs,
   },
+  reversed: { flexDirection: 'row-reverse' },
   dot: {
     width: 14,
     height: 14,

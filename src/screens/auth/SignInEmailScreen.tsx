@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
+import { LanguagePicker } from '@/components/LanguagePicker';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
@@ -22,13 +23,16 @@ export function SignInEmailScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isNeutral = useIsSignInNeutral();
   const requestCode = useRequestCode();
-  const form = useZodForm(endpoints.requestCode.body, { email: '', language: getActiveLanguage() });
+  const form = useZodForm(endpoints.requestCode.body, { email: '' });
 
-  const submitEmail = form.handleSubmit(input => {
+  const submitEmail = form.handleSubmit(({ email }) => {
     if (!requestCode.isPending) {
-      requestCode.mutate(input, {
-        onSuccess: () => navigation.navigate('SignInCode', { email: input.email }),
-      });
+      requestCode.mutate(
+        { email, language: getActiveLanguage() },
+        {
+          onSuccess: () => navigation.navigate('SignInCode', { email }),
+        },
+      );
     }
   });
 
@@ -38,7 +42,11 @@ export function SignInEmailScreen(): ReactElement {
       padding={isNeutral ? 'regular' : 'form'}
       header={
         isNeutral ? (
-          <ScreenHeader variant="large" title={t('auth.email.neutralTitle')} />
+          <ScreenHeader
+            variant="large"
+            title={t('auth.email.neutralTitle')}
+            actions={<LanguagePicker buttonTone="secondary" />}
+          />
         ) : (
           <ScreenHeader />
         )

@@ -32,7 +32,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       {isFocused && <StatusBar barStyle="light-content" />}
       <SafeAreaView style={styles.fill}>
         <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-          <LanguagePicker buttonTone="onPrimary" />
+          <View style={styles.language}>
+            <LanguagePicker buttonTone="onPrimary" />
+          </View>
           <View style={styles.hero}>
             <Logo size={124} color={colors.onPrimary} />
             <Wordmark size={44} tone="onPrimary" />
@@ -86,6 +88,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.sm,
   },
+  language: { alignSelf: 'flex-end', marginEnd: -spacing.md },
   hero: {
     flexGrow: 1,
     alignItems: 'center',

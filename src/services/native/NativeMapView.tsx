@@ -7,7 +7,7 @@ import {
   type ViewState,
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BASEMAP_DIRECTORY_NAME, getCityBounds, MIN_MAP_ZOOM } from '../map/basemap';
 import { getCameraOptions, getZoomLevels } from '../map/coverage';
 import { createMapStyle } from '../map/mapStyle';
@@ -67,6 +67,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
     <MapLibreMap
       ref={mapRef}
       mapStyle={mapStyle}
+      style={styles.map}
       accessibilityLabel={props.accessibilityLabel}
       // A SurfaceView ignores rounded corners and screen transitions.
       androidView="texture"
@@ -99,3 +100,8 @@ export function NativeMapView(props: MapViewProps): ReactElement {
     </MapLibreMap>
   );
 }
+
+const styles = StyleSheet.create({
+  // MapLibre positions markers from the left edge, so the map must not mirror its children.
+  map: { flex: 1, direction: 'ltr' },
+});

@@ -26,7 +26,7 @@ export const events = {
     any: 'أي تاريخ',
     today: 'اليوم',
     tomorrow: 'غدًا',
-    weekend: 'السبت والأحد',
+    weekend: 'نهاية الأسبوع',
     week: 'الأيام السبعة القادمة',
     pick: 'أو اختر يومًا',
     apply: 'عرض هذا اليوم',

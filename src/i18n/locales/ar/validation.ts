@@ -7,6 +7,7 @@ export const validation = {
   invalidCharacters: 'في النص رمز لا يمكننا حفظه. احذفه وحاول مجددًا.',
   invalidCode: 'أدخل الأرقام الستة كلها.',
   invalidEmail: 'أدخل عنوان بريد إلكتروني، مثل sam@example.com.',
+  unchangedEmail: 'هذا هو عنوانك الحالي.',
   invalidUrl: 'أدخل رابطًا كاملًا يبدأ بـ \u2066https://\u2069.',
   invalidBirthYear: 'تحقق من سنة ميلادك.',
   endBeforeStart: 'يجب أن تكون النهاية بعد البداية.',

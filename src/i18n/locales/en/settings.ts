@@ -16,7 +16,11 @@ export const settings = {
     Premium: 'Plans and purchases',
   },
   theme: { title: 'Theme', light: 'Light', dark: 'Dark' },
-  language: { title: 'Language', footnote: 'Our e-mails to you use this language too.', restartHint: 'Changing to or from Arabic restarts the app.' },
+  language: {
+    title: 'Language',
+    footnote: 'Our e-mails to you use this language too.',
+    restartHint: 'Changing to or from Arabic restarts the app.',
+  },
   systemDefault: 'Same as phone',
   version: 'Version {{version}}',
   licenses: {
