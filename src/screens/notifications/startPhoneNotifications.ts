@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { AppServices } from '@/services/appServices';
 import { createTraySynchronizer } from '@/services/notifications/traySynchronizer';
+import { useAppLock } from '@/stores/appLock';
 import { registerSignOutCleanup } from '@/stores/session';
 import { stripBidiControls } from '@/utils/formatUserText';
 import { formatNotificationTitle, openNotificationTarget } from './notificationContent';
@@ -16,6 +17,7 @@ function isConversationOpen({ type, targetId }: NotificationTarget): boolean {
   return (
     type === 'message' &&
     AppState.currentState === 'active' &&
+    !useAppLock.getState().isLocked &&
     route?.name === 'Conversation' &&
     route.params?.conversationId === targetId
   );
