@@ -52,7 +52,11 @@ export function MessageLifetimeRow(): ReactElement {
       icon={Timer}
       title={t('chat.lifetime.title')}
       footnote={t('safety.lifetimeFootnote')}
-      labels={t('chat.lifetime.options', { returnObjects: true })}
+      labels={{
+        hours0: t('chat.lifetime.options.hours0'),
+        hours24: t('chat.lifetime.options.hours24'),
+        hours168: t('chat.lifetime.options.hours168'),
+      }}
       value={`hours${defaultMessageLifetimeHours ?? 0}`}
       onChange={option =>
         updateSettings.mutate({ defaultMessageLifetimeHours: LIFETIME_OPTIONS[option] })
