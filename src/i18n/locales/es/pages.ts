@@ -1,0 +1,58 @@
+export const pages = {
+  title: 'Páginas',
+  detailTitle: 'Página',
+  search: 'Buscar páginas',
+  searchAll: 'Buscar en todas las páginas',
+  browse: 'Descubrir páginas',
+  relations: { followed: 'Siguiendo', owned: 'Mías' },
+  types: {
+    club: 'Club',
+    bar: 'Bar',
+    blogger: 'Blog',
+    organisation: 'Organización',
+    artist: 'Artista',
+    festival: 'Festival',
+  },
+  verified: 'Verificada',
+  followerCount_one: '{{count, number}} seguidor',
+  followerCount_many: '{{count, number}} de seguidores',
+  followerCount_other: '{{count, number}} seguidores',
+  empty: {
+    noResults: 'No se encontraron páginas',
+    discoverTitle: 'Aún no hay páginas aquí',
+    discoverMessage: 'Crea la primera o busca en otra ciudad.',
+    subscribedTitle: 'Entérate de todo',
+    subscribedMessage:
+      'Sigue bares, clubes y artistas para ver sus publicaciones y eventos en Inicio.',
+    ownedTitle: '¿Tienes un local o un proyecto?',
+    ownedMessage: 'Créale una página y comparte novedades y eventos con su nombre.',
+  },
+  follow: 'Seguir',
+  following: 'Siguiendo',
+  owned: 'Tu página',
+  create: 'Nueva página',
+  created: 'Tu página está lista.',
+  edit: 'Editar página',
+  delete: 'Eliminar página',
+  deleteTitle: '¿Eliminar esta página?',
+  deleteMessage:
+    'También se pierden sus publicaciones, fotos, eventos y seguidores. No se puede deshacer.',
+  deleted: 'Página eliminada.',
+  report: 'Reportar página',
+  hidden: 'Esta página fue reportada. Solo tú puedes verla hasta que moderación la revise.',
+  writePost: 'Publicar como esta página',
+  posts: {
+    ownerHint:
+      'Cuenta lo que se viene. Las publicaciones llevan el nombre de la página, no el tuyo.',
+    visitorHint: 'Cuando esta página publica, sus seguidores lo ven en Inicio.',
+  },
+  form: {
+    submit: 'Crear página',
+    namePlaceholder: 'El nombre que la gente conoce',
+    descriptionPlaceholder: '¿Qué es, dónde está y cuándo abre?',
+    type: 'Tipo',
+    verifiedHint: 'Si cambias el nombre, se pierde la insignia de verificación.',
+    privacyHint:
+      'Tu nombre no aparece en la página ni en sus publicaciones. Solo el equipo de moderación puede saber quién la administra.',
+  },
+};

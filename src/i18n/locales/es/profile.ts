@@ -1,0 +1,110 @@
+export const profile = {
+  openSettings: 'Abrir ajustes',
+  location: {
+    denied: 'Permite que Carnation use tu ubicación en los ajustes del teléfono.',
+    unavailable:
+      'No pudimos encontrar tu posición. Comprueba que la ubicación esté activada e inténtalo de nuevo.',
+  },
+  fields: {
+    displayName: 'Nombre visible',
+    birthDate: 'Fecha de nacimiento',
+    birthDatePlaceholder: 'Elige una fecha',
+    ageHint: 'Tu perfil dirá que tienes {{age}} años.',
+    identity: 'Identidad',
+    homeCity: 'Ciudad de residencia',
+    homeCityHint:
+      'Puedes cambiarla a la ciudad donde está tu teléfono. Para cualquier otra necesitas Premium.',
+    pronouns: 'Pronombres',
+    pronounsPlaceholder: 'Por ejemplo, él o elle',
+    bio: 'Sobre ti',
+    bioPlaceholder: '¿Qué te gustaría que supieran de ti?',
+  },
+  faceCheck: {
+    checking: 'Comprobando tu foto en este teléfono…',
+    oneFace: 'Encontramos un rostro. Se ve bien.',
+    noFace: 'No vemos un rostro en esta foto. Sube una foto nítida y bien iluminada de tu rostro.',
+    severalFaces: 'Hay más de una persona en esta foto. Sube una con un solo rostro: el tuyo.',
+    failed: 'No pudimos comprobar esta foto. Inténtalo de nuevo o elige otra.',
+  },
+  protection: {
+    title: 'Más privacidad donde estás',
+    message:
+      'A menos que elijas otra cosa, tus fotos se difuminan para quienes no sigues, tu distancia y tus listas de seguidores y seguidos se ocultan, y no enviamos notificaciones push ni por correo.',
+    review: 'Revisar ajustes de privacidad',
+  },
+  preview: 'Vista previa',
+  edit: { title: 'Editar perfil', saved: 'Perfil guardado.' },
+  completion: {
+    label: 'Tu perfil está al {{percent}}%',
+    photo: 'Agrega una foto nítida de tu rostro.',
+    bio: 'Escribe unas palabras sobre ti.',
+    interests: 'Agrega intereses para dar tema de conversación.',
+    pronouns: 'Agrega tus pronombres.',
+  },
+  links: {
+    visitors: 'Mira quién vio tu perfil',
+    premiumOffer: 'Más fotos, más filtros y sin anuncios',
+    premiumUntil: 'Activo hasta el {{date}}',
+  },
+  interests: {
+    label: 'Intereses',
+    hint: 'Elegiste {{selectedCount}} de {{limit}}',
+    draft: 'Agrega otro interés',
+    add: 'Agregar',
+    suggestions: {
+      travel: 'Viajes',
+      cooking: 'Cocina',
+      film: 'Cine',
+      music: 'Música',
+      books: 'Libros',
+      running: 'Correr',
+      hiking: 'Senderismo',
+      gaming: 'Videojuegos',
+      art: 'Arte',
+      dancing: 'Baile',
+      drag: 'Drag',
+      volunteering: 'Voluntariado',
+    },
+  },
+  photos: {
+    title: 'Fotos',
+    hint: 'Toca una foto para ver opciones, o mantenla presionada y arrástrala. Los cambios de fotos se guardan al instante.',
+    freeHint: 'Toca tu foto para reemplazarla. Con Premium puedes mostrar hasta {{limit}}.',
+    saving: 'Guardando tus fotos',
+    tile: 'Foto {{position}}, {{state}}',
+    add: 'Agregar foto {{position}}',
+    menuTitle: 'Foto {{position}}',
+    replace: 'Reemplazar foto',
+    makePrimary: 'Usar como principal',
+    moveEarlier: 'Mover antes',
+    moveLater: 'Mover después',
+    delete: 'Eliminar foto',
+    deleteReplacement: 'Eliminar y conservar la anterior',
+    confirmDelete: { title: '¿Eliminar esta foto?', message: 'No se puede deshacer.' },
+    states: {
+      primary: 'Principal',
+      pending: 'En revisión',
+      rejected: 'No aprobada',
+      hidden: 'Oculta',
+      visible: 'Aprobada',
+    },
+    notPrimary: {
+      noFace:
+        'La foto {{position}} pasaría a ser la principal, y no vemos un rostro en ella. Pon primero una foto de tu rostro.',
+      severalFaces:
+        'La foto {{position}} pasaría a ser la principal, y muestra a más de una persona. Pon primero una donde salgas solo tú.',
+      failed:
+        'No pudimos comprobar si hay un rostro en la foto {{position}}. Revisa tu conexión e inténtalo de nuevo.',
+    },
+    notes: {
+      rejected: 'La foto {{position}} no fue aprobada',
+      rejectedWithoutReason: 'Reemplázala por otra.',
+      reported: 'La foto {{position}} fue reportada. Estará oculta hasta que moderación la revise.',
+      replacement:
+        'Tu nueva foto {{position}} está en revisión. La anterior sigue visible hasta que se apruebe.',
+      expired: 'Solo se ve tu foto principal. Las demás se conservan y vuelven con Premium.',
+      renew: 'Ver Premium',
+    },
+  },
+  picker: { title: 'Agregar una foto', gallery: 'Elegir de la galería', camera: 'Tomar una foto' },
+};
