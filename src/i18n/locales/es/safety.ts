@@ -110,7 +110,7 @@ export const safety = {
     title: 'Ícono de la app',
     message:
       'Elige qué se ve en tu pantalla de inicio. Con un ícono neutro, la pantalla de acceso no dice para qué es la app.',
-    names: { default: 'Carnation', notes: 'Notas', calculator: 'Calculadora', weather: 'Clima' },
+    names: { default: 'Carnation', notes: 'Notas', calculator: 'Calculadora', weather: 'Tiempo' },
     iosLimits:
       'Tu iPhone sigue mostrando el nombre Carnation bajo el ícono, en la búsqueda y en Configuración.',
     androidLimits:
