@@ -1,0 +1,58 @@
+export const pages = {
+  title: 'Pages',
+  detailTitle: 'Page',
+  search: 'Chercher une page',
+  searchAll: 'Chercher partout',
+  browse: 'Découvrir des pages',
+  relations: { followed: 'Suivies', owned: 'Les miennes' },
+  types: {
+    club: 'Club',
+    bar: 'Bar',
+    blogger: 'Blog',
+    organisation: 'Organisation',
+    artist: 'Artiste',
+    festival: 'Festival',
+  },
+  verified: 'Vérifiée',
+  followerCount_one: '{{count, number}} abonné',
+  followerCount_many: '{{count, number}} d’abonnés',
+  followerCount_other: '{{count, number}} abonnés',
+  empty: {
+    noResults: 'Aucune page trouvée',
+    discoverTitle: 'Pas encore de pages ici',
+    discoverMessage: 'Crée la première ou regarde dans une autre ville.',
+    subscribedTitle: 'Ne rate rien',
+    subscribedMessage:
+      'Suis des bars, des clubs et des artistes pour voir leurs publications et événements dans Accueil.',
+    ownedTitle: 'Tu gères un lieu ou un projet ?',
+    ownedMessage: 'Crée sa page, puis partage actus et événements en son nom.',
+  },
+  follow: 'Suivre',
+  following: 'Suivie',
+  owned: 'Ta page',
+  create: 'Nouvelle page',
+  created: 'Ta page est prête.',
+  edit: 'Modifier la page',
+  delete: 'Supprimer la page',
+  deleteTitle: 'Supprimer cette page ?',
+  deleteMessage:
+    'Ses publications, photos, événements et abonnés seront perdus. Cette action est définitive.',
+  deleted: 'Page supprimée.',
+  report: 'Signaler la page',
+  hidden:
+    'Cette page a été signalée. Elle n’est visible que par toi jusqu’à son examen par la modération.',
+  writePost: 'Publier au nom de la page',
+  posts: {
+    ownerHint: 'Annonce ce qui arrive. Les publications affichent le nom de la page, pas le tien.',
+    visitorHint: 'Quand cette page publie, ses abonnés le voient dans Accueil.',
+  },
+  form: {
+    submit: 'Créer la page',
+    namePlaceholder: 'Le nom que tout le monde connaît',
+    descriptionPlaceholder: 'De quoi s’agit-il, où, et à quels horaires ?',
+    type: 'Type',
+    verifiedHint: 'Changer le nom retire le badge de vérification.',
+    privacyHint:
+      'Ton nom n’apparaît ni sur la page ni sur ses publications. Seule la modération peut savoir qui la gère.',
+  },
+};
