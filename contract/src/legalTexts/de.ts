@@ -171,7 +171,7 @@ export const de: typeof en = {
     terms: { title: 'Nutzungsbedingungen', body: terms },
     privacy: { title: 'Datenschutzhinweise', body: privacy },
     rules: { title: 'Community-Regeln', body: rules },
-    'child-safety': { title: 'Standards zum Kinderschutz', body: childSafety },
+    'child-safety': { title: 'Kinderschutz', body: childSafety },
     contact: { title: 'Kontakt', body: contact },
     'delete-account': { title: 'Dein Konto löschen', body: accountDeletion },
   },

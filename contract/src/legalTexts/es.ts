@@ -171,7 +171,7 @@ export const es: typeof en = {
     terms: { title: 'Términos', body: terms },
     privacy: { title: 'Aviso de privacidad', body: privacy },
     rules: { title: 'Normas de la comunidad', body: rules },
-    'child-safety': { title: 'Normas de seguridad infantil', body: childSafety },
+    'child-safety': { title: 'Seguridad infantil', body: childSafety },
     contact: { title: 'Contacto', body: contact },
     'delete-account': { title: 'Eliminar tu cuenta', body: accountDeletion },
   },

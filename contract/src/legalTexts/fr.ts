@@ -169,9 +169,9 @@ export const fr: typeof en = {
   operatorTitle: 'Qui exploite Carnation',
   documents: {
     terms: { title: 'Conditions d’utilisation', body: terms },
-    privacy: { title: 'Politique de confidentialité', body: privacy },
+    privacy: { title: 'Confidentialité', body: privacy },
     rules: { title: 'Règles de la communauté', body: rules },
-    'child-safety': { title: 'Normes de protection des enfants', body: childSafety },
+    'child-safety': { title: 'Protection des enfants', body: childSafety },
     contact: { title: 'Contact', body: contact },
     'delete-account': { title: 'Supprimer ton compte', body: accountDeletion },
   },

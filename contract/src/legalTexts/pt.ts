@@ -171,7 +171,7 @@ export const pt: typeof en = {
     terms: { title: 'Termos', body: terms },
     privacy: { title: 'Aviso de privacidade', body: privacy },
     rules: { title: 'Regras da comunidade', body: rules },
-    'child-safety': { title: 'Padrões de segurança infantil', body: childSafety },
+    'child-safety': { title: 'Segurança infantil', body: childSafety },
     contact: { title: 'Contato', body: contact },
     'delete-account': { title: 'Excluir sua conta', body: accountDeletion },
   },

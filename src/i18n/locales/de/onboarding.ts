@@ -33,8 +33,8 @@ export const onboarding = {
     guidelines: {
       alone: 'Nur du',
       light: 'Gutes Licht',
-      noGroups: 'Keine Gruppen',
-      noSunglasses: 'Augen sichtbar',
+      noGroups: 'Ohne andere',
+      noSunglasses: 'Augen frei',
     },
   },
   consent: {

@@ -78,7 +78,7 @@ export const chat = {
     title: 'Mensajes temporales',
     footnote:
       'Se aplica a los mensajes nuevos de ambas personas, y cualquiera de las dos puede cambiarlo. No impide que alguien copie o fotografíe un mensaje.',
-    options: { hours0: 'No', hours24: '24 horas', hours168: '7 días' },
+    options: { hours0: 'Desactivados', hours24: '24 horas', hours168: '7 días' },
     banners: {
       hours24: 'Los mensajes nuevos desaparecen a las 24 horas.',
       hours168: 'Los mensajes nuevos desaparecen a los 7 días.',

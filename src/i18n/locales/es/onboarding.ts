@@ -34,7 +34,7 @@ export const onboarding = {
       alone: 'Solo tú',
       light: 'Buena luz',
       noGroups: 'Sin grupos',
-      noSunglasses: 'Sin lentes de sol',
+      noSunglasses: 'Ojos visibles',
     },
   },
   consent: {

@@ -81,7 +81,7 @@ export const chat = {
     title: 'Messages éphémères',
     footnote:
       'Ce réglage s’applique aux nouveaux messages des deux personnes, et chacune peut le modifier. Il n’empêche pas de copier ou de photographier un message.',
-    options: { hours0: 'Non', hours24: '24 heures', hours168: '7 jours' },
+    options: { hours0: 'Désactivés', hours24: '24 heures', hours168: '7 jours' },
     banners: {
       hours24: 'Les nouveaux messages disparaissent après 24 heures.',
       hours168: 'Les nouveaux messages disparaissent après 7 jours.',

@@ -1,6 +1,6 @@
 export const moderation = {
   title: 'Espace modération',
-  groups: { community: 'Communauté', content: 'Contenu', records: 'Suivi' },
+  groups: { community: 'Communauté', content: 'Contenu', records: 'Registres' },
   urgent: 'Urgent',
   urgentReports_one: '{{count}} signalement urgent en attente',
   urgentReports_many: '{{count}} de signalements urgents en attente',

@@ -33,8 +33,8 @@ export const onboarding = {
     chooseAnother: 'Choisir une autre photo',
     guidelines: {
       alone: 'Juste toi',
-      light: 'Bien éclairé',
-      noGroups: 'Pas de groupe',
+      light: 'Lumière',
+      noGroups: 'Sans groupe',
       noSunglasses: 'Yeux visibles',
     },
   },

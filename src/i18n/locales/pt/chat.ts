@@ -80,7 +80,7 @@ export const chat = {
     title: 'Mensagens temporárias',
     footnote:
       'Vale para as novas mensagens das duas pessoas, e qualquer uma pode alterar. Isso não impede que alguém copie ou fotografe uma mensagem.',
-    options: { hours0: 'Não', hours24: '24 horas', hours168: '7 dias' },
+    options: { hours0: 'Desativadas', hours24: '24 horas', hours168: '7 dias' },
     banners: {
       hours24: 'Novas mensagens somem após 24 horas.',
       hours168: 'Novas mensagens somem após 7 dias.',

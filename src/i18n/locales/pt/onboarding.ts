@@ -34,7 +34,7 @@ export const onboarding = {
       alone: 'Só você',
       light: 'Boa luz',
       noGroups: 'Sem grupos',
-      noSunglasses: 'Sem óculos de sol',
+      noSunglasses: 'Olhos à vista',
     },
   },
   consent: {
