@@ -49,7 +49,7 @@ export function ChoicePicker<Value extends string>({
           onPress={openSheet}
         >
           <Icon icon={icon} size={18} tone={button.tone} />
-          <AppText variant="labelStrong" tone={button.tone}>
+          <AppText variant="labelStrong" tone={button.tone} maxFontSizeMultiplier={1.5}>
             {button.label}
           </AppText>
         </AppPressable>

@@ -88,7 +88,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.sm,
   },
-  language: { alignSelf: 'flex-end', marginEnd: -spacing.md },
+  language: { position: 'absolute', top: 0, end: spacing.xs, zIndex: 1 },
   hero: {
     flexGrow: 1,
     alignItems: 'center',
