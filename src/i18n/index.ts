@@ -41,4 +41,6 @@ i18n.services.formatter?.addCached('number', (language = DEFAULT_LANGUAGE) => {
   return value => numberFormat.format(value);
 });
 
-useLanguageStore.subscribe(({ language }) => void i18n.changeLanguage(language));
+useLanguageStore.subscribe(({ language }) => {
+  void i18n.changeLanguage(language);
+});
