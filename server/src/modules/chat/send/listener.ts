@@ -17,9 +17,10 @@ import type { DuplicateOutcome, Refusal, SendRequest } from './types';
 
 /** Lets a client match the error to its request although the rest of the payload is invalid. */
 const echoedPayloadSchema = z.object({ clientId: z.string().max(100) });
+const compiledSendSchema = z.compile(messageSendSchema);
 
 function parseRequest(context: ServerContext, socket: MemberSocket, payload: unknown): SendRequest {
-  const { conversationId, clientId, text, photoUrl } = parseInput(messageSendSchema, payload);
+  const { conversationId, clientId, text, photoUrl } = parseInput(compiledSendSchema, payload);
   const photoId = photoUrl ? parsePhotoUrl(context, photoUrl) : null;
   if (photoUrl && !photoId) {
     throw new ApiError('invalid_input', FOREIGN_PHOTO_REFUSAL.message);

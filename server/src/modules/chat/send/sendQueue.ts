@@ -1,10 +1,9 @@
-import {
-  setImmediate as waitForImmediate,
-  setTimeout as waitForTimeout,
-} from 'node:timers/promises';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type { Refusal, SendOutcome, SendRequest } from './types';
 
 const MAX_BATCH_SIZE = 200;
+/** Lets PostgreSQL work on some batches while this process delivers another. */
+const MAX_CONCURRENT_BATCH_COUNT = 4;
 const MAX_QUEUED_COUNT = 20_000;
 /** Keeps one sender from filling the queue. */
 const MAX_QUEUED_COUNT_PER_SENDER = 500;
@@ -24,13 +23,14 @@ export interface SendQueue {
   drain(): Promise<void>;
 }
 
-/** Commits one batch at a time. Requests that arrive meanwhile form the next batch, in order. */
+/** Commits requests in batches, in the order of arrival for each sender and each conversation. */
 export function createSendQueue({ commit, deliver }: SendQueueOptions): SendQueue {
   let waiting: SendRequest[] = [];
   const deferredByConversation = new Map<string, SendRequest[]>();
   const countsBySender = new Map<string, number>();
   let queuedCount = 0;
-  let isFlushing = false;
+  const committingBatches = new Set<SendRequest[]>();
+  let scheduledFlush: NodeJS.Immediate | undefined;
 
   function changeCount({ senderId }: SendRequest, change: 1 | -1): void {
     const senderCount = (countsBySender.get(senderId) ?? 0) + change;
@@ -61,37 +61,59 @@ export function createSendQueue({ commit, deliver }: SendQueueOptions): SendQueu
     setTimeout(() => {
       deferredByConversation.delete(request.conversationId);
       waiting = deferred.concat(waiting);
-      void flushQueue();
+      scheduleFlush();
     }, Math.random() * MAX_LOCK_RETRY_DELAY_MS);
   }
 
-  function commitNextBatch(): Promise<SendOutcome[]> | null {
+  /** Leaves a request waiting while an earlier one of its sender or conversation has no outcome. */
+  function takeBatch(): SendRequest[] {
     const batch: SendRequest[] = [];
-    while (batch.length === 0 && waiting.length > 0) {
-      for (const request of waiting.splice(0, MAX_BATCH_SIZE)) {
-        (deferredByConversation.get(request.conversationId) ?? batch).push(request);
+    const blockedIds = new Set<string>();
+    const blockLaterRequests = ({ senderId, conversationId }: SendRequest): void => {
+      blockedIds.add(senderId).add(conversationId);
+    };
+    committingBatches.forEach(requests => requests.forEach(blockLaterRequests));
+    waiting = waiting.filter(request => {
+      if (batch.length === MAX_BATCH_SIZE) {
+        return true;
       }
-    }
-    return batch.length > 0 ? commit(batch) : null;
+      if (blockedIds.has(request.senderId) || blockedIds.has(request.conversationId)) {
+        blockLaterRequests(request);
+        return true;
+      }
+      (deferredByConversation.get(request.conversationId) ?? batch).push(request);
+      return false;
+    });
+    return batch;
   }
 
-  async function flushQueue(): Promise<void> {
-    if (isFlushing) {
-      return;
-    }
-    isFlushing = true;
-    await waitForImmediate();
-    for (let committing = commitNextBatch(); committing; committing = commitNextBatch()) {
-      for (const outcome of await committing) {
-        if (outcome.type === 'deferred') {
-          deferRequest(outcome.request);
-        } else {
-          changeCount(outcome.request, -1);
-          deliver(outcome);
-        }
+  async function processBatch(batch: SendRequest[]): Promise<void> {
+    committingBatches.add(batch);
+    for (const outcome of await commit(batch)) {
+      if (outcome.type === 'deferred') {
+        deferRequest(outcome.request);
+      } else {
+        changeCount(outcome.request, -1);
+        deliver(outcome);
       }
     }
-    isFlushing = false;
+    committingBatches.delete(batch);
+    scheduleFlush();
+  }
+
+  function flushQueue(): void {
+    scheduledFlush = undefined;
+    while (waiting.length > 0 && committingBatches.size < MAX_CONCURRENT_BATCH_COUNT) {
+      const batch = takeBatch();
+      if (batch.length === 0) {
+        return;
+      }
+      void processBatch(batch);
+    }
+  }
+
+  function scheduleFlush(): void {
+    scheduledFlush ??= setImmediate(flushQueue);
   }
 
   return {
@@ -103,7 +125,7 @@ export function createSendQueue({ commit, deliver }: SendQueueOptions): SendQueu
       }
       changeCount(request, 1);
       waiting.push(request);
-      void flushQueue();
+      scheduleFlush();
     },
     async drain() {
       while (queuedCount > 0) {
