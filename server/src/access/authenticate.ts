@@ -1,9 +1,11 @@
 import { hash } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@carnation/contract';
+import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
 import type { AccountContext, ServerContext } from '../core/context';
 import { ApiError } from '../core/errors';
-import { prepareQuery } from '../db/database';
+import type { Database } from '../db/database';
+import { prepareListQuery } from '../db/listQuery';
 import { accounts, members, sessions } from '../db/schema';
 import { isPremiumActive } from './premium';
 import { createViewerParams } from './viewer';
@@ -12,12 +14,14 @@ import type { AccountViewer, MemberViewer } from './viewer';
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** `lastUsedAt` and `lastActiveAt` are written at most this often. */
 const ACTIVITY_RESOLUTION_MS = 10 * MINUTE_MS;
+const MAX_LOOKUP_BATCH_SIZE = 200;
 
-const sessionQuery = prepareQuery('find_session', db =>
+const sessionQuery = prepareListQuery('find_sessions', db =>
   db
     .select({
       id: accounts.id,
       sessionId: sessions.id,
+      tokenHash: sessions.tokenHash,
       lastUsedAt: sessions.lastUsedAt,
       role: accounts.role,
       premiumUntil: accounts.premiumUntil,
@@ -37,10 +41,34 @@ const sessionQuery = prepareQuery('find_session', db =>
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))
     .leftJoin(members, eq(members.id, sessions.accountId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+    .where(
+      sql`${sessions.tokenHash} = any((select ${sql.placeholder('tokenHashes')}::text[])::text[])`,
+    ),
 );
 
 type SessionRow = Awaited<ReturnType<ReturnType<typeof sessionQuery>['execute']>>[number];
+
+type SessionLoader = DataLoader<string, SessionRow | undefined>;
+
+const loadersByDatabase = new WeakMap<Database, SessionLoader>();
+
+/** Requests of one turn of the event loop share a query, which starts after all of them arrived. */
+function createSessionLoader(db: Database): SessionLoader {
+  return new DataLoader(
+    async tokenHashes => {
+      const rows = await sessionQuery(db).execute({ tokenHashes });
+      const rowsByHash = new Map(rows.map(row => [row.tokenHash, row]));
+      return tokenHashes.map(tokenHash => rowsByHash.get(tokenHash));
+    },
+    { cache: false, maxBatchSize: MAX_LOOKUP_BATCH_SIZE, batchScheduleFn: setImmediate },
+  );
+}
+
+function findSession(db: Database, token: string): Promise<SessionRow | undefined> {
+  const loader = loadersByDatabase.get(db) ?? createSessionLoader(db);
+  loadersByDatabase.set(db, loader);
+  return loader.load(hashToken(token));
+}
 
 /** Tokens have 256 random bits, so an unkeyed hash suffices and sessions survive a new SECRET_KEY. */
 export function hashToken(token: string): string {
@@ -94,9 +122,7 @@ export async function authenticate(
   token: string | undefined,
 ): Promise<AccountContext> {
   const now = context.clock.now();
-  const [row] = token
-    ? await sessionQuery(context.db).execute({ tokenHash: hashToken(token) })
-    : [];
+  const row = token ? await findSession(context.db, token) : undefined;
   const idleMs = row ? now.getTime() - row.lastUsedAt.getTime() : Infinity;
   if (!row || idleMs >= SESSION_IDLE_TIMEOUT_MS) {
     throw new ApiError('unauthenticated', 'the Bearer token is missing, unknown or expired');

@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Endpoint, HttpMethod } from '@carnation/contract';
 import { Router } from 'express';
 import type { Request, Response } from 'express';
+import { z } from 'zod';
 import { requireAccess } from '../access/accountState';
 import { authenticate, parseBearerToken } from '../access/authenticate';
 import { createCapacity } from '../core/availability';
@@ -81,9 +82,11 @@ export function createContractRouter(context: ServerContext, routes: Route[]): R
     (first, second) => countPathParams(first) - countPathParams(second),
   )) {
     const { method, path } = route.endpoint;
+    let compiledEndpoint: Endpoint | undefined;
     router[method.toLowerCase() as Lowercase<HttpMethod>](path, async (request, response) => {
       const result = await runRoute(context, uploadCapacity, route, request, response);
-      await sendResult(route.endpoint, result, response);
+      compiledEndpoint ??= { ...route.endpoint, response: z.compile(route.endpoint.response) };
+      await sendResult(compiledEndpoint, result, response);
     });
   }
   return router;

@@ -35,6 +35,8 @@ async function authenticateSocket(context: ServerContext, socket: MemberSocket):
     (typeof auth.token === 'string' ? auth.token : undefined);
   // `fetchSockets` copies the handshake through Redis, so it must keep no token or IP address.
   Object.assign(socket.handshake, { headers: {}, auth: {}, address: '' });
+  // As Socket.IO's tuning guide advises, an open socket does not keep its upgrade request in memory.
+  Object.assign(socket.conn, { request: null });
   const { viewer } = await authenticate(context, token);
   requireAccess(viewer, 'notBanned');
   await context.rateLimiter.consume('reads', viewer.id);

@@ -15,7 +15,8 @@ import { isFollowing } from '../../access/memberVisibility';
 import { viewerId } from '../../access/viewer';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { prepareQuery } from '../../db/database';
-import type { Database } from '../../db/database';
+import { prepareListQuery } from '../../db/listQuery';
+import type { ListQuery } from '../../db/listQuery';
 import { createKeyset } from '../../db/paging';
 import { conversations, members, participants } from '../../db/schema';
 import { isAnyId } from '../../db/sqlFragments';
@@ -37,23 +38,21 @@ const conversationColumns = {
   reportableMessageId: sql<
     string | null
   >`case when ${conversationState} = 'unavailable' then ${lastReceivedMessageId} end`,
-  ...keyset.columns,
+  // Only a page reads it, and a listed conversation has a time.
+  cursorTime: participants.listedAt as typeof participants.listedAt & { _: { notNull: true } },
+  cursorId: participants.conversationId,
 };
 
 export interface ConversationRow extends SelectResultFields<typeof conversationColumns> {
   partner: MemberSummaryRow | null;
 }
 
-interface ConversationQuery {
-  execute(params: Record<string, unknown>): Promise<ConversationRow[]>;
-}
-
 function prepareConversationQuery(
   name: string,
   condition: SQL,
   order: SQL[] = [],
-): (db: Database) => ConversationQuery {
-  return prepareQuery(name, db =>
+): ListQuery<ConversationRow[]> {
+  return prepareListQuery(name, db =>
     db
       .select({ ...conversationColumns, partner: memberSummaryColumns })
       .from(participants)

@@ -28,11 +28,11 @@ export function toNearbyMember(
   row: NearbyMemberRow,
   origin: Coordinates,
 ): NearbyMember {
-  return {
-    ...toMemberSummary(context, row),
+  // In Node 20, adding properties after a spread takes several microseconds per row.
+  return Object.assign(toMemberSummary(context, row), {
     distanceKm: row.hasDistance ? Math.round(getDistanceKm(origin, row)) : null,
     cityId: row.currentCityId,
     cityName: getCity(row.currentCityId).name,
     isVisiting: row.currentCityId !== row.homeCityId,
-  };
+  });
 }

@@ -19,7 +19,8 @@ function castPlaceholder(name: string, type: string): SQL {
   return sql`${sql.placeholder(name)}::${sql.raw(type)}`;
 }
 
-const queryText = castPlaceholder('query', 'text');
+/** A subquery, like `origin` below: planning for each text costs a third of the lookup. */
+const queryText = sql`(select ${castPlaceholder('query', 'text')})`;
 const ngramLength = sql`least(length(${queryText}), ${sql.raw(String(MAX_NGRAM_LENGTH))})`;
 
 /** Each condition takes its value, if it has one, from the placeholder of the same name. */

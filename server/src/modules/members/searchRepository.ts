@@ -1,8 +1,8 @@
 import { EARTH_RADIUS_KM, MAX_PAGE_SIZE } from '@carnation/contract';
 import { sql } from 'drizzle-orm';
 import type { RequestContext, ServerContext } from '../../core/context';
-import { prepareQuery } from '../../db/database';
-import type { Database } from '../../db/database';
+import { prepareListQuery } from '../../db/listQuery';
+import type { ListQuery } from '../../db/listQuery';
 import { MAX_NGRAM_LENGTH, members, searchPoints } from '../../db/schema';
 import { nearbyMemberColumns } from './nearbyMember';
 import type { NearbyMemberRow } from './nearbyMember';
@@ -20,9 +20,7 @@ const CONDITION_NAMES = Object.keys(SEARCH_CONDITIONS) as ConditionName[];
 
 type Strategy = keyof typeof QUERY_BUILDERS;
 type SearchRow = NearbyMemberRow & { chord: number; isTruncated: boolean };
-type SearchQuery = (db: Database) => {
-  execute(params: Record<string, unknown>): Promise<SearchRow[]>;
-};
+type SearchQuery = ListQuery<SearchRow[]>;
 
 /** A condition applies when its value is truthy. */
 export type SearchCriteria = Partial<Record<ConditionName, string | string[] | boolean>> & {
@@ -38,7 +36,7 @@ function getSearchQuery(strategy: Strategy, conditionNames: ConditionName[]): Se
   const queryName = `search_members_${strategy}_${conditionKey}`;
   const query =
     queriesByName.get(queryName) ??
-    prepareQuery(queryName, db =>
+    prepareListQuery(queryName, db =>
       db
         .select({
           ...nearbyMemberColumns,

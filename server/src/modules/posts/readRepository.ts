@@ -8,6 +8,7 @@ import { canDeletePost } from '../../access/postRights';
 import { viewerId } from '../../access/viewer';
 import type { RequestContext } from '../../core/context';
 import { prepareQuery } from '../../db/database';
+import { prepareListQuery } from '../../db/listQuery';
 import { createKeyset } from '../../db/paging';
 import { events, groupMembers, groups, members, pages, postLikes, posts } from '../../db/schema';
 import { nestSql } from '../../db/sqlFragments';
@@ -60,7 +61,7 @@ const postColumns = {
 
 export type PostRow = SelectResultFields<typeof postColumns>;
 
-const postsByIdQuery = prepareQuery('find_posts_by_id', db =>
+const postsByIdQuery = prepareListQuery('find_posts_by_id', db =>
   db
     .select(postColumns)
     .from(posts)
