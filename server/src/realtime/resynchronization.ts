@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { PUBLISH_FAILED_EVENT } from '../core/redis';
 import type { RedisClients } from '../core/redis';
