@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { endpoints } from '@carnation/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { renderAvatar } from '../../../dev/seed/avatars';
 import { setUpTestServer } from '../../../dev/testing/setUpTestServer';
 
@@ -22,11 +22,11 @@ async function startOpenRequest(path, contentType) {
       Expect: '100-continue',
     },
   });
-  await once(
-    openRequest.on('error', () => {}),
-    'continue',
-  );
-  return openRequest;
+  onTestFinished(() => openRequest.destroy());
+  // The response can arrive in the same packet as "100 Continue", so its listener comes first.
+  const response = new Promise(resolve => openRequest.on('response', resolve).on('error', resolve));
+  await once(openRequest, 'continue');
+  return { response, destroy: () => openRequest.destroy() };
 }
 
 const getUploadStatus = async () => (await api.sendUpload(file)).status;
@@ -48,10 +48,7 @@ test('answers 503 past MAX_CONCURRENT_REQUESTS until a request is aborted', asyn
 
 test('answers 503 past UPLOAD_BUFFER_MB until the upload is aborted, and serves other requests', async () => {
   const openRequests = await Promise.all(
-    [1, 2].map(async () => {
-      const openRequest = await startOpenRequest('/uploads', MULTIPART_TYPE);
-      return { openRequest, response: new Promise(resolve => openRequest.on('response', resolve)) };
-    }),
+    [1, 2].map(() => startOpenRequest('/uploads', MULTIPART_TYPE)),
   );
   expect(await Promise.race(openRequests.map(({ response }) => response))).toHaveProperty(
     'statusCode',
@@ -59,13 +56,14 @@ test('answers 503 past UPLOAD_BUFFER_MB until the upload is aborted, and serves 
   );
   expect((await api.send(endpoints.getMe)).status).toBe(200);
 
-  openRequests.forEach(({ openRequest }) => openRequest.destroy());
+  openRequests.forEach(openRequest => openRequest.destroy());
   await expect.poll(getUploadStatus).toBe(201);
 });
 
 test('releases the buffer of an upload that is aborted during its authentication', async () => {
   const { pool } = server.context;
   const lockHolder = await pool.connect();
+  onTestFinished(() => lockHolder.release(true));
   await lockHolder.query('begin; lock table sessions');
   const otherRequest = await startOpenRequest('/auth/code', 'application/json');
   (await startOpenRequest('/uploads', MULTIPART_TYPE)).destroy();
@@ -73,7 +71,6 @@ test('releases the buffer of an upload that is aborted during its authentication
   await expect.poll(async () => (await api.fetch('/health')).status).toBe(200);
   otherRequest.destroy();
   await lockHolder.query('commit');
-  lockHolder.release();
 
   await expect.poll(getUploadStatus).toBe(201);
   expect(await getUploadStatus()).toBe(201);
