@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { PUBLISH_FAILED_EVENT } from '../core/redis';
 import type { RedisClients } from '../core/redis';
@@ -29,7 +28,7 @@ export function startResynchronization(
   { publisher, subscriber }: RedisClients,
 ): StopCallback {
   let hasUnpublishedEvents = false;
-  let debounceTimer: NodeJS.Timeout | undefined;
+  let debounceTimer: NodeJS.Timeout | number | undefined;
 
   function scheduleReconnections(): void {
     clearTimeout(debounceTimer);
