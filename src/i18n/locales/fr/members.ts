@@ -3,7 +3,7 @@ export const members = {
   searchPlaceholder: 'Chercher par nom',
   offline: 'Tu es hors ligne. La recherche demande une connexion.',
   age_one: '{{count}} an',
-  age_many: '{{count}} d’ans',
+  age_many: '{{count}} d’années',
   age_other: '{{count}} ans',
   nameAndAge: '{{name}}, {{age}}',
   distance: 'Env. {{distance}}',
