@@ -27,6 +27,8 @@ export function createPool(
   const pool = new pg.Pool({
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
+    // These stay open while idle: a new connection has to plan every statement again.
+    min: Math.floor(config.databasePoolSize / 2),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: config.databaseQueryTimeoutMs,
     keepAlive: true,

@@ -31,7 +31,7 @@ async function listNearestMembers(
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(row => toNearbyMember(context, row, origin)),
-    nextCursor: lastRow ? encryptCursor(context, { ...lastRow, origin }) : null,
+    nextCursor: lastRow ? encryptCursor(context, origin, lastRow) : null,
   };
 }
 

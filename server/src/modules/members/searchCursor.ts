@@ -24,7 +24,8 @@ function deriveKey({ config, viewer }: RequestContext): Buffer {
 
 export function encryptCursor(
   context: RequestContext,
-  { origin, chord, lat, lng, id }: SearchCursor,
+  origin: Coordinates,
+  { chord, lat, lng, id }: Omit<SearchCursor, 'origin'>,
 ): string {
   const cursor = { origin: { lat: origin.lat, lng: origin.lng }, chord, lat, lng, id };
   const cipher = createCipheriv(ALGORITHM, deriveKey(context), INITIAL_VALUE);

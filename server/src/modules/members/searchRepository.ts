@@ -78,8 +78,6 @@ export async function findNearestMembers(
       strategy,
       conditionNames,
     )(db).execute({
-      ...viewerParams,
-      ...criteria,
       originLat: cursor.origin.lat,
       originLng: cursor.origin.lng,
       cursorChord: cursor.chord,
@@ -89,6 +87,8 @@ export async function findNearestMembers(
       maxChord: getMaxChord(criteria.maxDistanceKm),
       candidateLimit,
       rowLimit,
+      ...viewerParams,
+      ...criteria,
     });
 
   if (conditionNames.length === 0) {

@@ -5,6 +5,7 @@ import { isPostVisible } from '../../access/contentVisibility';
 import { viewerId } from '../../access/viewer';
 import type { RequestContext } from '../../core/context';
 import { prepareQuery } from '../../db/database';
+import { mapPage } from '../../db/paging';
 import { follows, posts } from '../../db/schema';
 import { findVisiblePosts, postKeyset, rowLimit } from './readRepository';
 import type { PostRow } from './readRepository';
@@ -76,7 +77,7 @@ const visibleIdQuery = prepareQuery('find_feed_ids', db =>
  * Reads candidates from indexes alone and checks the visibility of only those. When too few
  * remain for a page, it reads again with the check inside the index scans.
  */
-export function findFeedPosts(
+export async function findFeedPosts(
   context: RequestContext,
   paging: PagingQuery,
 ): Promise<Paged<PostRow>> {
@@ -87,7 +88,7 @@ export function findFeedPosts(
       candidates.map(({ id }) => id),
     );
 
-  return postKeyset.readPage(paging, async keysetParams => {
+  const page = await postKeyset.readPage(paging, async keysetParams => {
     const params = { ...viewerParams, ...keysetParams };
     const candidateCount = params.rowLimit + EXTRA_CANDIDATE_COUNT;
     const candidates = await candidateIdQuery(db).execute({ ...params, rowLimit: candidateCount });
@@ -97,6 +98,7 @@ export function findFeedPosts(
         await visibleIdQuery(db).execute({ ...params, rowLimit: 2 * candidateCount }),
       );
     }
-    return rows.map(row => Object.assign(row, { cursorTime: row.createdAt, cursorId: row.id }));
+    return rows.map(row => ({ row, cursorTime: row.createdAt, cursorId: row.id }));
   });
+  return mapPage(page, ({ row }) => row);
 }
