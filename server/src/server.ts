@@ -9,6 +9,7 @@ import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { withTransaction } from './db/transaction';
 import { createHttpApp } from './http/httpApp';
+import { createMessageClasses } from './http/messageClasses';
 import { startJobRunner } from './jobs/jobRunner';
 import { startMetricsServer } from './metrics/metricsServer';
 import { serverModules } from './modules';
@@ -66,9 +67,10 @@ export async function startServer(
   const context = createServerContext(dependencies);
   await migrateDatabase(context, () => withTransaction(context, loadReferenceData));
 
+  const app = createHttpApp(context, serverModules, middleware);
   const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createHttpApp(context, serverModules, middleware),
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...createMessageClasses(app) },
+    app,
   );
   context.io.attach(httpServer);
   requireSocketSessions(context);

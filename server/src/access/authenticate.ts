@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@carnation/contract';
 import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
+import { extendContext } from '../core/context';
 import type { AccountContext, ServerContext } from '../core/context';
 import { ApiError } from '../core/errors';
 import type { Database } from '../db/database';
@@ -135,5 +136,5 @@ export async function authenticate(
     await context.db.update(accounts).set({ lastActiveAt: now }).where(eq(accounts.id, row.id));
   }
   const viewer = toViewer(row, now);
-  return { ...context, viewer, viewerParams: createViewerParams(viewer) };
+  return extendContext(context, { viewer, viewerParams: createViewerParams(viewer) });
 }

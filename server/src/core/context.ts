@@ -54,6 +54,14 @@ export interface RequestContext extends AccountContext {
   viewer: MemberViewer;
 }
 
+/** In Node 20, a spread with added properties gives each copy its own hidden class, which slows every read. */
+export function extendContext<Context extends ServerContext, Extension extends object>(
+  context: Context,
+  extension: Extension,
+): Context & Extension {
+  return Object.assign({}, context, extension);
+}
+
 export async function publishEvent<Name extends DomainEventName>(
   context: ServerContext,
   name: Name,

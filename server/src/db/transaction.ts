@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import { isUnavailableError } from '../core/availability';
+import { extendContext } from '../core/context';
 import type { ServerContext } from '../core/context';
 import { createDatabase, getDatabaseErrorCode } from './database';
 import type { Database } from './database';
@@ -63,7 +64,7 @@ export async function withTransaction<Context extends ServerContext, Result>(
     const commitCallbacks: CommitCallback[] = [];
     try {
       const result = await runPoolTransaction(context.pool, db =>
-        operation({ ...context, db, commitCallbacks }),
+        operation(extendContext(context, { db, commitCallbacks })),
       );
       await Promise.all(commitCallbacks.map(callback => runCommitCallback(context, callback)));
       return result;

@@ -19,8 +19,14 @@ export interface StoredPhoto {
 
 type SigningContext = Pick<ServerContext, 'config' | 'clock'>;
 
+interface CachedSignature {
+  secretKey: string;
+  expiresSeconds: number;
+  signature: string;
+}
+
 const SIGNATURE_PURPOSE = 'photo-url';
-const signatureCache = new LRUCache<string, string>({ max: 50_000 });
+const signatureCache = new LRUCache<string, CachedSignature>({ max: 50_000 });
 
 /** A selection of the upload with the id `uploadId`, for `toPhoto`. */
 export function selectPhoto(uploadId: SQLWrapper): SQL<StoredPhoto | null> {
@@ -34,6 +40,27 @@ function getSignedValue(id: string, isBlurred: boolean, expiresSeconds: number):
   return `${id}:${isBlurred}:${expiresSeconds}`;
 }
 
+function getSignature(
+  config: SigningContext['config'],
+  id: string,
+  isBlurred: boolean,
+  expiresSeconds: number,
+): string {
+  const { secretKey } = config;
+  const cacheKey = isBlurred ? `${id}:blurred` : id;
+  const cached = signatureCache.get(cacheKey);
+  if (cached?.expiresSeconds === expiresSeconds && cached.secretKey === secretKey) {
+    return cached.signature;
+  }
+  const signature = signValue(
+    config,
+    SIGNATURE_PURPOSE,
+    getSignedValue(id, isBlurred, expiresSeconds),
+  );
+  signatureCache.set(cacheKey, { secretKey, expiresSeconds, signature });
+  return signature;
+}
+
 /** URLs last 23 to 24 hours and are identical within an hour, so that HTTP caches work. */
 export function toPhoto(
   { config, clock }: SigningContext,
@@ -41,13 +68,7 @@ export function toPhoto(
   isBlurred = false,
 ): Photo {
   const expiresSeconds = (Math.floor(clock.now().getTime() / HOUR_MS) * HOUR_MS + DAY_MS) / 1000;
-  const signedValue = getSignedValue(id, isBlurred, expiresSeconds);
-  const cacheKey = config.secretKey + signedValue;
-  let signature = signatureCache.get(cacheKey);
-  if (!signature) {
-    signature = signValue(config, SIGNATURE_PURPOSE, signedValue);
-    signatureCache.set(cacheKey, signature);
-  }
+  const signature = getSignature(config, id, isBlurred, expiresSeconds);
   const getUrl = (variant: PhotoVariant): string =>
     `${config.publicUrl}/media/${id}/${isBlurred ? 'blurred' : variant}?expires=${expiresSeconds}&signature=${signature}`;
   return {
