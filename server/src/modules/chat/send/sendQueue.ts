@@ -30,7 +30,7 @@ export function createSendQueue({ commit, deliver }: SendQueueOptions): SendQueu
   const countsBySender = new Map<string, number>();
   let queuedCount = 0;
   const committingBatches = new Set<SendRequest[]>();
-  let scheduledFlush: NodeJS.Immediate | undefined;
+  let isFlushScheduled = false;
 
   function changeCount({ senderId }: SendRequest, change: 1 | -1): void {
     const senderCount = (countsBySender.get(senderId) ?? 0) + change;
@@ -102,7 +102,7 @@ export function createSendQueue({ commit, deliver }: SendQueueOptions): SendQueu
   }
 
   function flushQueue(): void {
-    scheduledFlush = undefined;
+    isFlushScheduled = false;
     while (waiting.length > 0 && committingBatches.size < MAX_CONCURRENT_BATCH_COUNT) {
       const batch = takeBatch();
       if (batch.length === 0) {
@@ -113,7 +113,10 @@ export function createSendQueue({ commit, deliver }: SendQueueOptions): SendQueu
   }
 
   function scheduleFlush(): void {
-    scheduledFlush ??= setImmediate(flushQueue);
+    if (!isFlushScheduled) {
+      isFlushScheduled = true;
+      setImmediate(flushQueue);
+    }
   }
 
   return {
