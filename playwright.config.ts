@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/support/findChromium';
+import { getLaunchOptions } from './e2e/support/findChromium';
 import './e2e/support/preloadServer';
 
 export default defineConfig({
@@ -16,10 +16,6 @@ export default defineConfig({
     actionTimeout: 20_000,
     locale: 'en-GB',
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      // The map needs WebGL, which a machine without a GPU renders in software.
-      args: ['--enable-unsafe-swiftshader'],
-    },
+    launchOptions: getLaunchOptions(),
   },
 });

@@ -22,6 +22,17 @@ function listFileVersions(relativePath: string): string[] {
     : [`${relativePath}:${stats.size}:${stats.mtimeMs}`];
 }
 
+export async function runWebExport(outputDirectory: string, flags: string[]) {
+  const exporter = spawnExpoCli(
+    ['export', '--platform', 'web', '--output-dir', outputDirectory, ...flags],
+    { stdio: ['ignore', 'ignore', 'inherit'] },
+  );
+  const [exitCode] = await once(exporter, 'exit');
+  if (exitCode !== 0) {
+    throw new Error(`expo export exited with code ${exitCode}`);
+  }
+}
+
 /** Playwright's global setup. Exports the browser entry unless no source file has changed. */
 export default async function exportWebApp() {
   const fingerprint = createHash('sha256')
@@ -30,13 +41,6 @@ export default async function exportWebApp() {
   if (existsSync(FINGERPRINT_FILE) && readFileSync(FINGERPRINT_FILE, 'utf8') === fingerprint) {
     return;
   }
-  const exporter = spawnExpoCli(
-    ['export', '--platform', 'web', '--no-minify', '--output-dir', WEB_OUTPUT_DIRECTORY],
-    { stdio: ['ignore', 'ignore', 'inherit'] },
-  );
-  const [exitCode] = await once(exporter, 'exit');
-  if (exitCode !== 0) {
-    throw new Error(`expo export exited with code ${exitCode}`);
-  }
+  await runWebExport(WEB_OUTPUT_DIRECTORY, ['--no-minify']);
   writeFileSync(FINGERPRINT_FILE, fingerprint);
 }

@@ -17,3 +17,8 @@ export function findChromium(): string {
   }
   return executablePath;
 }
+
+export function getLaunchOptions() {
+  // The map needs WebGL, which a machine without a GPU renders in software.
+  return { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] };
+}

@@ -1,20 +1,10 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import express from 'express';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { serveBasemap } from '../../dev/basemapMiddleware';
-import type { PreviewControls } from '../../dev/browser/services/previewControls';
 import { startTestServer, type TestServer } from '../../dev/testing/testServer';
-import { SESSION_MARKER_KEY, SESSION_TOKEN_KEY } from '../../src/services/storedSession';
 import { collectPageProblems } from './collectPageProblems';
 import { WEB_OUTPUT_DIRECTORY } from './exportWebApp';
+import { createPhoneContext, servePreview, type PhoneOptions } from './preview';
 
-/** Also takes any field of `PreviewControls`, such as `position` or `isLocationDenied`. */
-interface OpenAppOptions extends Partial<PreviewControls> {
-  theme?: 'light' | 'dark';
-  size?: { width: number; height: number };
-  locale?: string;
-  timeZone?: string;
+interface OpenAppOptions extends PhoneOptions {
   /** The path of a `carnation://` link to open at launch, such as `members/ID`. */
   link?: string;
 }
@@ -46,13 +36,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   previewUrl: [
     async ({ server }, provide) => {
-      const webServer = express()
-        .use(express.static(WEB_OUTPUT_DIRECTORY), serveBasemap)
-        .listen(0, '127.0.0.1');
-      await once(webServer, 'listening');
-      const { port } = webServer.address() as AddressInfo;
-      await provide(`http://127.0.0.1:${port}/?apiPort=${new URL(server.url).port}`);
-      webServer.close().closeAllConnections();
+      const preview = await servePreview(WEB_OUTPUT_DIRECTORY, server.url);
+      await provide(preview.url);
+      preview.close();
     },
     { scope: 'worker' },
   ],
@@ -61,35 +47,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     const contexts: BrowserContext[] = [];
     const problems: string[] = [];
 
-    await provide(async (member, options = {}) => {
-      const { theme, size, locale = 'en-GB', timeZone, link, ...controls } = options;
-      const context = await browser.newContext({
-        colorScheme: theme,
-        viewport: size ?? { width: 390, height: 844 },
-        locale,
-        timezoneId: timeZone,
-      });
+    await provide(async (member, { link, ...phoneOptions } = {}) => {
+      const context = await createPhoneContext(browser, member, phoneOptions);
       contexts.push(context);
       await collectPageProblems(context, problems);
-
-      const state = {
-        hasRequestedLocation: !!(controls.position ?? controls.isLocationDenied),
-        ...controls,
-      };
-      const storedValues: Record<string, string> = {
-        previewControls: JSON.stringify({ state, version: 0 }),
-        ...(member && {
-          [`secureStorage:${SESSION_TOKEN_KEY}`]: member.token,
-          [`storage:${SESSION_MARKER_KEY}`]: 'true',
-        }),
-      };
-      await context.addInitScript(values => {
-        // Only the first load is initialised: a reload must find what the app left behind.
-        if (location.protocol === 'http:' && sessionStorage.length === 0) {
-          Object.assign(sessionStorage, values);
-        }
-      }, storedValues);
-
       const page = await context.newPage();
       await page.goto(`${previewUrl}&app${link ? `&link=carnation://${link}` : ''}`);
       return page;
