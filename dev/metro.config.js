@@ -4,6 +4,7 @@ const { serveBasemap } = require('./basemapMiddleware');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts = releaseConfig.resolver.assetExts;
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 config.server.enhanceMiddleware = serveBundle => (request, response, next) =>
   serveBasemap(request, response, () => serveBundle(request, response, next));
 

@@ -29,8 +29,8 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar tabs={T
 export function MainTabs(): ReactElement | null {
   return TABS.length === 0 ? null : (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {TABS.map(({ name, getComponent }) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );

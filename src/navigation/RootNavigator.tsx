@@ -21,11 +21,11 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const shellRoutes: AreaRoutes = {
   screens: {
-    Welcome: { component: SignedOutScreen, states: ['signedOut'] },
-    SignInEmail: { component: SignInEmailScreen, states: ['signedOut'] },
-    SignInCode: { component: SignInCodeScreen, states: ['signedOut'] },
-    SignInPin: { component: SignInPinScreen, states: ['signedOut'] },
-    Tabs: { component: MainDrawer },
+    Welcome: { getComponent: () => SignedOutScreen, states: ['signedOut'] },
+    SignInEmail: { getComponent: () => SignInEmailScreen, states: ['signedOut'] },
+    SignInCode: { getComponent: () => SignInCodeScreen, states: ['signedOut'] },
+    SignInPin: { getComponent: () => SignInPinScreen, states: ['signedOut'] },
+    Tabs: { getComponent: () => MainDrawer },
   },
 };
 
@@ -58,8 +58,8 @@ export function RootNavigator(): ReactElement {
     >
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
-        {getAvailableScreens(me).map(([name, { component, options }]) => (
-          <Stack.Screen key={name} name={name} component={component} options={options} />
+        {getAvailableScreens(me).map(([name, { getComponent, options }]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
         ))}
       </Stack.Navigator>
       {initialRouteName === 'Tabs' && <ArrivalWarning />}

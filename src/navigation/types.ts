@@ -24,7 +24,8 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootSta
 export type AccountState = Me['status'] | 'signedOut';
 
 export interface ScreenDefinition<Name extends RouteName = RouteName> {
-  component: ComponentType<ScreenProps<Name>>;
+  /** Called when the route opens, so that the screen's modules are not evaluated at launch. */
+  getComponent: () => ComponentType<ScreenProps<Name>>;
   /** The account states in which the route exists. See `getDefaultStates`. */
   states?: readonly AccountState[];
   isModeratorOnly?: boolean;
@@ -32,7 +33,7 @@ export interface ScreenDefinition<Name extends RouteName = RouteName> {
 }
 
 export interface TabDefinition {
-  component: ComponentType;
+  getComponent: () => ComponentType;
   useBadgeCount?: () => number;
 }
 

@@ -12,8 +12,8 @@ export type ChallengeParamList = {
 
 export const challengeRoutes: AreaRoutes = {
   screens: {
-    Challenge: { component: ChallengeScreen },
-    ChallengeSchedule: { component: ChallengeScheduleScreen, isModeratorOnly: true },
-    ChallengeForm: { component: ChallengeFormScreen, isModeratorOnly: true },
+    Challenge: { getComponent: () => ChallengeScreen },
+    ChallengeSchedule: { getComponent: () => ChallengeScheduleScreen, isModeratorOnly: true },
+    ChallengeForm: { getComponent: () => ChallengeFormScreen, isModeratorOnly: true },
   },
 };

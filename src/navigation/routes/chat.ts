@@ -9,7 +9,7 @@ export type ChatParamList = {
 };
 
 export const chatRoutes: AreaRoutes = {
-  screens: { Conversation: { component: ConversationScreen } },
-  tabs: { Chats: { component: ChatsScreen, useBadgeCount: useUnreadMessageCount } },
+  screens: { Conversation: { getComponent: () => ConversationScreen } },
+  tabs: { Chats: { getComponent: () => ChatsScreen, useBadgeCount: useUnreadMessageCount } },
   sessionComponents: [{ component: ChatSession, states: ['approved'] }],
 };

@@ -16,10 +16,10 @@ export type EventsParamList = {
 
 export const eventsRoutes: AreaRoutes = {
   screens: {
-    Events: { component: EventsScreen },
-    EventDetail: { component: EventDetailScreen },
-    EventForm: { component: EventFormScreen },
-    EventAttendees: { component: AttendeesScreen },
-    EventInvite: { component: InviteScreen },
+    Events: { getComponent: () => EventsScreen },
+    EventDetail: { getComponent: () => EventDetailScreen },
+    EventForm: { getComponent: () => EventFormScreen },
+    EventAttendees: { getComponent: () => AttendeesScreen },
+    EventInvite: { getComponent: () => InviteScreen },
   },
 };

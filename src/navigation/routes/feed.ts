@@ -16,12 +16,15 @@ export type FeedParamList = {
 };
 
 export const feedRoutes: AreaRoutes = {
-  tabs: { Home: { component: HomeScreen } },
+  tabs: { Home: { getComponent: () => HomeScreen } },
   screens: {
-    PostDetail: { component: PostDetailScreen },
-    PostComposer: { component: PostComposerScreen, options: { animation: 'slide_from_bottom' } },
-    Stories: { component: StoriesScreen },
-    AdList: { component: AdListScreen, isModeratorOnly: true },
-    AdEditor: { component: AdEditorScreen, isModeratorOnly: true },
+    PostDetail: { getComponent: () => PostDetailScreen },
+    PostComposer: {
+      getComponent: () => PostComposerScreen,
+      options: { animation: 'slide_from_bottom' },
+    },
+    Stories: { getComponent: () => StoriesScreen },
+    AdList: { getComponent: () => AdListScreen, isModeratorOnly: true },
+    AdEditor: { getComponent: () => AdEditorScreen, isModeratorOnly: true },
   },
 };

@@ -16,10 +16,10 @@ export type GroupsParamList = {
 
 export const groupsRoutes: AreaRoutes = {
   screens: {
-    Groups: { component: GroupsScreen },
-    GroupDetail: { component: GroupDetailScreen },
-    GroupForm: { component: GroupFormScreen },
-    GroupMembers: { component: GroupMembersScreen },
-    GroupRemovals: { component: GroupRemovalsScreen },
+    Groups: { getComponent: () => GroupsScreen },
+    GroupDetail: { getComponent: () => GroupDetailScreen },
+    GroupForm: { getComponent: () => GroupFormScreen },
+    GroupMembers: { getComponent: () => GroupMembersScreen },
+    GroupRemovals: { getComponent: () => GroupRemovalsScreen },
   },
 };

@@ -5,5 +5,5 @@ export type MapParamList = Record<never, never>;
 
 export const mapRoutes: AreaRoutes = {
   screens: {},
-  tabs: { Map: { component: MapScreen } },
+  tabs: { Map: { getComponent: () => MapScreen } },
 };

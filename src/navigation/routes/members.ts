@@ -15,10 +15,10 @@ export type MembersParamList = {
 
 export const membersRoutes: AreaRoutes = {
   screens: {
-    MemberProfile: { component: MemberProfileScreen },
-    FollowList: { component: FollowListScreen },
-    Visitors: { component: VisitorsScreen },
-    BlockedMembers: { component: BlockedMembersScreen },
+    MemberProfile: { getComponent: () => MemberProfileScreen },
+    FollowList: { getComponent: () => FollowListScreen },
+    Visitors: { getComponent: () => VisitorsScreen },
+    BlockedMembers: { getComponent: () => BlockedMembersScreen },
   },
-  tabs: { Members: { component: MembersScreen } },
+  tabs: { Members: { getComponent: () => MembersScreen } },
 };

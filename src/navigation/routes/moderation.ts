@@ -22,13 +22,13 @@ export type ModerationParamList = {
 
 export const moderationRoutes: AreaRoutes = {
   screens: {
-    Moderation: { component: ModerationScreen, isModeratorOnly: true },
-    ModerationQueue: { component: ModerationQueueScreen, isModeratorOnly: true },
-    MemberLookUp: { component: MemberLookUpScreen, isModeratorOnly: true },
-    MemberHistory: { component: MemberHistoryScreen, isModeratorOnly: true },
-    PageVerification: { component: PageVerificationScreen, isModeratorOnly: true },
-    AuditLog: { component: AuditLogScreen, isModeratorOnly: true },
-    ReportCase: { component: ReportCaseScreen, isModeratorOnly: true },
-    Banned: { component: BannedScreen },
+    Moderation: { getComponent: () => ModerationScreen, isModeratorOnly: true },
+    ModerationQueue: { getComponent: () => ModerationQueueScreen, isModeratorOnly: true },
+    MemberLookUp: { getComponent: () => MemberLookUpScreen, isModeratorOnly: true },
+    MemberHistory: { getComponent: () => MemberHistoryScreen, isModeratorOnly: true },
+    PageVerification: { getComponent: () => PageVerificationScreen, isModeratorOnly: true },
+    AuditLog: { getComponent: () => AuditLogScreen, isModeratorOnly: true },
+    ReportCase: { getComponent: () => ReportCaseScreen, isModeratorOnly: true },
+    Banned: { getComponent: () => BannedScreen },
   },
 };

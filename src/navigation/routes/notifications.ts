@@ -11,8 +11,8 @@ export type NotificationsParamList = {
 
 export const notificationsRoutes: AreaRoutes = {
   screens: {
-    Notifications: { component: NotificationsScreen },
-    NotificationSettings: { component: NotificationSettingsScreen },
+    Notifications: { getComponent: () => NotificationsScreen },
+    NotificationSettings: { getComponent: () => NotificationSettingsScreen },
   },
   sessionComponents: [{ component: NotificationSession, states: ['rejected', ...BROWSING_STATES] }],
 };

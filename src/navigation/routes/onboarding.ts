@@ -12,13 +12,13 @@ export type OnboardingParamList = {
 
 export const onboardingRoutes: AreaRoutes = {
   screens: {
-    Onboarding: { component: OnboardingScreen },
+    Onboarding: { getComponent: () => OnboardingScreen },
     PendingReview: {
-      component: PendingReviewScreen,
+      getComponent: () => PendingReviewScreen,
       states: ['pending'],
       options: { animation: 'none' },
     },
-    Rejected: { component: RejectedScreen },
+    Rejected: { getComponent: () => RejectedScreen },
   },
   sessionComponents: [
     { component: ReviewStatusObserver, states: ['new', 'pending', 'rejected', 'approved'] },

@@ -12,8 +12,8 @@ export type PagesParamList = {
 
 export const pagesRoutes: AreaRoutes = {
   screens: {
-    Pages: { component: PagesScreen },
-    PageDetail: { component: PageDetailScreen },
-    PageForm: { component: PageFormScreen },
+    Pages: { getComponent: () => PagesScreen },
+    PageDetail: { getComponent: () => PageDetailScreen },
+    PageForm: { getComponent: () => PageFormScreen },
   },
 };

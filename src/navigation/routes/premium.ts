@@ -7,6 +7,6 @@ export type PremiumParamList = {
 };
 
 export const premiumRoutes: AreaRoutes = {
-  screens: { Premium: { component: PremiumScreen } },
+  screens: { Premium: { getComponent: () => PremiumScreen } },
   sessionComponents: [{ component: PremiumSession }],
 };

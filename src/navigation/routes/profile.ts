@@ -8,7 +8,7 @@ export type ProfileParamList = {
 };
 
 export const profileRoutes: AreaRoutes = {
-  screens: { EditProfile: { component: EditProfileScreen } },
-  tabs: { Profile: { component: MyProfileScreen } },
+  screens: { EditProfile: { getComponent: () => EditProfileScreen } },
+  tabs: { Profile: { getComponent: () => MyProfileScreen } },
   sessionComponents: [{ component: LocationReporter, states: ['pending', 'rejected', 'approved'] }],
 };

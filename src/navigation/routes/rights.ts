@@ -18,11 +18,11 @@ export type RightsParamList = {
 
 export const rightsRoutes: AreaRoutes = {
   screens: {
-    Rights: { component: RightsScreen },
-    Article: { component: ArticleScreen, states: getDefaultStates('Rights') },
-    RightsCountries: { component: RightsCountriesScreen, isModeratorOnly: true },
-    RightsForm: { component: RightsFormScreen, isModeratorOnly: true },
-    Articles: { component: ArticlesScreen, isModeratorOnly: true },
-    ArticleForm: { component: ArticleFormScreen, isModeratorOnly: true },
+    Rights: { getComponent: () => RightsScreen },
+    Article: { getComponent: () => ArticleScreen, states: getDefaultStates('Rights') },
+    RightsCountries: { getComponent: () => RightsCountriesScreen, isModeratorOnly: true },
+    RightsForm: { getComponent: () => RightsFormScreen, isModeratorOnly: true },
+    Articles: { getComponent: () => ArticlesScreen, isModeratorOnly: true },
+    ArticleForm: { getComponent: () => ArticleFormScreen, isModeratorOnly: true },
   },
 };

@@ -22,13 +22,13 @@ export type SafetyParamList = {
 
 export const safetyRoutes: AreaRoutes = {
   screens: {
-    PrivacySettings: { component: PrivacySettingsScreen },
-    PhoneProtection: { component: PhoneProtectionScreen },
-    PinSetup: { component: PinSetupScreen },
-    DuressPin: { component: DuressPinScreen },
-    AppIcon: { component: AppIconScreen },
-    Devices: { component: DevicesScreen },
-    ChangeEmail: { component: ChangeEmailScreen },
+    PrivacySettings: { getComponent: () => PrivacySettingsScreen },
+    PhoneProtection: { getComponent: () => PhoneProtectionScreen },
+    PinSetup: { getComponent: () => PinSetupScreen },
+    DuressPin: { getComponent: () => DuressPinScreen },
+    AppIcon: { getComponent: () => AppIconScreen },
+    Devices: { getComponent: () => DevicesScreen },
+    ChangeEmail: { getComponent: () => ChangeEmailScreen },
   },
   sessionComponents: [{ component: AppSwitcherProtection, states: SIGNED_IN_STATES }],
 };

@@ -24,14 +24,14 @@ export type SettingsParamList = {
 
 export const settingsRoutes: AreaRoutes = {
   screens: {
-    Settings: { component: SettingsScreen },
-    Feedback: { component: FeedbackScreen },
-    LegalDocument: { component: LegalDocumentScreen },
-    Licenses: { component: LicensesScreen },
-    DataExport: { component: DataExportScreen, states: SIGNED_IN_STATES },
-    DeleteAccount: { component: DeleteAccountScreen, states: SIGNED_IN_STATES },
-    FeedbackInbox: { component: FeedbackInboxScreen, isModeratorOnly: true },
-    Usage: { component: UsageScreen, isModeratorOnly: true },
+    Settings: { getComponent: () => SettingsScreen },
+    Feedback: { getComponent: () => FeedbackScreen },
+    LegalDocument: { getComponent: () => LegalDocumentScreen },
+    Licenses: { getComponent: () => LicensesScreen },
+    DataExport: { getComponent: () => DataExportScreen, states: SIGNED_IN_STATES },
+    DeleteAccount: { getComponent: () => DeleteAccountScreen, states: SIGNED_IN_STATES },
+    FeedbackInbox: { getComponent: () => FeedbackInboxScreen, isModeratorOnly: true },
+    Usage: { getComponent: () => UsageScreen, isModeratorOnly: true },
   },
   sessionComponents: [{ component: LanguageSynchronizer }],
 };
