@@ -15,6 +15,7 @@ import { CrashBoundary } from '@/screens/crash/CrashBoundary';
 import { AppLockGate, FirstUnlockGate } from '@/screens/safety/AppLockGate';
 import type { AppServices } from '@/services/appServices';
 import { ServicesProvider } from '@/services/ServicesContext';
+import { ThemeProvider } from '@/theme';
 
 interface AppProps {
   services: AppServices;
@@ -30,19 +31,21 @@ export default function App({ services }: AppProps): ReactElement {
           <I18nextProvider i18n={i18n}>
             <ServicesProvider services={services}>
               <QueryClientProvider client={queryClient}>
-                <AppLockGate>
-                  {/* The inner boundary keeps the session mounted, so that it can offer feedback. */}
-                  <CrashBoundary>
-                    <AccountProvider>
-                      <CrashBoundary>
-                        <FirstUnlockGate>
-                          <RootNavigator />
-                        </FirstUnlockGate>
-                      </CrashBoundary>
-                      <OverlayHost />
-                    </AccountProvider>
-                  </CrashBoundary>
-                </AppLockGate>
+                <ThemeProvider>
+                  <AppLockGate>
+                    {/* The inner boundary keeps the session mounted, so that it can offer feedback. */}
+                    <CrashBoundary>
+                      <AccountProvider>
+                        <CrashBoundary>
+                          <FirstUnlockGate>
+                            <RootNavigator />
+                          </FirstUnlockGate>
+                        </CrashBoundary>
+                        <OverlayHost />
+                      </AccountProvider>
+                    </CrashBoundary>
+                  </AppLockGate>
+                </ThemeProvider>
               </QueryClientProvider>
             </ServicesProvider>
           </I18nextProvider>
