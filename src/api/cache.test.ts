@@ -7,6 +7,7 @@ import { openRoute } from '@/navigation/navigationRef';
 import { ApiError } from '@/utils/apiError';
 import { boundPersistedCache, MAX_PERSISTED_LENGTH } from './boundPersistedCache';
 import { patchEntity, removeEntity } from './cache';
+import { invalidateLocationQueries } from './location';
 import { queryClient } from './queryClient';
 import { getQueryKey } from './queryKeys';
 
@@ -106,4 +107,23 @@ test('the persisted cache keeps the account, two pages of a list and the newest 
   expect(restoredClient.getQueryData(listKey)).toEqual(createPages([['a'], ['b']]));
   expect(restoredClient.getQueryData([19])).toBeDefined();
   expect(restoredClient.getQueryData([0])).toBeUndefined();
+});
+
+test.each([
+  [{}, false],
+  [{ deviceCity: null }, true],
+  [{ deviceCountryCode: 'CA' }, true],
+  [{ isProtected: true }, true],
+])('a location report that changes %j invalidates the feed: %s', async (changes, isExpected) => {
+  const me = { deviceCity: { id: 'chicago' }, deviceCountryCode: 'US', isProtected: false };
+  const isInvalidated = endpoint => queryClient.getQueryState(getQueryKey(endpoint)).isInvalidated;
+  queryClient.setQueryData(getQueryKey(endpoints.getMe), me);
+  queryClient.setQueryData(getQueryKey(endpoints.getFeed), []);
+  queryClient.setQueryData(getQueryKey(endpoints.searchMembers), []);
+
+  await invalidateLocationQueries({ ...me, ...changes });
+
+  expect(isInvalidated(endpoints.searchMembers)).toBe(true);
+  expect(isInvalidated(endpoints.getFeed)).toBe(isExpected);
+  expect(isInvalidated(endpoints.getMe)).toBe(isExpected);
 });

@@ -1,8 +1,8 @@
 import { endpoints, snapToGrid } from '@carnation/contract';
 import { useCallback, useRef } from 'react';
 import { callEndpoint } from '@/api/client';
+import { invalidateLocationQueries } from '@/api/location';
 import { useMe } from '@/api/me';
-import { queryClient } from '@/api/queryClient';
 import { useDeviceLocation } from '@/hooks/useDeviceLocation';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -30,14 +30,13 @@ export function LocationReporter(): null {
       if (cellKey === reportedCellKey.current || token !== useSession.getState().token) {
         return;
       }
-      await callEndpoint(endpoints.setLocation, cell);
+      const me = await callEndpoint(endpoints.setLocation, cell);
       reportedCellKey.current = cellKey;
+      await invalidateLocationQueries(me);
     } else {
       reportedCellKey.current = null;
-      await callEndpoint(endpoints.clearLocation, {});
+      await invalidateLocationQueries(await callEndpoint(endpoints.clearLocation, {}));
     }
-    // The account, the distances and the lists of the current city all depend on the cell.
-    await queryClient.invalidateQueries();
   }, [isGranted, location]);
 
   useForegroundEffect(
