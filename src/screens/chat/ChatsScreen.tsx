@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useFormat } from '@/hooks/useFormat';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ChatClient } from '@/services/chat/chatClient';
@@ -28,6 +29,7 @@ export function ChatsScreen(): ReactElement {
 function ConversationList({ client }: { client: ChatClient }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { formatRelativeTime } = useFormat();
   // Regaining focus renders the list again, which also picks up changed drafts.
   const conversations = useConversationList({ isPolled: useIsFocused() });
   return (
@@ -39,6 +41,7 @@ function ConversationList({ client }: { client: ChatClient }): ReactElement {
           client={client}
           conversation={conversation}
           draft={client.getDraft(conversation.id)}
+          timeLabel={conversation.lastMessageAt && formatRelativeTime(conversation.lastMessageAt)}
         />
       )}
       empty={

@@ -1,5 +1,5 @@
 import type { Conversation } from '@carnation/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,7 +7,6 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { CountBadge } from '@/components/CountBadge';
 import { ListRow } from '@/components/ListRow';
-import { useFormat } from '@/hooks/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ChatClient } from '@/services/chat/chatClient';
 import { createStyles } from '@/theme';
@@ -17,18 +16,20 @@ interface ConversationRowProps {
   client: ChatClient;
   conversation: Conversation;
   draft: string;
+  /** Passed in, because it changes with the clock and the row is memoised. */
+  timeLabel: string | null;
 }
 
-export function ConversationRow({
+function ConversationRowContent({
   client,
   conversation,
   draft,
+  timeLabel,
 }: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatRelativeTime } = useFormat();
-  const { id, partner, unreadCount, lastMessageAt } = conversation;
+  const { id, partner, unreadCount } = conversation;
   const entry = useStore(client.store, ({ outbox }) =>
     outbox.filter(({ conversationId }) => conversationId === id).at(-1),
   );
@@ -47,12 +48,12 @@ export function ConversationRow({
       leading={<Avatar photo={partner?.photo} isOnline={partner?.isOnline} />}
       trailing={
         <View style={styles.trailing}>
-          {lastMessageAt !== null && (
+          {timeLabel !== null && (
             <AppText
               variant={isUnread ? 'captionStrong' : 'caption'}
               tone={isUnread ? 'primary' : 'secondary'}
             >
-              {formatRelativeTime(lastMessageAt)}
+              {timeLabel}
             </AppText>
           )}
           <CountBadge count={unreadCount} />
@@ -62,6 +63,8 @@ export function ConversationRow({
     />
   );
 }
+
+export const ConversationRow = memo(ConversationRowContent);
 
 const useStyles = createStyles(({ spacing }) => ({
   trailing: {
