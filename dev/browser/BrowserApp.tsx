@@ -11,6 +11,7 @@ import App from '../../App';
 import { BrowserLayoutDirection } from './BrowserLayoutDirection';
 import { browserServices } from './browserServices';
 import { launchParameters } from './launchParameters';
+import './coveredScreens.css';
 
 /** The native projects link these files at build time. */
 const FONT_SOURCES = {
