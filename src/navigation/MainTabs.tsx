@@ -5,7 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { AREAS } from './routes';
 import { TabBar, type Tab } from './TabBar';
 import type { TabName, TabParamList } from './types';
@@ -26,9 +26,22 @@ const TABS: Tab[] = TAB_ICONS.flatMap(([name, icon]) =>
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar tabs={TABS} {...props} />;
 
+/** Mounts a tab after the tab bar has been painted, so that the first tap on it answers at once. */
+function DeferredMount({ children }: { children: ReactElement }): ReactElement | null {
+  return useDeferredValue(true, false) ? children : null;
+}
+
+const renderScreenLayout = ({ children }: { children: ReactElement }): ReactElement => (
+  <DeferredMount>{children}</DeferredMount>
+);
+
 export function MainTabs(): ReactElement | null {
   return TABS.length === 0 ? null : (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
       {TABS.map(({ name, getComponent }) => (
         <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
