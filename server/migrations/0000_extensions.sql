@@ -1,4 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE EXTENSION IF NOT EXISTS cube;--> statement-breakpoint
 -- Every substring of min_length to max_length characters. Unlike pg_trgm, it covers queries of one
 -- and two characters, emoji, and every script in any database locale.

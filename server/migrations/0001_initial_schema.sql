@@ -658,7 +658,7 @@ CREATE INDEX "groups_owner_index" ON "groups" USING btree ("owner_id");--> state
 CREATE INDEX "groups_city_index" ON "groups" USING btree ("city_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "groups_category_index" ON "groups" USING btree ("category","created_at","id");--> statement-breakpoint
 CREATE INDEX "groups_newest_index" ON "groups" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "groups_name_index" ON "groups" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "groups_name_index" ON "groups" USING gin ((list_ngrams(search_name, 1, 3) collate "C")) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "members_review_queue_index" ON "members" USING btree ("status_changed_at","id") WHERE "members"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "members_search_point_index" ON "members" USING btree ("search_lat","search_lng","id");--> statement-breakpoint
 CREATE INDEX "members_search_name_index" ON "members" USING gin ((list_ngrams(search_name, 1, 3) collate "C")) WITH (fastupdate=false);--> statement-breakpoint
@@ -683,14 +683,15 @@ CREATE INDEX "pages_owner_index" ON "pages" USING btree ("owner_id");--> stateme
 CREATE INDEX "pages_city_index" ON "pages" USING btree ("city_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "pages_type_index" ON "pages" USING btree ("type","created_at","id");--> statement-breakpoint
 CREATE INDEX "pages_newest_index" ON "pages" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "pages_name_index" ON "pages" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "pages_name_index" ON "pages" USING gin ((list_ngrams(search_name, 1, 3) collate "C")) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "comments_post_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "post_likes_member_index" ON "post_likes" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id","id");--> statement-breakpoint
+CREATE INDEX "post_likes_member_index" ON "post_likes" USING btree ("member_id","post_id");--> statement-breakpoint
 CREATE INDEX "posts_scope_index" ON "posts" USING btree ("scope_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_profile_index" ON "posts" USING btree ("profile_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_city_index" ON "posts" USING btree ("city_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_map_index" ON "posts" USING btree ("city_id","created_at") WHERE "posts"."lat" is not null;--> statement-breakpoint
 CREATE INDEX "posts_newest_index" ON "posts" USING btree ("created_at","id","scope_id","profile_id","author_id");--> statement-breakpoint
 CREATE INDEX "posts_group_index" ON "posts" USING btree ("group_id") WHERE "posts"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "posts_page_index" ON "posts" USING btree ("page_id") WHERE "posts"."page_id" is not null;--> statement-breakpoint
@@ -719,7 +720,7 @@ CREATE INDEX "report_evidence_photo_index" ON "report_evidence" USING btree ("ph
 CREATE INDEX "reports_case_index" ON "reports" USING btree ("case_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id","subject_id");--> statement-breakpoint
 CREATE INDEX "reports_open_subject_index" ON "reports" USING btree ("subject_id") WHERE "reports"."state" = 'open';--> statement-breakpoint
-CREATE INDEX "challenge_entries_challenge_index" ON "challenge_entries" USING btree ("challenge_id");--> statement-breakpoint
+CREATE INDEX "challenge_entries_challenge_index" ON "challenge_entries" USING btree ("challenge_id","created_at");--> statement-breakpoint
 CREATE INDEX "score_buckets_board_index" ON "score_buckets" USING btree ("board","points","id");--> statement-breakpoint
 CREATE INDEX "scores_rank_index" ON "scores" USING btree ("board","negated_points","sequence");--> statement-breakpoint
 CREATE INDEX "scores_bucket_index" ON "scores" USING btree ("bucket_id","sequence");--> statement-breakpoint

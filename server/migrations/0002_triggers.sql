@@ -102,4 +102,7 @@ END $$;
 CREATE TRIGGER derive_member_avatar AFTER INSERT OR UPDATE OR DELETE ON profile_photos
 FOR EACH ROW EXECUTE FUNCTION derive_member_avatar();
 --> statement-breakpoint
-CALL create_counter('score_buckets', 'score_count', 'scores', 'bucket_id');
+CALL create_counter('score_buckets', 'score_count', 'scores', 'bucket_id');--> statement-breakpoint
+
+-- Free space in each page lets a counter update skip the table's indexes (a heap-only tuple update).
+ALTER TABLE members SET (fillfactor = 90);

@@ -62,6 +62,8 @@ interface MutationOptions<E extends Endpoint> {
   onSuccess?(response: EndpointResponse<E>, input: EndpointInput<E>): unknown;
   /** The screen renders `error` itself, so no notice is shown. */
   isErrorShownInline?: boolean;
+  /** Replaces the default timeout of the request. */
+  timeoutMs?: number;
 }
 
 function isPersistedByDefault({ access, path }: Endpoint, input: object): boolean {
@@ -123,7 +125,8 @@ export function useEndpointMutation<E extends Endpoint>(
     meta: { isErrorShownInline },
     // Serialises toggles, so that a quick PUT and DELETE reach the server in the order tapped.
     scope: updateOptimistically && { id: endpoint.path },
-    mutationFn: (input: EndpointInput<E>) => callEndpoint(endpoint, input),
+    mutationFn: (input: EndpointInput<E>) =>
+      callEndpoint(endpoint, input, { timeout: options.timeoutMs }),
     onMutate: input => updateOptimistically?.(input),
     onError: (_error, _input, rollback) => rollback?.(),
     onSuccess: async (response, input) => {

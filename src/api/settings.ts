@@ -26,9 +26,13 @@ export function useOperator(): ApiQuery<'getOperator'> {
   return useEndpointQuery(endpoints.getOperator, {});
 }
 
+/** The deletion of an account with a very large following takes longer than other requests. */
+const DELETION_TIMEOUT_MS = 120_000;
+
 export function useDeleteAccount(): ApiMutation<'deleteAccount'> {
   const services = useServices();
   return useEndpointMutation(endpoints.deleteAccount, {
+    timeoutMs: DELETION_TIMEOUT_MS,
     async onSuccess() {
       await signOut(services);
       showNotice(i18n.t('settings.deletion.deleted'));

@@ -146,7 +146,7 @@ export const chatEndpoints = {
     response: z.object({ items: z.array(conversationSchema) }),
   }),
   getUnreadMessageCount: defineEndpoint({
-    summary: 'Count the unread messages of all conversations',
+    summary: 'Count the unread messages of up to 100 conversations',
     method: 'GET',
     path: '/me/unread-messages',
     access: 'approved',

@@ -46,7 +46,7 @@ export const challengeEntries = pgTable(
   },
   table => [
     primaryKey({ columns: [table.memberId, table.date] }),
-    index('challenge_entries_challenge_index').on(table.challengeId),
+    index('challenge_entries_challenge_index').on(table.challengeId, table.createdAt),
   ],
 );
 

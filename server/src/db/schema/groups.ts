@@ -1,4 +1,5 @@
 import { GROUP_CATEGORIES } from '@carnation/contract';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -14,6 +15,7 @@ import { createIdColumn, createTimeColumn } from '../columns';
 import { createMemberColumn } from '../references';
 import { cities } from './cities';
 import { members } from './members';
+import { selectNameNgrams } from './search';
 
 export const groupCategoryEnum = pgEnum('group_category', GROUP_CATEGORIES);
 
@@ -40,7 +42,9 @@ export const groups = pgTable(
     index('groups_city_index').on(table.cityId, table.createdAt, table.id),
     index('groups_category_index').on(table.category, table.createdAt, table.id),
     index('groups_newest_index').on(table.createdAt, table.id),
-    index('groups_name_index').using('gin', table.searchName.op('gin_trgm_ops')),
+    index('groups_name_index')
+      .using('gin', selectNameNgrams(sql`search_name`))
+      .with({ fastupdate: false }),
   ],
 );
 

@@ -1,8 +1,10 @@
 import { PAGE_TYPES } from '@carnation/contract';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimeColumn } from '../columns';
 import { createMemberColumn } from '../references';
 import { cities } from './cities';
+import { selectNameNgrams } from './search';
 
 export const pageTypeEnum = pgEnum('page_type', PAGE_TYPES);
 
@@ -28,6 +30,8 @@ export const pages = pgTable(
     index('pages_city_index').on(table.cityId, table.createdAt, table.id),
     index('pages_type_index').on(table.type, table.createdAt, table.id),
     index('pages_newest_index').on(table.createdAt, table.id),
-    index('pages_name_index').using('gin', table.searchName.op('gin_trgm_ops')),
+    index('pages_name_index')
+      .using('gin', selectNameNgrams(sql`search_name`))
+      .with({ fastupdate: false }),
   ],
 );

@@ -67,6 +67,9 @@ export const posts = pgTable(
     index('posts_author_index').on(table.authorId, table.createdAt, table.id),
     index('posts_profile_index').on(table.profileId, table.createdAt, table.id),
     index('posts_city_index').on(table.cityId, table.createdAt, table.id),
+    index('posts_map_index')
+      .on(table.cityId, table.createdAt)
+      .where(sql`${table.lat} is not null`),
     // The last three columns make the scan of the newest posts index-only.
     index('posts_newest_index').on(
       table.createdAt,
@@ -100,7 +103,7 @@ export const postLikes = pgTable(
   },
   table => [
     primaryKey({ columns: [table.postId, table.memberId] }),
-    index('post_likes_member_index').on(table.memberId),
+    index('post_likes_member_index').on(table.memberId, table.postId),
   ],
 );
 
@@ -118,6 +121,6 @@ export const comments = pgTable(
   },
   table => [
     index('comments_post_index').on(table.postId, table.createdAt, table.id),
-    index('comments_author_index').on(table.authorId),
+    index('comments_author_index').on(table.authorId, table.id),
   ],
 );

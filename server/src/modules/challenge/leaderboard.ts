@@ -3,6 +3,7 @@ import type { Input, Output } from '@carnation/contract';
 import { z } from 'zod';
 import { toMemberSummary } from '../../access/memberSummary';
 import type { RequestContext } from '../../core/context';
+import { withIndexOrder } from '../../db/indexOrder';
 import { createPage, decodeCursor, mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
 import type { Job } from '../../jobs/job';
@@ -25,11 +26,10 @@ export async function getLeaderboard(
   { period, cursor, limit }: Input<'getLeaderboard'>,
 ): Promise<Output<'getLeaderboard'>> {
   const board = period === 'daily' ? getChallengeDate(context.clock.now()) : ALL_TIME_BOARD;
-  const rows = await findRankedMembers(
-    context,
-    board,
-    cursor ? decodeCursor(cursor, cursorSchema) : undefined,
-    limit + 1,
+  const after = cursor ? decodeCursor(cursor, cursorSchema) : undefined;
+  // The planner does not pass the limit into the subquery that numbers the scores.
+  const rows = await withIndexOrder(context, transaction =>
+    findRankedMembers(transaction, board, after, limit + 1),
   );
   const page = createPage(rows, limit, ({ rank, points, sequence }) => ({
     rank,

@@ -9,8 +9,10 @@ export type EntryRow = typeof challengeEntries.$inferSelect;
 
 const CHALLENGE_LOCK_KEY = 2_276_285;
 
+/** The order rules out a table scan, which reads every row for a challenge without entries. */
 const hasEntries = nestSql(sql<boolean>`coalesce((select true from ${challengeEntries}
-  where ${challengeEntries.challengeId} = ${challenges.id} limit 1), false)`);
+  where ${challengeEntries.challengeId} = ${challenges.id}
+  order by ${challengeEntries.createdAt} limit 1), false)`);
 
 /** Serialises entries and schedule changes until the transaction ends, which fixes the order of ties. */
 export async function lockChallenges({ db }: ServerContext): Promise<void> {

@@ -70,16 +70,24 @@ const byIdQuery = prepareConversationQuery(
   sql`${participants.conversationId} = any(${sql.placeholder('ids')}::uuid[])`,
 );
 
-const unreadCountQuery = prepareQuery('count_unread_messages', db =>
-  db
-    .select({ unreadCount: sql<number>`coalesce(sum(${participants.unreadCount}), 0)::int` })
+/** The badge shows at most "99+", which this many unread conversations always exceed. */
+const MAX_COUNTED_CONVERSATION_COUNT = 100;
+
+const unreadCountQuery = prepareQuery('count_unread_messages', db => {
+  const unread = db
+    .select({ unreadCount: participants.unreadCount })
     .from(participants)
     .innerJoin(conversations, eq(conversations.id, participants.conversationId))
     .innerJoin(members, eq(members.id, partnerId))
     .where(
       sql`${participants.memberId} = ${viewerId} and ${participants.unreadCount} > 0 and ${conversationState} = 'active'`,
-    ),
-);
+    )
+    .limit(MAX_COUNTED_CONVERSATION_COUNT)
+    .as('unread');
+  return db
+    .select({ unreadCount: sql<number>`coalesce(sum(${unread.unreadCount}), 0)::int` })
+    .from(unread);
+});
 
 export function findConversationPage(
   { db, viewerParams }: RequestContext,

@@ -36,6 +36,7 @@ export async function blankMessages(
   { db, clock }: ServerContext,
   { state, condition }: Removal,
 ): Promise<string[]> {
+  // Clearing `sender_id` here saves the second update of each row by ON DELETE SET NULL.
   const { rows } = await db.execute<{ photo_id: string }>(sql`
     with target as (
       select messages.id, conversation_id, photo_id,
@@ -46,6 +47,7 @@ export async function blankMessages(
       update messages set state = ${state}, text = '', photo_id = null, read_at = null,
         change_sequence = target.change_sequence
         ${state === 'expired' ? sql`, sequence = 0, expires_at = ${clock.now()}` : sql``}
+        ${sql`, sender_id = null`.if(state === 'erased')}
       from target where messages.id = target.id
     ), advanced as (
       update conversations set last_sequence = latest.sequence

@@ -1,11 +1,11 @@
 import type { CommunityKind, CommunitySearch, Paged } from '@carnation/contract';
-import { and, eq, isNotNull, like } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { RequestContext, ServerContext } from '../../core/context';
+import { matchesName } from '../../db/nameSearch';
 import { createKeyset } from '../../db/paging';
 import type { Keyset, KeysetRow } from '../../db/paging';
 import { groups, pages, posts } from '../../db/schema';
-import { createContainsPattern } from '../../db/sqlFragments';
 
 const TABLES = { group: groups, page: pages };
 
@@ -30,7 +30,7 @@ export function searchCommunities<Row extends KeysetRow>(
   const keyset = createKeyset(table.createdAt, table.id);
   const condition = and(
     ...conditions,
-    query ? like(table.searchName, createContainsPattern(query)) : undefined,
+    query ? matchesName(table.searchName, query) : undefined,
     cityId ? eq(table.cityId, cityId) : undefined,
     keyset.condition,
   );

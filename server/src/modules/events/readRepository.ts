@@ -67,6 +67,9 @@ function createEventReader(name: string, condition: SQL): EventReader {
 const cityIdParam = sql`${sql.placeholder('cityId')}::text`;
 const hostIdParam = sql`${sql.placeholder('hostId')}::uuid`;
 const isScheduled = sql`not ${events.isCancelled}`;
+/** Without `coalesce`, the generic plan expects one match, and so reads and sorts every upcoming event. */
+const matchesFilters = sql`coalesce((${cityIdParam} is null or ${events.cityId} = ${cityIdParam})
+  and (${hostIdParam} is null or ${events.hostId} = ${hostIdParam}), false)`;
 
 /** `indexCondition` selects the index that the list is read from. */
 function createListReader(name: string, indexCondition: SQL): EventReader {
@@ -75,8 +78,7 @@ function createListReader(name: string, indexCondition: SQL): EventReader {
     sql`${indexCondition} and ${keyset.condition}
       and ${events.startAt} < ${sql.placeholder('startsBefore')}::timestamptz
       and ${events.endAt} > ${sql.placeholder('endsAfter')}::timestamptz
-      and (${cityIdParam} is null or ${events.cityId} = ${cityIdParam})
-      and (${hostIdParam} is null or ${events.hostId} = ${hostIdParam})`,
+      and ${matchesFilters}`,
   );
 }
 

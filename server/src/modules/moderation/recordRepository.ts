@@ -1,15 +1,15 @@
 import { idSchema } from '@carnation/contract';
 import type { Input, Paged } from '@carnation/contract';
-import { and, eq, like, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { isPageVisible } from '../../access/contentVisibility';
 import type { AccountContext, ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
+import { matchesName } from '../../db/nameSearch';
 import { createKeyset } from '../../db/paging';
 import { auditEntries, members, pages } from '../../db/schema';
-import { MAX_NGRAM_LENGTH, selectNameNgrams } from '../../db/schema/search';
-import { createContainsPattern, nestSql } from '../../db/sqlFragments';
+import { nestSql } from '../../db/sqlFragments';
 import { moderatedMemberColumns, selectNamedMember } from './moderatedMember';
 import type { ModeratedMemberRow } from './moderatedMember';
 
@@ -20,9 +20,7 @@ function matchesLookUp(query: string | undefined): SQL {
   if (idSchema.safeParse(query).success) {
     return eq(members.id, query);
   }
-  const ngramLength = Math.min([...query].length, MAX_NGRAM_LENGTH);
-  return sql`${like(members.searchName, createContainsPattern(query))}
-    and ${selectNameNgrams(members.searchName)} @> list_ngrams(${query}, ${ngramLength}, ${ngramLength})`;
+  return matchesName(members.searchName, query);
 }
 
 const memberKeyset = createKeyset(members.statusChangedAt, members.id);
@@ -86,7 +84,7 @@ export function findModeratedPages(
   { db, viewerParams }: AccountContext,
   { query, ...paging }: Input<'listModeratedPages'>,
 ): Promise<Paged<{ page: typeof pages.$inferSelect }>> {
-  const matchesQuery = query ? like(pages.searchName, createContainsPattern(query)) : undefined;
+  const matchesQuery = query ? matchesName(pages.searchName, query) : undefined;
   return pageKeyset.readPage(paging, keysetParams =>
     db
       .select({ page: pages, ...pageKeyset.columns })

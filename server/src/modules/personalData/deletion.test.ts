@@ -8,11 +8,11 @@ import { createChatPair } from '../../../../dev/testing/chatActions';
 import { createModerationFixtures, sendReport } from '../../../../dev/testing/moderationFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { connectSocket } from '../../../../dev/testing/socketClient';
-import { accounts, ads, reportEvidence } from '../../db/schema';
+import { accounts, ads, follows, reportEvidence } from '../../db/schema';
 import { getPhotoKey, PHOTO_VARIANTS } from '../../storage/photoUrls';
 import { runAdminCommand } from '../admin/commands';
 import { createSession, hashEmail } from '../auth/service';
-import { findUploadIds } from './deletionRepository';
+import { deleteFollowBatch, findUploadIds, FOLLOW_BATCH_SIZE } from './deletionRepository';
 
 const server = await setUpTestServer({ isSeeded: true });
 const { db, storage } = server.context;
@@ -118,6 +118,38 @@ test("closes every socket, clears other devices and keeps only the partner's mes
   );
   expect((await partner.listMessages()).map(message => message.text)).toEqual(['', 'Reply']);
   expect(await findTablesContaining(member.displayName)).toEqual([]);
+});
+
+test('deletes a large following in committed batches and keeps the counters correct', async () => {
+  const [member, other] = await createMembers(2);
+  const { pool } = server.context;
+  await pool.query(
+    `with account as (
+      insert into accounts (email, created_at, last_active_at)
+      select 'follower' || n || '@carnation.test', now(), now() from generate_series(1, $2::integer) n returning id
+    ), follower as (
+      insert into members (id, display_name, search_name, birth_date, identity, home_city_id, status_changed_at, consented_at, created_at)
+      select id, 'F', 'f', '1990-01-01', 'gay', '4887398', now(), now(), now() from account returning id
+    )
+    insert into follows (follower_id, target_type, target_id, created_at)
+    select id, 'user', unnest($1::uuid[]), now() from follower`,
+    [[member.id, other.id], 2 * FOLLOW_BATCH_SIZE + 3],
+  );
+  const countFollowers = ({ id }) => db.$count(follows, eq(follows.memberId, id));
+
+  // The lock holds back the final transaction, but not the batches.
+  const { deletion } = await db.transaction(async transaction => {
+    await transaction.select().from(accounts).where(eq(accounts.id, member.id)).for('key share');
+    const response = member.api.call(endpoints.deleteAccount);
+    await waitUntil('two batches to commit', async () => (await countFollowers(member)) === 3);
+    expect(await deleteFollowBatch(server.context, follows.memberId, member.id)).toBe(false);
+    return { deletion: response };
+  });
+  await deletion;
+
+  expect(await countFollowers(member)).toBe(0);
+  expect(await countFollowers(other)).toBe(2 * FOLLOW_BATCH_SIZE + 3);
+  expect(await findIncorrectCounters()).toEqual([]);
 });
 
 test('keeps the evidence of an open report until it is decided', async () => {

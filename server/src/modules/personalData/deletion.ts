@@ -1,5 +1,6 @@
 import { publishEvent } from '../../core/context';
 import type { ServerContext } from '../../core/context';
+import { follows } from '../../db/schema';
 import { withTransaction } from '../../db/transaction';
 import { disconnectAccount, disconnectSession } from '../../realtime/emit';
 import { hashEmail } from '../auth/service';
@@ -7,10 +8,26 @@ import { deleteUnusedUploads } from '../uploads/cleanup';
 import {
   deleteAccountRows,
   deleteAccountSessions,
+  deleteFollowBatch,
   findUploadIds,
   insertBannedAddress,
   lockAccount,
 } from './deletionRepository';
+
+/**
+ * Deleting a follow updates a counter in the other member's row and locks it until the commit. One
+ * cascade over a large following would block all of those members' writes, so it goes in batches.
+ */
+async function deleteFollowBatches(context: ServerContext, memberId: string): Promise<void> {
+  for (const memberColumn of [follows.memberId, follows.followerId]) {
+    let hasDeletedBatch = true;
+    while (hasDeletedBatch) {
+      hasDeletedBatch = await withTransaction(context, transaction =>
+        deleteFollowBatch(transaction, memberColumn, memberId),
+      );
+    }
+  }
+}
 
 /**
  * Resolves once the rows and files are deleted. The session `requestSessionId` gets no
@@ -21,6 +38,7 @@ export async function deleteAccount(
   accountId: string,
   requestSessionId?: string,
 ): Promise<void> {
+  await deleteFollowBatches(context, accountId);
   await withTransaction(context, async transaction => {
     const account = await lockAccount(transaction, accountId);
     if (!account) {

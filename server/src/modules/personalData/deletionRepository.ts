@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../core/context';
 import {
   accounts,
   bannedAddresses,
+  follows,
   members,
   sessions,
   signInCodes,
@@ -45,6 +46,25 @@ export async function deleteAccountSessions(
     .where(eq(sessions.accountId, accountId))
     .returning({ id: sessions.id });
   return rows.map(row => row.id);
+}
+
+export const FOLLOW_BATCH_SIZE = 500;
+
+/**
+ * Deletes a full batch of the follows in which `memberColumn` is `memberId`. Resolves to false, and
+ * deletes nothing, when fewer are left.
+ */
+export async function deleteFollowBatch(
+  { db }: ServerContext,
+  memberColumn: typeof follows.memberId | typeof follows.followerId,
+  memberId: string,
+): Promise<boolean> {
+  const { rowCount } = await db.execute(sql`
+    with batch as materialized (select array(select ctid from ${follows} where ${memberColumn} = ${memberId}
+      order by ${follows.createdAt} limit ${FOLLOW_BATCH_SIZE}) as row_ids)
+    delete from ${follows}
+    where ctid = any((select row_ids from batch where cardinality(row_ids) = ${FOLLOW_BATCH_SIZE})::tid[])`);
+  return Boolean(rowCount);
 }
 
 export async function deleteAccountRows(

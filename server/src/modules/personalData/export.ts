@@ -10,6 +10,9 @@ import { getPhotoFieldNames, readExportedRows } from './exportRepository';
 import type { ExportRule } from './exportRule';
 import { EXPORT_RULES } from './exportRules';
 
+/** Compressing a chunk costs one round trip to the thread pool, however short the chunk is. */
+const MIN_CHUNK_LENGTH = 65_536;
+
 interface ArchiveEntry {
   path: string;
   content: Buffer | AsyncIterable<string>;
@@ -23,16 +26,20 @@ async function* serializeRows(
 ): AsyncGenerator<string> {
   const photoFieldNames = getPhotoFieldNames(rule);
   let separator = '';
-  yield '[';
+  let chunk = '[';
   for await (const row of readExportedRows(context, rule)) {
     photoFieldNames
       .map(name => row[name])
       .filter(id => typeof id === 'string')
       .forEach(id => photoIds.add(id));
-    yield `${separator}\n${JSON.stringify(row, null, 2)}`;
+    chunk += `${separator}\n${JSON.stringify(row, null, 2)}`;
     separator = ',';
+    if (chunk.length >= MIN_CHUNK_LENGTH) {
+      yield chunk;
+      chunk = '';
+    }
   }
-  yield '\n]\n';
+  yield `${chunk}\n]\n`;
 }
 
 async function* generateEntries(context: AccountContext): AsyncGenerator<ArchiveEntry> {

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { getTableConfig } from 'drizzle-orm/pg-core';
 import type { AccountContext } from '../../core/context';
+import { withIndexOrder } from '../../db/indexOrder';
 import { uploads } from '../../db/schema';
 import type { ExportRule } from './exportRule';
 
@@ -19,22 +20,30 @@ export function getPhotoFieldNames({ ownerColumn, fields }: ExportRule): string[
 
 /** Holds one batch in memory, and no database connection while the client reads. */
 export async function* readExportedRows(
-  { db, clock, viewer, viewerParams }: AccountContext,
-  { ownerColumn, fields, condition, keyColumns }: ExportRule,
+  context: AccountContext,
+  { ownerColumn, fields, condition, keyColumns, isIndexOrdered }: ExportRule,
 ): AsyncGenerator<ExportedRow> {
   const key = sql<string[]>`array[${sql.join(
     keyColumns.map(column => sql`${column}::text`),
     sql`, `,
   )}]`;
   let cursorCondition: SQL | undefined;
-  do {
-    const rows = await db
+  const findBatch = ({
+    db,
+    clock,
+    viewer,
+    viewerParams,
+  }: AccountContext): Promise<{ exportKey: string[] }[]> =>
+    db
       .select({ ...fields, exportKey: key })
       .from(ownerColumn.table)
       .where(and(eq(ownerColumn, viewer.id), condition, cursorCondition))
       .orderBy(...keyColumns)
       .limit(EXPORT_BATCH_SIZE)
       .execute({ ...viewerParams, now: clock.now() });
+  do {
+    // The planner underestimates a very active member's rows, and would sort all of them for each batch.
+    const rows = await (isIndexOrdered ? withIndexOrder(context, findBatch) : findBatch(context));
     const lastKey = rows[EXPORT_BATCH_SIZE - 1]?.exportKey;
     // Drizzle renders an array as a parenthesised list, which makes this a row comparison.
     cursorCondition = lastKey && sql`${keyColumns} > ${lastKey}`;

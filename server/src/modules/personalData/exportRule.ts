@@ -19,6 +19,8 @@ export interface ExportRule {
   condition?: SQL;
   /** A unique sort key, for reading the rows in batches. */
   keyColumns: AnyPgColumn[];
+  /** An index holds the owner's rows in the order of `keyColumns`. */
+  isIndexOrdered: boolean;
 }
 
 function getPrimaryKeyColumns(table: PgTable): AnyPgColumn[] {
@@ -45,5 +47,6 @@ export function defineExportRule<Table extends PgTable>(
     },
     condition,
     keyColumns: [...orderColumns, ...getPrimaryKeyColumns(table)],
+    isIndexOrdered: orderColumns.length > 0,
   };
 }

@@ -177,11 +177,13 @@ export const EXPORT_RULES: ExportRule[] = [
   defineExportRule('moderator-decisions', auditEntries, 'memberId', ['action', 'createdAt'], {
     condition: ne(auditEntries.action, 'reports_dismissed'),
   }),
-  defineExportRule('notifications', schema.notifications, 'recipientId', [
-    'type',
-    'isRead',
-    'createdAt',
-  ]),
+  defineExportRule(
+    'notifications',
+    schema.notifications,
+    'recipientId',
+    ['type', 'isRead', 'createdAt'],
+    { orderColumns: [schema.notifications.createdAt] },
+  ),
   defineExportRule('notification-preferences', schema.notificationPreferences, 'memberId', [
     'type',
     'push',

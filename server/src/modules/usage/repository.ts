@@ -42,6 +42,12 @@ export async function upsertDailyUsage({ db }: ServerContext, date: string): Pro
     });
 }
 
+/** Returns the sum of the stored totals of `date`. */
+export async function getCountedRowCount({ db }: ServerContext, date: string): Promise<number> {
+  const [day] = await db.select().from(dailyUsage).where(eq(dailyUsage.date, date));
+  return day ? day.activeMemberCount + day.signUpCount + day.postCount + day.messageCount : 0;
+}
+
 export async function findDailyUsage(
   { db }: ServerContext,
   { cursor, limit }: PagingQuery,

@@ -3,11 +3,15 @@ import type { DailyUsage, Paged, PagingQuery } from '@carnation/contract';
 import { getTimeFromNow } from '../../core/clock';
 import type { ServerContext } from '../../core/context';
 import type { Job } from '../../jobs/job';
-import { findDailyUsage, upsertDailyUsage } from './repository';
+import { findDailyUsage, getCountedRowCount, upsertDailyUsage } from './repository';
 
-function recordUsage(context: ServerContext, dayOffset: number): Promise<void> {
-  const time = getTimeFromNow(context.clock, dayOffset * DAY_MS);
-  return upsertDailyUsage(context, time.toISOString().slice(0, 10));
+/** A day with more counted rows is recounted only by the hourly job, not by each request. */
+export const MAX_RECOUNTED_ROW_COUNT = 5000;
+
+function getDate({ clock }: ServerContext, dayOffset: number): string {
+  return getTimeFromNow(clock, dayOffset * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
 }
 
 /** Counting in a job keeps counters out of the requests that write posts and messages. */
@@ -15,8 +19,8 @@ export const recordUsageJob: Job = {
   name: 'record_usage',
   schedule: '0 * * * *',
   async run(context) {
-    await recordUsage(context, -1);
-    await recordUsage(context, 0);
+    await upsertDailyUsage(context, getDate(context, -1));
+    await upsertDailyUsage(context, getDate(context, 0));
   },
 };
 
@@ -24,8 +28,9 @@ export async function listDailyUsage(
   context: ServerContext,
   paging: PagingQuery,
 ): Promise<Paged<DailyUsage>> {
-  if (!paging.cursor) {
-    await recordUsage(context, 0);
+  const today = getDate(context, 0);
+  if (!paging.cursor && (await getCountedRowCount(context, today)) <= MAX_RECOUNTED_ROW_COUNT) {
+    await upsertDailyUsage(context, today);
   }
   return findDailyUsage(context, paging);
 }

@@ -4,6 +4,7 @@ import { createChatPair } from '../../../../dev/testing/chatActions';
 import { createPostFixtures } from '../../../../dev/testing/postFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { encodeCursor } from '../../db/paging';
+import { MAX_RECOUNTED_ROW_COUNT, recordUsageJob } from './service';
 
 const server = await setUpTestServer();
 const { createPost } = createPostFixtures(server);
@@ -30,6 +31,21 @@ test('counts per UTC day, and keeps totals after later activity and deletions', 
     { date: '2040-03-02', activeMemberCount: 1, signUpCount: 0, postCount: 0, messageCount: 1 },
     { date: '2040-03-01', activeMemberCount: 2, signUpCount: 2, postCount: 1, messageCount: 2 },
   ]);
+});
+
+test('leaves the recount of a busy day to the hourly job', async () => {
+  server.clock.advance(DAY_MS);
+  const moderator = await server.createMember({ role: 'moderator' });
+  const getToday = async () => (await moderator.api.call(endpoints.listDailyUsage)).items[0];
+  const { date } = await getToday();
+  await server.context.pool.query('update daily_usage set message_count = $1 where date = $2', [
+    MAX_RECOUNTED_ROW_COUNT + 1,
+    date,
+  ]);
+  await moderator.api.call(endpoints.createPost, { scope: 'profile', text: 'Hello' });
+  expect((await getToday()).postCount).toBe(0);
+  await recordUsageJob.run(server.context);
+  expect((await getToday()).postCount).toBe(1);
 });
 
 test.each(['0000-01-01', '2027-02-30', 7])('refuses a cursor with the value %s', async value => {
