@@ -10,11 +10,15 @@ import {
   uploads,
 } from '../../db/schema';
 
+const DELETION_LOCK_KEY = 3_353_846;
+
 /** The locks make a concurrent insert that refers to the account wait, and then fail. */
 export async function lockAccount(
   { db }: ServerContext,
   id: string,
 ): Promise<{ email: string; isBanned: boolean } | undefined> {
+  // The cascades of two related accounts would deadlock, and so would their retries.
+  await db.execute(sql`select pg_advisory_xact_lock(${DELETION_LOCK_KEY})`);
   const [account] = await db
     .select({ email: accounts.email })
     .from(accounts)
