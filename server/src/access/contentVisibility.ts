@@ -33,10 +33,22 @@ export const isGroupVisible =
 export const isPageVisible = nestSql(sql<boolean>`${pages.ownerId} = ${viewerId}
   or (not ${pages.isHidden} and ${isCityVisible(pages.cityId)} and ${matchesMember(pages.ownerId, isMemberActive)})`);
 
+/** Content that withholds its author must not vanish after a block, which would identify the author. */
+function isAuthorAdmitted(authorId: SQLWrapper, isAuthorWithheld: SQL): SQL<boolean> {
+  return matchesMember(
+    authorId,
+    sql`${isMemberListed} or (${isMemberActive} and ${isAuthorWithheld})`,
+  );
+}
+
+const isSupportEvent = sql`exists (select from groups host
+  where host.id = ${events.hostGroupId} and host.category = 'support')`;
+const isSupportAnnouncement = sql`${posts.isSupportPost} and ${posts.eventId} is not null`;
+
 export const isEventVisible =
   nestSql(sql<boolean>`${events.creatorId} is not distinct from ${viewerId} or (
   not ${events.isHidden} and ${isCityVisible(events.cityId)}
-  and (${events.hostType} = 'page' or ${events.creatorId} is null or ${matchesMember(events.creatorId, isMemberListed)})
+  and (${events.hostType} = 'page' or ${events.creatorId} is null or ${isAuthorAdmitted(events.creatorId, isSupportEvent)})
   and ${matchesParent(groups, events.hostGroupId, isGroupVisible)}
   and ${matchesParent(pages, events.hostPageId, isPageVisible)})`);
 
@@ -44,7 +56,7 @@ const areGroupPostsVisible = sql`${isGroupVisible} and (${isViewerApproved} or $
 
 export const isPostVisible = nestSql(sql<boolean>`${posts.authorId} = ${viewerId} or (
   not ${posts.isHidden} and ${isCityVisible(posts.cityId)}
-  and (${posts.scope} = 'page' or ${matchesMember(posts.authorId, isMemberListed)})
+  and (${posts.scope} = 'page' or ${isAuthorAdmitted(posts.authorId, isSupportAnnouncement)})
   and ${matchesParent(groups, posts.groupId, areGroupPostsVisible)}
   and ${matchesParent(pages, posts.pageId, isPageVisible)}
   and ${matchesParent(events, posts.eventId, sql`not ${events.isHidden} and ${isCityVisible(events.cityId)}`)})`);

@@ -3,7 +3,7 @@ import type { SQL } from 'drizzle-orm';
 import { events, groups, members, pages } from '../db/schema';
 import { nestSql } from '../db/sqlFragments';
 import { isViewerInGroup } from './contentVisibility';
-import { areFollowListsHidden, isFollowing } from './memberVisibility';
+import { areFollowListsHidden, isFollowing, isMemberListed } from './memberVisibility';
 import { isViewerApproved, viewerId } from './viewer';
 
 // The constants read a row of `events` that is left-joined to its hosting `groups` and `pages` rows.
@@ -14,7 +14,8 @@ const areParticipantsVisible = sql`${events.hostId} is not null
   and (${groups.category} is distinct from 'support' or ${isViewerInHostGroup})`;
 
 export const isEventCreatorVisible = nestSql(
-  sql<boolean>`${events.hostType} <> 'page' and ${areParticipantsVisible}`,
+  sql<boolean>`${events.hostType} <> 'page' and ${areParticipantsVisible}
+    and (${members.id} = ${viewerId} or ${isMemberListed})`,
 );
 
 export const areAttendeesVisible = nestSql(
