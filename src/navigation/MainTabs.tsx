@@ -31,19 +31,20 @@ function DeferredMount({ children }: { children: ReactElement }): ReactElement |
   return useDeferredValue(true, false) ? children : null;
 }
 
-const renderScreenLayout = ({ children }: { children: ReactElement }): ReactElement => (
+const renderDeferredLayout = ({ children }: { children: ReactElement }): ReactElement => (
   <DeferredMount>{children}</DeferredMount>
 );
 
 export function MainTabs(): ReactElement | null {
   return TABS.length === 0 ? null : (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
-    >
-      {TABS.map(({ name, getComponent }) => (
-        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, getComponent }, index) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          getComponent={getComponent}
+          layout={index === 0 ? undefined : renderDeferredLayout}
+        />
       ))}
     </Tabs.Navigator>
   );
