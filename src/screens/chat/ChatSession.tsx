@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useThrottledCallback } from 'use-debounce';
+import { useDebouncedCallback } from 'use-debounce';
 import { refreshConversations, removeExpiredPreviews, useConversationList } from '@/api/chat';
 import { callEndpoint } from '@/api/client';
 import { useMe } from '@/api/me';
@@ -13,7 +13,9 @@ import { useServices } from '@/services/ServicesContext';
 import { useChatSession } from '@/stores/chat';
 import { registerSignOutCleanup } from '@/stores/session';
 
-const LIST_REFRESH_INTERVAL_MS = 1000;
+/** Lets a message and the event of its being read share one refetch. */
+const LIST_REFRESH_DELAY_MS = 300;
+const MAX_LIST_REFRESH_DELAY_MS = 1000;
 
 /** Runs the chat client and keeps the conversation list current while a member is signed in. */
 export function ChatSession(): null {
@@ -64,7 +66,9 @@ export function ChatSession(): null {
     return () => clearInterval(interval);
   }, [pages]);
 
-  const refreshList = useThrottledCallback(refreshConversations, LIST_REFRESH_INTERVAL_MS);
+  const refreshList = useDebouncedCallback(refreshConversations, LIST_REFRESH_DELAY_MS, {
+    maxWait: MAX_LIST_REFRESH_DELAY_MS,
+  });
   useSocketEvent('connect', refreshList);
   useSocketEvent('message.ack', refreshList);
   useSocketEvent('message.new', refreshList);
