@@ -58,16 +58,22 @@ function prepareConversationQuery(
       .from(participants)
       .innerJoin(conversations, eq(conversations.id, participants.conversationId))
       .leftJoin(members, eq(members.id, partnerId))
-      .where(and(isConversationVisible, condition))
+      .where(condition)
       .orderBy(...order)
       .limit(keyset.limit),
   );
 }
 
-const pageQuery = prepareConversationQuery('list_conversations', keyset.condition, keyset.order);
+const pageQuery = prepareConversationQuery(
+  'list_conversations',
+  sql`${isConversationVisible} and ${keyset.condition}`,
+  keyset.order,
+);
 const byIdQuery = prepareConversationQuery(
   'find_conversations',
-  sql`${participants.conversationId} = any(${sql.placeholder('ids')}::uuid[])`,
+  // `coalesce` rules out the index on the member, which would read all of their conversations.
+  sql`coalesce(${isConversationVisible}, false)
+    and ${participants.conversationId} = any(${sql.placeholder('ids')}::uuid[])`,
 );
 
 /** The badge shows at most "99+", which this many unread conversations always exceed. */

@@ -86,7 +86,7 @@ const fromUnreadNotifications = sql`${fromVisibleNotifications} and not ${isRead
 const countStatement = prepareStatement<{ unreadCount: number }>(
   'count_unread_notifications',
   sql`select count(*)::int as "unreadCount"
-    from (select ${fromUnreadNotifications} limit ${MAX_UNREAD_NOTIFICATION_COUNT}) unread`,
+    from (select ${fromUnreadNotifications} order by ${newestFirst} limit ${MAX_UNREAD_NOTIFICATION_COUNT}) unread`,
 );
 
 export async function countUnread({ db, viewerParams }: ViewerContext): Promise<number> {
@@ -114,7 +114,7 @@ const hasPreviews = sql`(select viewer.show_notification_previews from members v
 /** A disappearing message has no preview, because the notification could outlast it. */
 const firstUnreadText = sql`(select case when ${messages.expiresAt} is null then nullif(${messages.text}, '') end
   from ${messages} where ${messages.conversationId} = ${conversations.id}
-    and ${messages.senderId} = ${actorId} and ${messages.state} = 'sent'
+    and ${messages.senderId} <> ${viewerId} and ${messages.state} = 'sent'
     and ${messages.sequence} > (select side.read_sequence from participants side
       where side.conversation_id = ${conversations.id} and side.member_id = ${viewerId})
   order by ${messages.sequence} limit 1)`;

@@ -104,7 +104,7 @@ export async function replacePreviewNotification(
         join members reader on reader.id = side.member_id and reader.show_notification_previews
       where message.id = ${messageId} and subject_id = message.conversation_id and recipient_id = reader.id
         and message.sequence = (select min(unread.sequence) from messages unread
-          where unread.conversation_id = message.conversation_id and unread.sender_id = message.sender_id
+          where unread.conversation_id = message.conversation_id and unread.sender_id <> side.member_id
             and unread.sequence > side.read_sequence and unread.state = 'sent')
       returning recipient_id
     ) ${selectChangedRecipients}`);
