@@ -60,7 +60,8 @@
     </activity>
 
     <!-- Neutral icons. expo-alternate-app-icons enables the alias "MainActivity" + name and
-         disables the previous component, so each alias declares every intent filter. -->
+         disables the previous component, so each alias declares every intent filter. Each also has
+         a class in ActivityAliases.kt. -->
     <activity-alias
       android:name=".MainActivityNotes"
       android:enabled="false"
