@@ -5,6 +5,7 @@ import { navigationRef } from '@/navigation/navigationRef';
 import type { AppServices } from '@/services/appServices';
 import { createTraySynchronizer } from '@/services/notifications/traySynchronizer';
 import { useAppLock } from '@/stores/appLock';
+import { usePreferencesStore } from '@/stores/preferences';
 import { registerSignOutCleanup } from '@/stores/session';
 import { stripBidiControls } from '@/utils/formatUserText';
 import { formatNotificationTitle, openNotificationTarget } from './notificationContent';
@@ -35,6 +36,10 @@ export function startPhoneNotifications({
     async prepareNotification({ actorName, text, ...target }) {
       if (isConversationOpen(target) || !(await tray.hasPermission())) {
         return null;
+      }
+      // In a background launch, nothing has read the language preference yet.
+      if (!usePreferencesStore.persist.hasHydrated()) {
+        await usePreferencesStore.persist.rehydrate();
       }
       return {
         target,
