@@ -20,6 +20,7 @@ const createProject = platform => ({
   testMatch: ['**/*.test.tsx'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
     '<rootDir>/dev/testing/mockNativeModules.js',
   ],
   transform: { '\\.mjs$': 'babel-jest' },

@@ -6,12 +6,15 @@ import { browserServices } from './browserServices';
 import { launchParameters } from './launchParameters';
 import { mountControlPanel } from './panel/mountControlPanel';
 import { PreviewPage } from './panel/PreviewPage';
+import { screenDriver } from './screenDriver';
 import { usePreviewControls } from './services/previewControls';
 
 // End-to-end tests run without the control panel and dispatch this event instead.
 window.addEventListener('setPreviewControls', event =>
   usePreviewControls.setState((event as CustomEvent).detail),
 );
+
+window.screenDriver = screenDriver;
 
 startPhoneNotifications(browserServices);
 

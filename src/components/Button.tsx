@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useRef, type ReactElement } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useScaleAnimation } from '@/hooks/useScaleAnimation';
 import { createStyles, TONE_COLOR_NAMES, useTheme, type Tone } from '@/theme';
 import { ApiError } from '@/utils/apiError';
 import { AppPressable } from './AppPressable';
@@ -51,6 +53,7 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const isHandlingPress = useRef(false);
+  const { scaleStyle, pressHandlers } = useScaleAnimation();
   const tone = VARIANT_TONES[variant];
   const isSmall = size === 'small';
   const disabledStyle = variant === 'primary' ? styles.primaryDisabled : styles.disabled;
@@ -80,9 +83,18 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={handlePress}
       style={[styles.target, style]}
+      {...pressHandlers}
       {...pressableProps}
     >
-      <View style={[styles.surface, styles[size], styles[variant], isDisabled && disabledStyle]}>
+      <Animated.View
+        style={[
+          styles.surface,
+          styles[size],
+          styles[variant],
+          isDisabled && disabledStyle,
+          scaleStyle,
+        ]}
+      >
         <View style={[styles.content, isLoading && styles.hidden]}>
           {icon && <Icon icon={icon} size={isSmall ? 16 : 20} tone={tone} />}
           <AppText
@@ -101,7 +113,7 @@ export function Button({
             style={styles.spinner}
           />
         )}
-      </View>
+      </Animated.View>
     </AppPressable>
   );
 }

@@ -3,9 +3,11 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useInsertedKeys } from '@/hooks/useInsertedKeys';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { createStyles, useTheme } from '@/theme';
 import { Button } from './Button';
+import { EnteringItem } from './EnteringItem';
 import { QueryFallback } from './QueryView';
 
 type PagedQuery<Item> = UseInfiniteQueryResult<
@@ -54,6 +56,7 @@ export function PagedList<Item>({
     const entries = pages?.flatMap(page => page.items.map(item => [getKey(item), item] as const));
     return [...new Map(entries).values()];
   }, [pages, getKey]);
+  const insertedKeys = useInsertedKeys(items.map(getKey));
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchNextPageError) {
@@ -67,7 +70,13 @@ export function PagedList<Item>({
       keyExtractor={getKey}
       numColumns={columnCount}
       renderItem={({ item, index }) => (
-        <View style={hasGutter && styles.cell}>{renderItem(item, index)}</View>
+        <EnteringItem
+          itemKey={getKey(item)}
+          insertedKeys={insertedKeys}
+          style={hasGutter && styles.cell}
+        >
+          {renderItem(item, index)}
+        </EnteringItem>
       )}
       contentContainerStyle={hasGutter ? styles.gutter : undefined}
       ListHeaderComponent={header}

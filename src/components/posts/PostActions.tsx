@@ -5,9 +5,11 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useLikeMutation } from '@/api/posts';
 import { useFormat } from '@/hooks/useFormat';
 import { useRequireApproval } from '@/hooks/useRequireApproval';
+import { useScaleAnimation } from '@/hooks/useScaleAnimation';
 import { createStyles } from '@/theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
@@ -26,14 +28,25 @@ export function PostActions({ post, onComment }: PostActionsProps): ReactElement
   const like = useLikeMutation(true);
   const unlike = useLikeMutation(false);
   const { id, isLiked, likeCount, commentCount } = post;
+  const { scaleStyle, playPulse } = useScaleAnimation();
+
+  function toggleLike(): void {
+    (isLiked ? unlike : like).mutate({ id });
+    if (!isLiked) {
+      playPulse();
+    }
+  }
+
   return (
     <View style={styles.row}>
       <AppPressable
         aria-label={t(isLiked ? 'feed.post.unlike' : 'feed.post.like', { count: likeCount })}
         style={styles.action}
-        onPress={() => requireApproval(() => (isLiked ? unlike : like).mutate({ id }))}
+        onPress={() => requireApproval(toggleLike)}
       >
-        <Icon icon={Heart} tone={isLiked ? 'primary' : 'secondary'} isFilled={isLiked} />
+        <Animated.View style={scaleStyle}>
+          <Icon icon={Heart} tone={isLiked ? 'primary' : 'secondary'} isFilled={isLiked} />
+        </Animated.View>
         <AppText tone="secondary">{formatCount(likeCount)}</AppText>
       </AppPressable>
       <AppPressable

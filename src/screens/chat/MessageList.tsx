@@ -9,8 +9,10 @@ import { useStore } from 'zustand';
 import { useMe } from '@/api/me';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { EnteringItem } from '@/components/EnteringItem';
 import { IconButton } from '@/components/IconButton';
 import { PhotoViewer } from '@/components/PhotoViewer';
+import { useInsertedKeys } from '@/hooks/useInsertedKeys';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ChatClient } from '@/services/chat/chatClient';
 import type { Thread } from '@/services/chat/types';
@@ -52,6 +54,7 @@ export function MessageList({
       ),
     [thread?.messages, outbox, id],
   );
+  const insertedKeys = useInsertedKeys(items.map(getItemKey).reverse());
   const { listProps, isAtEnd, scrollToEnd } = useThreadScroll(items);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const [openedPhoto, setOpenedPhoto] = useState<Photo | null>(null);
@@ -87,15 +90,17 @@ export function MessageList({
         renderItem={({ item, index }) => {
           const isOwn = !isMessage(item) || item.senderId === me.id;
           return (
-            <MessageRow
-              item={item}
-              isOwn={isOwn}
-              isRead={isOwn && me.isPremium && isMessage(item) && item.readAt !== null}
-              isPhotoCovered={!isOwn && arePhotosCovered}
-              hasDaySeparator={isFirstOfDay(item, items[index - 1])}
-              onSelect={setSelectedKey}
-              onOpenPhoto={setOpenedPhoto}
-            />
+            <EnteringItem itemKey={getItemKey(item)} insertedKeys={insertedKeys}>
+              <MessageRow
+                item={item}
+                isOwn={isOwn}
+                isRead={isOwn && me.isPremium && isMessage(item) && item.readAt !== null}
+                isPhotoCovered={!isOwn && arePhotosCovered}
+                hasDaySeparator={isFirstOfDay(item, items[index - 1])}
+                onSelect={setSelectedKey}
+                onOpenPhoto={setOpenedPhoto}
+              />
+            </EnteringItem>
           );
         }}
         ListHeaderComponent={

@@ -1,0 +1,66 @@
+import type { Page } from '@playwright/test';
+import path from 'node:path';
+import { VIEWS_BY_ACCOUNT, type ScreenView } from '../../dev/testing/screens/screenViews';
+import { LARGE_PHONE, SMALL_PHONE, test, THEMES, waitUntilStable } from '../support/screenTest';
+import { NAME_FILTER, OUTPUT_DIRECTORY } from './output';
+import { scaleText } from './scaleText';
+import { applyDataState, DATA_STATES, type DataState } from './screenStates';
+
+const LARGE_TEXT_PHONE = { width: 360, height: 800 };
+
+function listCaptures(view: ScreenView, state: DataState) {
+  // A step taps content, which the other states do not have.
+  const sizes = state === 'content' || view.steps.length === 0 ? [SMALL_PHONE, LARGE_PHONE] : [];
+  return sizes
+    .flatMap(size =>
+      THEMES.map(theme => ({ size, theme, name: `${state}/${theme}-${size.width}/${view.name}` })),
+    )
+    .filter(({ name }) => NAME_FILTER.test(name));
+}
+
+async function saveScreenshot(page: Page, name: string) {
+  await waitUntilStable(page);
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
+    animations: 'disabled',
+  });
+}
+
+for (const { account, views } of VIEWS_BY_ACCOUNT) {
+  for (const state of DATA_STATES) {
+    const selectedViews = views.filter(view => listCaptures(view, state).length > 0);
+    if (selectedViews.length > 0) {
+      test(`captures account "${account}" in state "${state}"`, async ({
+        openAccount,
+        showView,
+        server,
+      }) => {
+        const page = await openAccount(account);
+        await applyDataState(page, server.url, state);
+        for (const view of selectedViews) {
+          await page.evaluate(() => window.screenDriver.clearCache());
+          await showView(page, view);
+          for (const { size, theme, name } of listCaptures(view, state)) {
+            await page.setViewportSize(size);
+            await page.emulateMedia({ colorScheme: theme });
+            await saveScreenshot(page, name);
+          }
+        }
+        await page.unrouteAll({ behavior: 'ignoreErrors' });
+      });
+    }
+  }
+
+  const largeTextViews = views.filter(view => NAME_FILTER.test(`large-text/${view.name}`));
+  if (largeTextViews.length > 0) {
+    test(`captures account "${account}" at 200% text size`, async ({ openAccount, showView }) => {
+      const page = await openAccount(account);
+      await page.setViewportSize(LARGE_TEXT_PHONE);
+      for (const view of largeTextViews) {
+        await showView(page, view);
+        await scaleText(page, 2);
+        await saveScreenshot(page, `large-text/${view.name}`);
+      }
+    });
+  }
+}

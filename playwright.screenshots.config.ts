@@ -1,0 +1,8 @@
+import { defineConfig } from '@playwright/test';
+import testConfig from './playwright.config';
+
+export default defineConfig(testConfig, {
+  testMatch: '*.capture.ts',
+  workers: 1,
+  timeout: 600_000,
+});

@@ -1,0 +1,108 @@
+import {
+  act,
+  configure,
+  fireEventAsync,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native/pure';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { format } from 'node:util';
+import { signOut } from '@/api/session';
+import { i18n } from '@/i18n';
+import { AREAS } from '@/navigation/routes';
+import App from '../../App';
+import { screenDriver } from '../../dev/browser/screenDriver';
+import { SCREEN_CATALOGUE } from '../../dev/testing/screens/screenCatalogue';
+import { createScreenServices } from '../../dev/testing/screens/screenServices';
+import { VIEWS_BY_ACCOUNT } from '../../dev/testing/screens/screenViews';
+
+// Jest has no XMLHttpRequest, so requests go through the Node.js build.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  Map: 'MapLibreMap',
+  Camera: 'MapLibreCamera',
+  Marker: 'MapLibreMarker',
+}));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+let serverProcess;
+let server;
+const consoleMessages: string[] = [];
+
+beforeAll(async () => {
+  serverProcess = fork(require.resolve('../../dev/testing/screens/seededServerProcess'), {
+    execArgv: ['--import', 'tsx'],
+  });
+  [server] = await once(serverProcess, 'message');
+  // Responses and socket events arrive at any time, as on a phone, and so outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  for (const method of ['error', 'warn'] as const) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterAll(async () => {
+  serverProcess.disconnect();
+  await once(serverProcess, 'exit');
+});
+
+/** Returns what a phone cannot render: DOM elements, and strings outside a Text. */
+function findInvalidNodes(node, parentType = 'root'): string[] {
+  if (typeof node === 'string') {
+    return parentType === 'Text' ? [] : [`string "${node}" in <${parentType}>`];
+  }
+  return /^[a-z]/.test(node.type)
+    ? [`DOM element <${node.type}>`]
+    : (node.children ?? []).flatMap(child => findInvalidNodes(child, node.type));
+}
+
+async function waitUntilLoaded() {
+  await waitFor(() => {
+    expect(screenDriver.isIdle()).toBe(true);
+    expect(screen.queryAllByLabelText(i18n.t('common.loading')).length).toBe(0);
+  });
+}
+
+test('the catalogue has an entry for every registered screen and tab', () => {
+  const routeNames = AREAS.flatMap(area => Object.keys({ ...area.screens, ...area.tabs }));
+  expect(routeNames.filter(name => !(name in SCREEN_CATALOGUE))).toEqual([]);
+});
+
+describe.each(VIEWS_BY_ACCOUNT)('account $account', ({ account, views }) => {
+  let services;
+
+  beforeAll(async () => {
+    services = await createScreenServices(server.apiUrl, server.fixtures.tokens[account]);
+    render(<App services={services} />);
+    await waitUntilLoaded();
+  });
+
+  afterAll(async () => {
+    screen.unmount();
+    await signOut(services);
+  });
+
+  test.each(views)('renders $name with native components only', async view => {
+    await act(async () => screenDriver.showRoute(view.getRoute(server.fixtures)));
+    await waitUntilLoaded();
+    for (const step of view.steps) {
+      if ('label' in step) {
+        const field = await screen.findByLabelText(step.label, { exact: false });
+        await fireEventAsync(field, field.type === 'TextInput' ? 'changeText' : 'change', step.text);
+      } else {
+        await fireEventAsync.press(await screen.findByRole(step.role, { name: step.name }));
+      }
+      await waitUntilLoaded();
+    }
+
+    expect(consoleMessages.splice(0)).toEqual([]);
+    expect(screenDriver.getRouteName()).toBe(view.routeName);
+    expect(screen.queryByText(i18n.t('common.loadFailed'))).toBeNull();
+    expect([screen.toJSON()].flat().flatMap(root => findInvalidNodes(root))).toEqual([]);
+  });
+});
