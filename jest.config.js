@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const createProject = platform => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.tsx'],

@@ -1,4 +1,5 @@
 import { VIEWS_BY_ACCOUNT } from '../dev/testing/screens/screenViews';
+import { openTab, tapButton } from './support/actions';
 import {
   findAxeViolations,
   findHorizontalOverflows,
@@ -6,7 +7,7 @@ import {
   injectAxe,
 } from './support/auditScreen';
 import { expect } from './support/fixtures';
-import { test, waitUntilStable } from './support/screenTest';
+import { setTheme, test, waitUntilStable } from './support/screenTest';
 
 /** The only rules whose result depends on the theme. */
 const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
@@ -21,14 +22,14 @@ for (const { account, views } of VIEWS_BY_ACCOUNT) {
     await injectAxe(page);
     const problems: string[] = [];
     for (const view of views) {
-      await page.emulateMedia({ colorScheme: 'light' });
+      await setTheme(page, 'light');
       await showView(page, view);
       const lightProblems = [
         ...(await findAxeViolations(page)),
         ...(await findSmallControls(page)),
         ...(await findHorizontalOverflows(page)),
       ];
-      await page.emulateMedia({ colorScheme: 'dark' });
+      await setTheme(page, 'dark');
       await waitUntilStable(page);
       const darkProblems = await findAxeViolations(page, COLOR_RULE_IDS);
       problems.push(
@@ -39,3 +40,21 @@ for (const { account, views } of VIEWS_BY_ACCOUNT) {
     expect(problems).toEqual([]);
   });
 }
+
+test('a slider follows the arrow, Home and End keys within its range', async ({ openAccount }) => {
+  const page = await openAccount('free');
+  await openTab(page, 'Members');
+  await tapButton(page, 'Filters');
+  const slider = page.getByRole('slider', { name: 'Minimum age' });
+  for (const [key, expectedValue] of [
+    ['ArrowRight', '19'],
+    ['ArrowUp', '20'],
+    ['ArrowDown', '19'],
+    ['End', '80'],
+    ['Home', '18'],
+    ['ArrowLeft', '18'],
+  ] as const) {
+    await slider.press(key);
+    await expect(slider).toHaveAttribute('aria-valuenow', expectedValue);
+  }
+});

@@ -6,6 +6,7 @@ import { resolveConfirmation } from '@/components/confirmAction';
 import { hideNotice } from '@/components/notices';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { RouteTarget } from '@/navigation/parseLink';
+import { usePreferencesStore } from '@/stores/preferences';
 
 /** Lets the screen tests and `npm run screenshots` open any route without reloading the app. */
 export const screenDriver = {
@@ -26,6 +27,8 @@ export const screenDriver = {
     const accountFilter = { queryKey: getQueryKey(endpoints.getMe) };
     queryClient.removeQueries({ predicate: query => !matchQuery(accountFilter, query) });
   },
+
+  setTheme: usePreferencesStore.getState().setTheme,
 
   disableRetries(): void {
     queryClient.setQueryDefaults([], { retry: false });

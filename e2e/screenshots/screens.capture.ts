@@ -1,21 +1,35 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { VIEWS_BY_ACCOUNT, type ScreenView } from '../../dev/testing/screens/screenViews';
-import { LARGE_PHONE, SMALL_PHONE, test, THEMES, waitUntilStable } from '../support/screenTest';
+import {
+  LARGE_PHONE,
+  setTheme,
+  SMALL_PHONE,
+  test,
+  THEMES,
+  waitUntilStable,
+} from '../support/screenTest';
 import { NAME_FILTER, OUTPUT_DIRECTORY } from './output';
 import { scaleText } from './scaleText';
 import { applyDataState, DATA_STATES, type DataState } from './screenStates';
 
 const LARGE_TEXT_PHONE = { width: 360, height: 800 };
 
-function listCaptures(view: ScreenView, state: DataState) {
+function listCaptures(views: ScreenView[], state: DataState) {
   // A step taps content, which the other states do not have.
-  const sizes = state === 'content' || view.steps.length === 0 ? [SMALL_PHONE, LARGE_PHONE] : [];
-  return sizes
+  const availableViews = views.filter(view => state === 'content' || view.steps.length === 0);
+  return [SMALL_PHONE, LARGE_PHONE]
     .flatMap(size =>
-      THEMES.map(theme => ({ size, theme, name: `${state}/${theme}-${size.width}/${view.name}` })),
+      availableViews.map(view => ({
+        size,
+        view,
+        files: THEMES.map(theme => ({
+          theme,
+          name: `${state}/${theme}-${size.width}/${view.name}`,
+        })).filter(({ name }) => NAME_FILTER.test(name)),
+      })),
     )
-    .filter(({ name }) => NAME_FILTER.test(name));
+    .filter(({ files }) => files.length > 0);
 }
 
 async function saveScreenshot(page: Page, name: string) {
@@ -28,8 +42,8 @@ async function saveScreenshot(page: Page, name: string) {
 
 for (const { account, views } of VIEWS_BY_ACCOUNT) {
   for (const state of DATA_STATES) {
-    const selectedViews = views.filter(view => listCaptures(view, state).length > 0);
-    if (selectedViews.length > 0) {
+    const captures = listCaptures(views, state);
+    if (captures.length > 0) {
       test(`captures account "${account}" in state "${state}"`, async ({
         openAccount,
         showView,
@@ -37,12 +51,12 @@ for (const { account, views } of VIEWS_BY_ACCOUNT) {
       }) => {
         const page = await openAccount(account);
         await applyDataState(page, server.url, state);
-        for (const view of selectedViews) {
+        for (const { size, view, files } of captures) {
+          await page.setViewportSize(size);
           await page.evaluate(() => window.screenDriver.clearCache());
           await showView(page, view);
-          for (const { size, theme, name } of listCaptures(view, state)) {
-            await page.setViewportSize(size);
-            await page.emulateMedia({ colorScheme: theme });
+          for (const { theme, name } of files) {
+            await setTheme(page, theme);
             await saveScreenshot(page, name);
           }
         }

@@ -37,6 +37,10 @@ export async function waitUntilStable(page: Page) {
   }, STABLE_FRAME_COUNT);
 }
 
+export async function setTheme(page: Page, theme: (typeof THEMES)[number]) {
+  await page.evaluate(name => window.screenDriver.setTheme(name), theme);
+}
+
 interface ScreenTestFixtures {
   openAccount: (account: AccountName) => Promise<Page>;
   showView: (page: Page, view: ScreenView) => Promise<void>;
@@ -80,6 +84,10 @@ export const test = base.extend<ScreenTestFixtures, { screenFixtures: ScreenFixt
             await ('label' in step
               ? page.getByLabel(step.label).fill(step.text)
               : page.getByRole(step.role, { name: step.name, exact: true }).click());
+            await waitUntilStable(page);
+          }
+          if (view.isDialog) {
+            await expect(page.getByRole('dialog').getByRole('button').first()).toBeInViewport();
             await waitUntilStable(page);
           }
         },

@@ -13,6 +13,7 @@ import { OfflineBanner } from './OfflineBanner';
 
 /** Space kept below the caret, so that a field's error and counter stay above the keyboard. */
 const FOCUSED_FIELD_MARGIN = 56;
+const CONTENT_END_PADDING = 24;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -47,10 +48,13 @@ export function Screen({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentClipped = contentHeight - CONTENT_END_PADDING > viewportHeight;
   const safeAreaStyle = { paddingTop: isFullBleed ? 0 : topInset, paddingBottom: bottomInset };
   const footerElement = footer ? (
     <View
-      style={[styles.footer, styles[padding]]}
+      style={[styles.footer, styles[padding], isContentClipped && styles.dividedFooter]}
       onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
     >
       {footer}
@@ -70,6 +74,8 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             tabIndex={0}
+            onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             <View
               style={[
@@ -98,7 +104,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   scrollContainer: { flexGrow: 1 },
-  scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
+  scrollContent: { flexGrow: 1, paddingBottom: CONTENT_END_PADDING },
   spacedContent: { paddingTop: spacing.xs, gap: spacing.lg },
   none: {},
   regular: { paddingHorizontal: spacing.lg },
@@ -107,6 +113,9 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
     backgroundColor: colors.background,
   },
+  dividedFooter: { borderTopColor: colors.divider },
 }));

@@ -1,5 +1,6 @@
 import {
   act,
+  cleanup,
   configure,
   fireEventAsync,
   render,
@@ -11,6 +12,7 @@ import { once } from 'node:events';
 import { format } from 'node:util';
 import { signOut } from '@/api/session';
 import { i18n } from '@/i18n';
+import { navigationRef } from '@/navigation/navigationRef';
 import { AREAS } from '@/navigation/routes';
 import App from '../../App';
 import { screenDriver } from '../../dev/browser/screenDriver';
@@ -26,7 +28,7 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Marker: 'MapLibreMarker',
 }));
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 5_000 });
 
 let serverProcess;
 let server;
@@ -62,10 +64,10 @@ function findInvalidNodes(node, parentType = 'root'): string[] {
 }
 
 async function waitUntilLoaded() {
-  await waitFor(() => {
-    expect(screenDriver.isIdle()).toBe(true);
-    expect(screen.queryAllByLabelText(i18n.t('common.loading')).length).toBe(0);
-  });
+  const isLoaded = () =>
+    screenDriver.isIdle() && screen.queryAllByLabelText(i18n.t('common.loading')).length === 0;
+  await waitFor(() => expect(consoleMessages.length > 0 || isLoaded()).toBe(true));
+  expect(consoleMessages.splice(0)).toEqual([]);
 }
 
 test('the catalogue has an entry for every registered screen and tab', () => {
@@ -78,12 +80,19 @@ describe.each(VIEWS_BY_ACCOUNT)('account $account', ({ account, views }) => {
 
   beforeAll(async () => {
     services = await createScreenServices(server.apiUrl, server.fixtures.tokens[account]);
-    render(<App services={services} />);
-    await waitUntilLoaded();
+  });
+
+  // The app stays mounted between tests, unless a screen has crashed it.
+  beforeEach(async () => {
+    if (!navigationRef.isReady()) {
+      cleanup();
+      render(<App services={services} />);
+      await waitUntilLoaded();
+    }
   });
 
   afterAll(async () => {
-    screen.unmount();
+    cleanup();
     await signOut(services);
   });
 
@@ -93,14 +102,17 @@ describe.each(VIEWS_BY_ACCOUNT)('account $account', ({ account, views }) => {
     for (const step of view.steps) {
       if ('label' in step) {
         const field = await screen.findByLabelText(step.label, { exact: false });
-        await fireEventAsync(field, field.type === 'TextInput' ? 'changeText' : 'change', step.text);
+        await fireEventAsync(
+          field,
+          field.type === 'TextInput' ? 'changeText' : 'change',
+          step.text,
+        );
       } else {
         await fireEventAsync.press(await screen.findByRole(step.role, { name: step.name }));
       }
       await waitUntilLoaded();
     }
 
-    expect(consoleMessages.splice(0)).toEqual([]);
     expect(screenDriver.getRouteName()).toBe(view.routeName);
     expect(screen.queryByText(i18n.t('common.loadFailed'))).toBeNull();
     expect([screen.toJSON()].flat().flatMap(root => findInvalidNodes(root))).toEqual([]);

@@ -19,6 +19,8 @@ export type ViewDefinition<Params> = {
   account?: AccountName;
   /** Opens a sheet or a later step, and must not change anything on the server. */
   steps?: ViewStep[];
+  /** True when `steps` end in a sheet or a confirmation. */
+  isDialog?: boolean;
 } & (undefined extends Params ? Partial<ParamsSource<Params>> : ParamsSource<Params>);
 
 interface ParamsSource<Params> {
@@ -28,8 +30,20 @@ interface ParamsSource<Params> {
 type NonEmptyArray<Item> = [Item, ...Item[]];
 
 const STEPS_TO_IDENTITY: ViewStep[] = [
-  { label: 'Display name', text: 'Robin' }, 'Continue', { label: 'Birth date', text: '1996-01-01' }, 'Continue'];
-const STEPS_TO_PHOTO: ViewStep[] = [...STEPS_TO_IDENTITY, { role: 'radio', name: 'Non-binary' }, 'Continue', /^Home city/, { label: 'Search for a country or city', text: 'Montevideo' }, /^Montevideo/, 'Continue'];
+  { label: 'Display name', text: 'Robin' },
+  'Continue',
+  { label: 'Birth date', text: '1996-01-01' },
+  'Continue',
+];
+const STEPS_TO_PHOTO: ViewStep[] = [
+  ...STEPS_TO_IDENTITY,
+  { role: 'radio', name: 'Non-binary' },
+  'Continue',
+  /^Home city/,
+  { label: 'Search for a country or city', text: 'Montevideo' },
+  /^Montevideo/,
+  'Continue',
+];
 
 const email = 'sam@example.com';
 const getConversationParams = ({ conversation }: ScreenFixtures) => ({
@@ -65,21 +79,26 @@ export const SCREEN_CATALOGUE: {
   ],
   Map: [
     {},
-    { variant: 'showMe', steps: ['Show me'] },
-    { variant: 'travelGuide', steps: ['Travel guide'] },
+    { variant: 'showMe', isDialog: true, steps: ['Show me'] },
+    { variant: 'travelGuide', isDialog: true, steps: ['Travel guide'] },
   ],
-  Members: [{}, { variant: 'filters', steps: ['Filters'] }],
+  Members: [{}, { variant: 'filters', isDialog: true, steps: ['Filters'] }],
   Chats: [{}],
   Profile: [{}],
 
   Conversation: [
     { getParams: getConversationParams },
-    { variant: 'menu', getParams: getConversationParams, steps: ['More options'] },
+    { variant: 'menu', isDialog: true, getParams: getConversationParams, steps: ['More options'] },
   ],
   MemberProfile: [
     { getParams: getProfileParams },
     { variant: 'longName', getParams: ({ memberIds }) => ({ memberId: memberIds.longName }) },
-    { variant: 'report', getParams: getProfileParams, steps: ['More options', /^Report/] },
+    {
+      variant: 'report',
+      isDialog: true,
+      getParams: getProfileParams,
+      steps: ['More options', 'Report profile'],
+    },
   ],
   FollowList: [
     { getParams: ({ memberIds }) => ({ memberId: memberIds.free, direction: 'followers' }) },
@@ -98,7 +117,7 @@ export const SCREEN_CATALOGUE: {
 
   Groups: [{}],
   GroupDetail: [{ getParams: getGroupParams }],
-  GroupForm: [{}, { variant: 'cityPicker', steps: [/^City/] }],
+  GroupForm: [{}, { variant: 'cityPicker', isDialog: true, steps: [/^City/] }],
   GroupMembers: [{ account: 'premium', getParams: getGroupParams }],
   GroupRemovals: [{ account: 'premium', getParams: getGroupParams }],
   Pages: [{}],
@@ -107,11 +126,12 @@ export const SCREEN_CATALOGUE: {
     { variant: 'owner', account: 'pageOwner', getParams: getPageParams },
   ],
   PageForm: [{ account: 'pageOwner', getParams: ({ page }) => ({ page }) }],
-  Events: [{}, { variant: 'dateFilter', steps: ['Any date'] }],
+  Events: [{}, { variant: 'dateFilter', isDialog: true, steps: ['Any date'] }],
   EventDetail: [
     { getParams: getEventParams },
     {
       variant: 'hostMenu',
+      isDialog: true,
       account: 'pageOwner',
       getParams: getEventParams,
       steps: ['More options'],
@@ -119,9 +139,9 @@ export const SCREEN_CATALOGUE: {
   ],
   EventForm: [{}, { variant: 'invalid', steps: ['Create event'] }],
   EventAttendees: [{ account: 'pageOwner', getParams: getEventParams }],
-  EventInvite: [{ account: 'premium', getParams: getEventParams }],
+  EventInvite: [{ account: 'pageOwner', getParams: getEventParams }],
 
-  Settings: [{}, { variant: 'signOut', steps: ['Sign out'] }],
+  Settings: [{}, { variant: 'signOut', isDialog: true, steps: ['Sign out'] }],
   NotificationSettings: [{}],
   PrivacySettings: [{}],
   PhoneProtection: [{}],
@@ -142,6 +162,9 @@ export const SCREEN_CATALOGUE: {
     createQueueView('profiles'),
     createQueueView('photos'),
     createQueueView('appeals'),
+    { ...createQueueView('profiles'), variant: 'profile', steps: [/^Luca/] },
+    { ...createQueueView('photos'), variant: 'photo', steps: [/^Kenji/] },
+    { ...createQueueView('appeals'), variant: 'appeal', steps: [/^Grant/] },
   ],
   ReportCase: [
     { account: 'moderator', getParams: ({ reportCase }) => ({ caseId: reportCase.id }) },
@@ -149,7 +172,13 @@ export const SCREEN_CATALOGUE: {
   MemberLookUp: [{ account: 'moderator' }],
   MemberHistory: [
     { account: 'moderator', getParams: ({ memberIds }) => ({ memberId: memberIds.banned }) },
-    { variant: 'ban', account: 'moderator', getParams: getProfileParams, steps: ['Ban'] },
+    {
+      variant: 'ban',
+      isDialog: true,
+      account: 'moderator',
+      getParams: getProfileParams,
+      steps: ['Ban'],
+    },
   ],
   PageVerification: [{ account: 'moderator' }],
   AuditLog: [{ account: 'moderator' }],

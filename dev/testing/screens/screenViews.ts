@@ -9,6 +9,7 @@ export interface ScreenView {
   routeName: string;
   account: AccountName;
   steps: (Exclude<ViewStep, string | RegExp> | { role: 'button'; name: string | RegExp })[];
+  isDialog: boolean;
   getRoute(fixtures: ScreenFixtures): RouteTarget;
 }
 
@@ -23,18 +24,21 @@ const TABS: Record<TabName, true> = {
 export const SCREEN_VIEWS = Object.entries<ViewDefinition<object | undefined>[]>(
   SCREEN_CATALOGUE,
 ).flatMap(([routeName, definitions]) =>
-  definitions.map(({ variant, account = 'free', steps = [], getParams }): ScreenView => ({
-    name: variant ? `${routeName}-${variant}` : routeName,
-    routeName,
-    account,
-    steps: steps.map(step =>
-      typeof step === 'string' || step instanceof RegExp ? { role: 'button', name: step } : step,
-    ),
-    getRoute: fixtures =>
-      routeName in TABS
-        ? { name: 'Tabs', params: { screen: routeName } }
-        : { name: routeName, params: getParams?.(fixtures) },
-  })),
+  definitions.map(
+    ({ variant, account = 'free', steps = [], isDialog = false, getParams }): ScreenView => ({
+      name: variant ? `${routeName}-${variant}` : routeName,
+      routeName,
+      account,
+      isDialog,
+      steps: steps.map(step =>
+        typeof step === 'string' || step instanceof RegExp ? { role: 'button', name: step } : step,
+      ),
+      getRoute: fixtures =>
+        routeName in TABS
+          ? { name: 'Tabs', params: { screen: routeName } }
+          : { name: routeName, params: getParams?.(fixtures) },
+    }),
+  ),
 );
 
 export const VIEWS_BY_ACCOUNT = [...new Set(SCREEN_VIEWS.map(view => view.account))].map(

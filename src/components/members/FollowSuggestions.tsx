@@ -54,7 +54,7 @@ function SuggestionRow({ member }: { member: SuggestedMember }): ReactElement {
             isFollowing ? 'members.follow.followingName' : 'members.follow.followName',
             { name },
           )}
-          variant={isFollowing ? 'tinted' : 'primary'}
+          variant={isFollowing ? 'success' : 'primary'}
           size="small"
           onPress={() => toggleFollow(member)}
         />

@@ -41,7 +41,7 @@ export function ProfileAbout({ bio, interests, story }: ProfileAboutProps): Reac
             </AppText>
           </View>
           <UserText tone="body" numberOfLines={4}>
-            {story.text}
+            {story.text.replace(/\s+/g, ' ')}
           </UserText>
         </Card>
       )}

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import firstAvatar from '@/assets/images/welcome-avatar-1.png';
 import secondAvatar from '@/assets/images/welcome-avatar-2.png';
@@ -21,11 +21,13 @@ import { createStyles, useTheme } from '@/theme';
 /** Open Peeps by Pablo Stanley, CC0. */
 const AVATARS = [firstAvatar, secondAvatar, thirdAvatar, fourthAvatar];
 const LEGAL_DOCUMENT_IDS = ['terms', 'privacy'] as const;
+const MIN_REGULAR_HEIGHT = 660;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { colors, gradients } = useTheme();
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const isFocused = useIsFocused();
   return (
     <LinearGradient colors={gradients.brand} style={styles.fill}>
@@ -36,11 +38,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             <LanguagePicker buttonTone="onPrimary" />
           </View>
           <View style={styles.hero}>
-            <Logo size={124} color={colors.onPrimary} />
+            <Logo size={isCompact ? 64 : 124} color={colors.onPrimary} />
             <Wordmark size={44} tone="onPrimary" />
             <View aria-hidden style={styles.avatars}>
               {AVATARS.map((source, index) => (
-                <Image key={index} source={source} alt="" style={styles.avatar} />
+                <Image key={index} source={source} accessibilityLabel="" style={styles.avatar} />
               ))}
             </View>
             <AppText role="heading" variant="title" tone="onPrimary" isCentered>

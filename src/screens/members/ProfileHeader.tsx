@@ -76,7 +76,7 @@ function ContactActions({ member }: { member: MemberProfile }): ReactElement {
     <View style={styles.buttons}>
       <Button
         label={member.isFollowing ? t('members.follow.active') : followLabel}
-        variant={member.isFollowing ? 'tinted' : 'outline'}
+        variant={member.isFollowing ? 'success' : 'outline'}
         icon={member.isFollowing ? Check : undefined}
         style={styles.button}
         onPress={() => toggleFollow(member)}

@@ -31,7 +31,7 @@ export function AppIconScreen(): ReactElement {
             style={[styles.option, name === iconName && styles.selectedOption]}
             onPress={() => name !== iconName && setIcon(name).catch(showErrorNotice)}
           >
-            <Image source={APP_ICON_PREVIEWS[name]} alt="" style={styles.preview} />
+            <Image source={APP_ICON_PREVIEWS[name]} accessibilityLabel="" style={styles.preview} />
             <AppText
               variant="bodyStrong"
               tone={name === iconName ? 'primary' : 'default'}

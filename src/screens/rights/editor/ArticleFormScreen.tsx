@@ -98,6 +98,7 @@ function ArticleForm({ article }: { article?: Article }): ReactElement {
             article && (
               <IconButton
                 icon={Trash}
+                tone="danger"
                 label={t('rights.articleEditor.delete')}
                 onPress={() => confirmDeletion(article.id)}
               />
