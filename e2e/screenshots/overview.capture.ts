@@ -17,7 +17,7 @@ if (NAME_FILTER.test('overview')) {
   test('composes the overview for the README', async ({ openAccount, showView }) => {
     const page = await openAccount('free');
     await page.setViewportSize({ width: 390, height: 790 });
-    let html = `<style>${STYLE_SHEET}</style>`;
+    let html = `<!doctype html><style>${STYLE_SHEET}</style>`;
     for (const name of VIEW_NAMES) {
       await showView(
         page,

@@ -5,13 +5,13 @@ import type { Page } from '@playwright/test';
  * `allowFontScaling`, so they are read from the props of the components that rendered each element.
  */
 export async function scaleText(page: Page, fontScale: number) {
-  await page.locator('[dir]:not(html), input, textarea').evaluateAll((elements, scale) => {
+  await page.locator('[dir]:not(html), span, input, textarea').evaluateAll((elements, scale) => {
     function getMultiplier(element: Element) {
       let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1];
       for (; fiber; fiber = fiber.return) {
         const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
         if (allowFontScaling === false || maxFontSizeMultiplier) {
-          return Math.min(scale, maxFontSizeMultiplier ?? 1);
+          return allowFontScaling === false ? 1 : Math.min(scale, maxFontSizeMultiplier);
         }
       }
       return scale;

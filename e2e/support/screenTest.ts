@@ -24,7 +24,7 @@ export async function waitUntilStable(page: Page) {
       const isStable =
         html === previousHtml &&
         window.screenDriver.isIdle() &&
-        !document.querySelector('[aria-busy=true]') &&
+        !document.querySelector('[aria-busy=true], [aria-label^=Loading]') &&
         [...document.images].every(
           image =>
             image.complete ||

@@ -20,7 +20,7 @@ export function Badge({ label, tint = 'neutral', icon, style }: BadgeProps): Rea
     <View style={[styles.container, style]}>
       <View style={[styles.pill, { backgroundColor: colors[background] }]}>
         {icon && <Icon icon={icon} size={13} tone={tone} />}
-        <AppText variant="captionStrong" tone={tone}>
+        <AppText maxFontSizeMultiplier={1.5} variant="captionStrong" tone={tone}>
           {label}
         </AppText>
       </View>

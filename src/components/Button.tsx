@@ -3,7 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useScaleAnimation } from '@/hooks/useScaleAnimation';
-import { createStyles, TONE_COLOR_NAMES, useTheme, type Tone } from '@/theme';
+import { createStyles, MAX_FONT_SCALE, TONE_COLOR_NAMES, useTheme, type Tone } from '@/theme';
 import { ApiError } from '@/utils/apiError';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -101,6 +101,7 @@ export function Button({
             variant={isSmall ? 'labelStrong' : 'subheading'}
             tone={tone}
             isCentered
+            maxFontSizeMultiplier={isSmall ? 1.5 : MAX_FONT_SCALE}
             style={styles.label}
           >
             {label}

@@ -31,6 +31,7 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
 configure({ asyncUtilTimeout: 5_000 });
 
 let serverProcess;
+let serverExit;
 let server;
 const consoleMessages: string[] = [];
 
@@ -38,7 +39,9 @@ beforeAll(async () => {
   serverProcess = fork(require.resolve('../../dev/testing/screens/seededServerProcess'), {
     execArgv: ['--import', 'tsx'],
   });
-  [server] = await once(serverProcess, 'message');
+  serverExit = once(serverProcess, 'exit');
+  [server] = await Promise.race([once(serverProcess, 'message'), serverExit]);
+  expect(serverProcess.exitCode).toBeNull();
   // Responses and socket events arrive at any time, as on a phone, and so outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   for (const method of ['error', 'warn'] as const) {
@@ -50,7 +53,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   serverProcess.disconnect();
-  await once(serverProcess, 'exit');
+  await serverExit;
 });
 
 /** Returns what a phone cannot render: DOM elements, and strings outside a Text. */

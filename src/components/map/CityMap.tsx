@@ -29,7 +29,12 @@ export function CityMap({ bottomInset = 0, style, ...viewProps }: CityMapProps):
         {...viewProps}
       />
       <View style={[styles.attribution, { bottom: bottomInset }]}>
-        <AppText variant="micro" tone="secondary" style={styles.attributionText}>
+        <AppText
+          maxFontSizeMultiplier={1.2}
+          variant="micro"
+          tone="secondary"
+          style={styles.attributionText}
+        >
           {t('map.attribution')}
         </AppText>
       </View>

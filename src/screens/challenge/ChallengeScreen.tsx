@@ -1,4 +1,8 @@
-import { LEADERBOARD_PERIODS, type LeaderboardPeriod } from '@carnation/contract';
+import {
+  LEADERBOARD_PERIODS,
+  type LeaderboardPeriod,
+  type TodayChallenge,
+} from '@carnation/contract';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,29 +33,19 @@ export function ChallengeScreen(): ReactElement {
   const ownRanking = leaderboard.data?.pages[0]?.own;
   const { refetch: refetchChallenge } = today;
   const { refetch: refetchLeaderboard } = leaderboard;
-  const startNextDay = useCallback(
+  const refetchAll = useCallback(
     () => Promise.all([refetchChallenge(), refetchLeaderboard()]),
     [refetchChallenge, refetchLeaderboard],
   );
 
-  const header = (
+  const renderHeader = (challenge: TodayChallenge): ReactElement => (
     <View style={styles.header}>
-      <QueryView query={today} skeleton="text" isPadded={false}>
-        {challenge => (
-          <>
-            <ChallengeStats
-              challenge={challenge}
-              deadlineMs={today.dataUpdatedAt + challenge.remainingMs}
-              onDeadline={startNextDay}
-            />
-            <AnswerForm
-              key={challenge.id}
-              challenge={challenge}
-              refetchChallenge={refetchChallenge}
-            />
-          </>
-        )}
-      </QueryView>
+      <ChallengeStats
+        challenge={challenge}
+        deadlineMs={today.dataUpdatedAt + challenge.remainingMs}
+        onDeadline={refetchAll}
+      />
+      <AnswerForm key={challenge.id} challenge={challenge} refetchChallenge={refetchChallenge} />
       <View>
         <SectionHeader title={t('challenge.topList')} />
         <ChipRow isInsideGutter>
@@ -77,20 +71,24 @@ export function ChallengeScreen(): ReactElement {
   );
   return (
     <Screen header={<ScreenHeader title={t('challenge.title')} />}>
-      <PagedList
-        query={leaderboard}
-        header={header}
-        getKey={item => item.userId}
-        renderItem={item => <LeaderboardRow {...item} />}
-        onRefresh={refetchChallenge}
-        empty={
-          <EmptyState
-            icon={Trophy}
-            title={t('challenge.emptyTitle')}
-            message={t('challenge.emptyMessage')}
+      <QueryView query={{ ...today, refetch: refetchAll }} skeleton="cards">
+        {challenge => (
+          <PagedList
+            query={leaderboard}
+            header={renderHeader(challenge)}
+            getKey={item => item.userId}
+            renderItem={item => <LeaderboardRow {...item} />}
+            onRefresh={refetchChallenge}
+            empty={
+              <EmptyState
+                icon={Trophy}
+                title={t('challenge.emptyTitle')}
+                message={t('challenge.emptyMessage')}
+              />
+            }
           />
-        }
-      />
+        )}
+      </QueryView>
     </Screen>
   );
 }

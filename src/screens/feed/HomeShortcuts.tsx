@@ -39,7 +39,7 @@ export function HomeShortcuts(): ReactElement {
           onPress={() => navigation.navigate(route)}
         >
           <IconTile icon={icon} size={52} />
-          <AppText variant="captionStrong" tone="default">
+          <AppText variant="captionStrong" tone="default" maxFontSizeMultiplier={1.3}>
             {t(`feed.home.shortcuts.${route}`)}
           </AppText>
         </AppPressable>
