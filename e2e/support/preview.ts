@@ -12,6 +12,7 @@ export interface PhoneOptions extends Partial<PreviewControls> {
   size?: { width: number; height: number };
   locale?: string;
   timeZone?: string;
+  reducedMotion?: 'reduce';
 }
 
 /** Serves the export in `webDirectory`. The returned `url` connects it to the server at `apiUrl`. */
@@ -31,13 +32,14 @@ export async function servePreview(webDirectory: string, apiUrl: string) {
 export async function createPhoneContext(
   browser: Browser,
   member: { token: string } | null | undefined,
-  { theme, size, locale = 'en-GB', timeZone, ...controls }: PhoneOptions,
+  { theme, size, locale = 'en-GB', timeZone, reducedMotion, ...controls }: PhoneOptions,
 ) {
   const context = await browser.newContext({
     colorScheme: theme,
     viewport: size ?? { width: 390, height: 844 },
     locale,
     timezoneId: timeZone,
+    reducedMotion,
   });
   const state = {
     hasRequestedLocation: !!(controls.position ?? controls.isLocationDenied),
