@@ -21,7 +21,11 @@ export async function waitUntilStable(page: Page) {
     while (frameCount < expectedFrameCount) {
       await new Promise(requestAnimationFrame);
       const html = document.body.innerHTML;
+      const isScreenMounted = [...document.querySelectorAll('[role=button]')].some(
+        button => button.checkVisibility() && !button.closest('[aria-hidden=true]'),
+      );
       const isStable =
+        isScreenMounted &&
         html === previousHtml &&
         window.screenDriver.isIdle() &&
         !document.querySelector('[aria-busy=true], [aria-label^=Loading]') &&
@@ -72,10 +76,13 @@ export const test = base.extend<ScreenTestFixtures, { screenFixtures: ScreenFixt
       base.step(
         `show ${view.name}`,
         async () => {
+          // React renders the new route asynchronously, so the previous one can outlast this call.
+          const previousButton = await page.locator('#root [role=button]').first().elementHandle();
           await page.evaluate(
             route => window.screenDriver.showRoute(route),
             view.getRoute(screenFixtures),
           );
+          await page.waitForFunction(button => !button?.isConnected, previousButton);
           await waitUntilStable(page);
           expect(await page.evaluate(() => window.screenDriver.getRouteName())).toBe(
             view.routeName,

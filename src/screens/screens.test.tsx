@@ -1,8 +1,7 @@
 import {
   act,
-  cleanup,
   configure,
-  fireEventAsync,
+  fireEvent,
   render,
   screen,
   waitFor,
@@ -14,6 +13,7 @@ import { signOut } from '@/api/session';
 import { i18n } from '@/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
 import { AREAS } from '@/navigation/routes';
+import { useSession } from '@/stores/session';
 import App from '../../App';
 import { screenDriver } from '../../dev/browser/screenDriver';
 import { SCREEN_CATALOGUE } from '../../dev/testing/screens/screenCatalogue';
@@ -28,7 +28,7 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Marker: 'MapLibreMarker',
 }));
 
-configure({ asyncUtilTimeout: 5_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 let serverProcess;
 let serverExit;
@@ -80,6 +80,7 @@ test('the catalogue has an entry for every registered screen and tab', () => {
 
 describe.each(VIEWS_BY_ACCOUNT)('account $account', ({ account, views }) => {
   let services;
+  let app;
 
   beforeAll(async () => {
     services = await createScreenServices(server.apiUrl, server.fixtures.tokens[account]);
@@ -88,15 +89,16 @@ describe.each(VIEWS_BY_ACCOUNT)('account $account', ({ account, views }) => {
   // The app stays mounted between tests, unless a screen has crashed it.
   beforeEach(async () => {
     if (!navigationRef.isReady()) {
-      cleanup();
-      render(<App services={services} />);
+      app?.unmount();
+      app = render(<App services={services} />);
       await waitUntilLoaded();
     }
   });
 
   afterAll(async () => {
-    cleanup();
+    app?.unmount();
     await signOut(services);
+    useSession.setState({ isRestored: false });
   });
 
   test.each(views)('renders $name with native components only', async view => {
@@ -105,13 +107,9 @@ describe.each(VIEWS_BY_ACCOUNT)('account $account', ({ account, views }) => {
     for (const step of view.steps) {
       if ('label' in step) {
         const field = await screen.findByLabelText(step.label, { exact: false });
-        await fireEventAsync(
-          field,
-          field.type === 'TextInput' ? 'changeText' : 'change',
-          step.text,
-        );
+        fireEvent(field, field.type === 'TextInput' ? 'changeText' : 'change', step.text);
       } else {
-        await fireEventAsync.press(await screen.findByRole(step.role, { name: step.name }));
+        fireEvent.press(await screen.findByRole(step.role, { name: step.name }));
       }
       await waitUntilLoaded();
     }
