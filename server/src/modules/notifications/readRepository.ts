@@ -86,7 +86,7 @@ const fromUnreadNotifications = sql`${fromVisibleNotifications} and not ${isRead
 const countStatement = prepareStatement<{ unreadCount: number }>(
   'count_unread_notifications',
   sql`select count(*)::int as "unreadCount"
-    from (select ${fromUnreadNotifications} limit ${MAX_UNREAD_NOTIFICATION_COUNT}) unread`,
+    from (select ${fromUnreadNotifications} order by ${newestFirst} limit ${MAX_UNREAD_NOTIFICATION_COUNT}) unread`,
 );
 
 export async function countUnread({ db, viewerParams }: ViewerContext): Promise<number> {
