@@ -13,7 +13,7 @@ import { commitBatch } from './commitBatch';
 import { FOREIGN_PHOTO_REFUSAL } from './decisions';
 import { createSendQueue } from './sendQueue';
 import type { FinalOutcome } from './sendQueue';
-import type { DuplicateOutcome, Refusal, SendRequest } from './types';
+import type { CreatedOutcome, DuplicateOutcome, Refusal, SendRequest } from './types';
 
 /** Lets a client match the error to its request although the rest of the payload is invalid. */
 const echoedPayloadSchema = z.object({ clientId: z.string().max(100) });
@@ -61,11 +61,33 @@ function announceResend(
   }
 }
 
+/** Socket.IO encodes a broadcast even if it reaches no socket. Other instances' sockets are unknown. */
+function mayHaveOtherSockets({ io, redis }: ServerContext, socket: MemberSocket): boolean {
+  const socketCount = io.sockets.adapter.rooms.get(socket.data.accountId)?.size ?? 0;
+  return Boolean(redis) || socketCount > (socket.connected ? 1 : 0);
+}
+
+function deliverMessage(
+  context: ServerContext,
+  { request, message, recipientId }: CreatedOutcome,
+): void {
+  const { socket, senderId } = request;
+  const accountIds = mayHaveOtherSockets(context, socket) ? [recipientId, senderId] : [recipientId];
+  for (const id of accountIds) {
+    socket.to(id).emit('message.new', toMessage(context, message, { id, canSeeReceipts: false }));
+  }
+}
+
 function deliverOutcome(context: ServerContext, outcome: FinalOutcome): void {
-  const { socket, senderId, clientId } = outcome.request;
+  const { socket, clientId } = outcome.request;
   if (outcome.type === 'refused') {
     emitRefusal(socket, clientId, outcome.refusal);
     return;
+  }
+  if (outcome.type === 'created') {
+    deliverMessage(context, outcome);
+  } else {
+    announceResend(context, outcome);
   }
   const { id, sequence, sentAt, expiresAt } = outcome.message;
   socket.emit('message.ack', {
@@ -75,14 +97,6 @@ function deliverOutcome(context: ServerContext, outcome: FinalOutcome): void {
     sentAt: new Date(sentAt).toISOString(),
     expiresAt: expiresAt && new Date(expiresAt).toISOString(),
   });
-  if (outcome.type === 'created') {
-    for (const accountId of [outcome.recipientId, senderId]) {
-      const viewer = { id: accountId, canSeeReceipts: false };
-      socket.to(accountId).emit('message.new', toMessage(context, outcome.message, viewer));
-    }
-  } else {
-    announceResend(context, outcome);
-  }
 }
 
 export function listenForMessages(context: ServerContext): StopCallback {
