@@ -82,7 +82,12 @@ export function usePostMenu(onRemoved?: () => void): PostMenu {
     !post.isOwn && {
       label: t('feed.post.report'),
       icon: Flag,
-      onPress: () => setReportTarget({ targetType: 'post', targetId: post.id }),
+      onPress: () =>
+        setReportTarget(
+          post.event
+            ? { targetType: 'event', targetId: post.event.id }
+            : { targetType: 'post', targetId: post.id },
+        ),
     },
     post.canDelete && {
       label: t('common.delete'),

@@ -51,3 +51,7 @@ export async function setHighRiskCountries(
     .returning({ id: members.id });
   return changedMembers.map(member => member.id);
 }
+
+export async function isCityHighRisk({ db }: ServerContext, cityId: string): Promise<boolean> {
+  return (await db.$count(cities, sql`${cities.id} = ${cityId} and ${cities.isHighRisk}`)) > 0;
+}

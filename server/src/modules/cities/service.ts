@@ -2,10 +2,11 @@ import { LANGUAGES, normalizeSearchText } from '@carnation/contract';
 import type { Input, Language, Output } from '@carnation/contract';
 import { z } from 'zod';
 import type { ServerContext } from '../../core/context';
+import { InvalidFieldError } from '../../core/errors';
 import { createPage, decodeCursor } from '../../db/paging';
-import { CITY_RECORDS } from './directory';
+import { CITY_RECORDS, getNearestCity } from './directory';
 import type { CityRecord } from './directory';
-import { findCountries } from './repository';
+import { findCountries, isCityHighRisk } from './repository';
 
 interface SearchEntry {
   city: CityRecord;
@@ -68,4 +69,23 @@ export async function listCountries(
     }))
     .sort((first, second) => collator.compare(first.name, second.name));
   return { items, nextCursor: null };
+}
+
+/** Visibility follows `cityId`, so a spot across a border must not be filed under a safer city. */
+export async function requireMatchingRisk(
+  context: ServerContext,
+  { cityId, lat, lng }: { cityId: string; lat?: number | null; lng?: number | null },
+): Promise<void> {
+  if (
+    typeof lat === 'number' &&
+    typeof lng === 'number' &&
+    (await isCityHighRisk(context, getNearestCity({ lat, lng }).id)) &&
+    !(await isCityHighRisk(context, cityId))
+  ) {
+    throw new InvalidFieldError(
+      'cityId',
+      'must be in a high-risk country when the city nearest to lat and lng is',
+      'venue_outside_city',
+    );
+  }
 }

@@ -4,6 +4,7 @@ import type { CommunityEvent, Input } from '@carnation/contract';
 import { publishEvent } from '../../core/context';
 import type { RequestContext } from '../../core/context';
 import { withTransaction } from '../../db/transaction';
+import { requireMatchingRisk } from '../cities/service';
 import { upsertAttendance } from './attendeeRepository';
 import { getEvent, requireManagedEvent, requireOpenEvent, withEventLock } from './events';
 import {
@@ -23,6 +24,7 @@ export function createEvent(
     const period = { startAt, endAt };
     requireValidPeriod(transaction, period);
     const city = resolveEventCity(content, content.cityId);
+    await requireMatchingRisk(transaction, { ...content, cityId: city.id });
     const creatorId = context.viewer.id;
     const firstId = randomUUID();
     const dates = Array.from({ length: dateCount }, (_, seriesIndex) => ({
@@ -63,6 +65,7 @@ export function updateEvent(
     requireValidPeriod(transaction, period);
     const position = { lat: lat ?? event.lat, lng: lng ?? event.lng };
     const city = resolveEventCity(position, cityId ?? event.cityId);
+    await requireMatchingRisk(transaction, { ...position, cityId: city.id });
     const hasLocation = (cityId ?? lat ?? lng) !== undefined;
 
     const eventIds: string[] = [];

@@ -6,6 +6,7 @@ import { ApiError, InvalidFieldError, requireFound } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
 import { requireKnownCity } from '../cities/directory';
+import { requireMatchingRisk } from '../cities/service';
 import { removeCommunity, toCommunity, toCommunityColumns } from '../communities/service';
 import { joinGroup } from './membership';
 import { withOwnedGroup } from './ownership';
@@ -59,6 +60,7 @@ export async function getGroup(context: RequestContext, { id }: Input<'getGroup'
 export function createGroup(context: RequestContext, input: Input<'createGroup'>): Promise<Group> {
   const id = randomUUID();
   return withTransaction(context, async transaction => {
+    await requireMatchingRisk(transaction, input);
     await insertGroup(transaction, {
       ...toCommunityColumns(input),
       ...toMeetingPoint(input),
@@ -78,6 +80,7 @@ export function updateGroup(
 ): Promise<Group> {
   return withOwnedGroup(context, id, async (transaction, group) => {
     const input = { ...group, cityId: requireFound(group.cityId), ...changes };
+    await requireMatchingRisk(transaction, input);
     // Another category would publish a member list that was private when its members joined.
     if (group.category === 'support' && input.category !== 'support') {
       throw new ApiError(

@@ -6,6 +6,7 @@ import type { RequestContext } from '../../core/context';
 import { ApiError } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
+import { findGroup } from '../groups/repository';
 import { findComments, insertComment } from './commentRepository';
 import type { CommentRow } from './commentRepository';
 import { getPost } from './posts';
@@ -41,6 +42,12 @@ export function createComment(
 ): Promise<PostComment> {
   return withTransaction(context, async transaction => {
     const post = await requireVisiblePost(transaction, postId);
+    if (post.groupId && (await findGroup(transaction, post.groupId))?.isRemoved) {
+      throw new ApiError(
+        'membership_required',
+        `the viewer was removed from group ${post.groupId}`,
+      );
+    }
     const row = await insertComment(transaction, postId, text);
     await publishEvent(transaction, 'comment.created', {
       commentId: row.comment.id,

@@ -38,6 +38,7 @@ async function fileReport(
   const {
     ownerId,
     isOwnerWithheld = false,
+    subjectId,
     evidence,
   } = await readTargetSnapshot(transaction, { targetType, targetId });
   if (ownerId === viewer.id) {
@@ -53,7 +54,7 @@ async function fileReport(
     isUrgent,
     createdAt,
   });
-  const subject = getReportSubject(reportCase);
+  const subject = subjectId ? { targetType, subjectId } : getReportSubject(reportCase);
   const report = await insertReport(
     transaction,
     {

@@ -17,6 +17,8 @@ import { findEarlierMessages, findProfilePhoto, isConversationActive } from './t
 
 export interface TargetSnapshot {
   ownerId: string | null;
+  /** What the report counts against, where that is wider than the target: every date of an event. */
+  subjectId?: string;
   isOwnerWithheld?: boolean;
   evidence: NewEvidence[];
 }
@@ -71,7 +73,7 @@ const SNAPSHOT_READERS: Record<ReportTargetType, SnapshotReader> = {
     const announcedEvent = eventId ? await SNAPSHOT_READERS.event(context, eventId) : null;
     return {
       ownerId: authorId,
-      isOwnerWithheld: scope === 'page',
+      isOwnerWithheld: scope === 'page' || eventId !== null,
       evidence: announcedEvent?.evidence ?? [
         { text: joinParagraphs(text, photoDescription), photoId, publishedAt: createdAt },
       ],
@@ -113,12 +115,11 @@ const SNAPSHOT_READERS: Record<ReportTargetType, SnapshotReader> = {
     };
   },
   async event(context, id) {
-    const { creatorId, hostType, title, venue, description, createdAt } = await requireVisibleEvent(
-      context,
-      id,
-    );
+    const { creatorId, seriesId, hostType, title, venue, description, createdAt } =
+      await requireVisibleEvent(context, id);
     return {
       ownerId: creatorId,
+      subjectId: seriesId ?? id,
       isOwnerWithheld: hostType === 'page',
       evidence: [{ title, text: joinParagraphs(venue, description), publishedAt: createdAt }],
     };

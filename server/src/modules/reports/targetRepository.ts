@@ -1,5 +1,5 @@
 import type { ReportTargetType } from '@carnation/contract';
-import { and, between, desc, eq, sql } from 'drizzle-orm';
+import { and, between, desc, eq, or, sql } from 'drizzle-orm';
 import { conversationState } from '../../access/chatVisibility';
 import type { AccountContext, ServerContext } from '../../core/context';
 import {
@@ -42,10 +42,11 @@ export async function updateSubjectHidden(
   isHidden: boolean,
 ): Promise<boolean> {
   const table = SUBJECT_TABLES[targetType];
+  const isInSeries = table === events ? eq(events.seriesId, subjectId) : undefined;
   const result = await db
     .update(table)
     .set({ isHidden })
-    .where(and(eq(table.id, subjectId), eq(table.isHidden, !isHidden)));
+    .where(and(or(eq(table.id, subjectId), isInSeries), eq(table.isHidden, !isHidden)));
   return result.rowCount === 1;
 }
 
