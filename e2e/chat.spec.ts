@@ -1,4 +1,4 @@
-import { DAY_MS, endpoints } from '@carnation/contract';
+import { DAY_MS, endpoints, MINUTE_MS } from '@carnation/contract';
 import type { Page } from '@playwright/test';
 import { createChatPair } from '../dev/testing/chatActions';
 import type { ChatSide } from '../dev/testing/chatActions';
@@ -220,4 +220,19 @@ test('a long thread opens at its end, follows new messages and pages back to its
   }).toPass({ intervals: [50] });
   await tapButton(page, 'Go to the latest message');
   await expect(getText(page, 'Newest')).toBeInViewport();
+});
+
+test('a reply from a phone that is 10 minutes slow follows the question, also for a screen reader', async ({
+  openApp,
+  server,
+}) => {
+  const [member, partner] = await createChatPair(server);
+  await partner.sendText('Order: question');
+  const page = await openApp(member);
+  await page.clock.setSystemTime(server.clock.now().getTime() - 10 * MINUTE_MS);
+  await openThread(page, partner);
+  await expect(getText(page, 'Order: question')).toBeVisible();
+  await sendText(page, 'Order: reply');
+  await partner.client.waitForEvent('message.new');
+  await expect(getText(page, /^Order: /)).toHaveText(['Order: question', 'Order: reply']);
 });

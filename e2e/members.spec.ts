@@ -67,6 +67,9 @@ test('searches, filters, follows, blocks and unblocks a member', async ({ openAp
   await expect(getMemberButton(page, viewer.displayName)).toBeVisible();
   await tapButton(page, 'Back');
 
+  for (const name of ['More options', 'Report profile', 'Spam or scam', 'Send report', 'Done']) {
+    await tapButton(page, name);
+  }
   await tapButton(page, 'More options');
   await tapButton(page, 'Block');
   await tapDialogButton(page, /^Block/, 'Block');

@@ -46,13 +46,18 @@ test('follows notifications from the tray and the bell to their targets, until s
   await expect.poll(() => listPushNotifications(member)).toEqual([]);
 
   // Only the second one is displayed, because the first belongs to the open conversation.
-  for (const targetId of [sender.conversationId, 'other']) {
-    await page.evaluate(
-      detail => window.dispatchEvent(new CustomEvent('emitNotification', { detail })),
-      { id: targetId, type: 'message', targetId, actorName: null, text: null },
-    );
-  }
-  await expectTray([{ target: { targetId: 'other' } }]);
+  // It repeats because a concurrent fetch withdraws notifications that the server does not list.
+  await expect(async () => {
+    for (const targetId of [sender.conversationId, 'other']) {
+      await page.evaluate(
+        detail => window.dispatchEvent(new CustomEvent('emitNotification', { detail })),
+        { id: crypto.randomUUID(), type: 'message', targetId, actorName: null, text: null },
+      );
+    }
+    await expect
+      .poll(() => readTray(page), { timeout: 3000 })
+      .toMatchObject([{ target: { targetId: 'other' } }]);
+  }).toPass({ timeout: 30_000 });
   await tapButton(page, 'Back');
 
   await sender.api.call(endpoints.followTarget, { targetType: 'user', targetId: member.id });

@@ -14,7 +14,7 @@ export interface PostSample {
 // prettier-ignore
 export const POST_SAMPLES: PostSample[] = [
   { authorName: 'Malik', minutesAgo: 12, likeCount: 9, text: 'Easy 8 km along the lake tomorrow, then cake. First time? We never leave anyone behind.', position: [41.926, -87.631], comments: { Jonas: 'How easy is easy? Asking for my knees.', Malik: 'Talking pace. If you can’t gossip, we slow down.', Eli: 'I’ll skip the running and guard the cake.' } },
-  { authorName: 'Jonas', minutesAgo: 55, likeCount: 12, scene: 'sunrise', text: 'Got up at five for this and I regret nothing.', position: [41.914, -87.622], comments: { Sam: 'Wake me next time. I mean it.', Kenji: 'That light! Worth every frozen finger.' } },
+  { authorName: 'Jonas', minutesAgo: 55, likeCount: 12, scene: 'sunrise', text: 'Got up at five for this and I regret nothing.', position: [41.914, -87.629], comments: { Sam: 'Wake me next time. I mean it.', Kenji: 'That light! Worth every frozen finger.' } },
   { authorName: 'Noor', minutesAgo: 180, likeCount: 13, text: 'My supervisor used they for me in a meeting today, without a pause, like it was nothing. I have been floating ever since.', comments: { Robin: 'The “like it was nothing” is the best part.', Zoë: 'Float on 💛' } },
   { authorName: 'Zoë', minutesAgo: 240, likeCount: 7, text: 'Four hundred sequins down, eleven hundred to go. Send podcasts.', position: [41.929, -87.707] },
   { authorName: 'Tayo', minutesAgo: 330, likeCount: 10, scene: 'tomatoes', text: 'The tomatoes have taken over the sunroom. Come and get some before they learn to open doors.', comments: { Diego: 'Save me a kilo and I’ll bring back salsa.', Tayo: 'Deal.' } },

@@ -1,5 +1,6 @@
 import { endpoints } from '@carnation/contract';
 import { onlineManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { SESSION_TOKEN_KEY } from '@/services/storedSession';
 import { registerSignOutCleanup, useSession } from '@/stores/session';
@@ -60,6 +61,8 @@ test('an offline sign-out erases the device at once and revokes the token when o
   expect(await services.storage.getAllKeys()).toEqual([]);
   expect(await services.secureStorage.getItem(SESSION_TOKEN_KEY)).toBeNull();
   expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  expect(Image.clearDiskCache).toHaveBeenCalled();
+  expect(Image.clearMemoryCache).toHaveBeenCalled();
   await expect(getAccount()).rejects.toMatchObject({ code: 'offline' });
 
   onlineManager.setOnline(true);

@@ -71,6 +71,7 @@ export const meSchema = privacySettingsSchema.extend({
   isPremium: z.boolean(),
   premiumUntil: timestampSchema.nullable(),
   createdAt: timestampSchema,
+  lastActiveAt: timestampSchema,
   displayName: z.string().nullable(),
   birthDate: z.string().nullable(),
   age: z.number().nullable(),

@@ -29,6 +29,7 @@ export type Challenge = z.infer<typeof challengeSchema>;
 
 const challengeEntrySchema = z.object({
   challengeId: z.string(),
+  userId: z.string(),
   answer: z.string(),
   points: z.number(),
   streak: z.number(),

@@ -39,7 +39,7 @@ export const memberProfileSchema = suggestedMemberSchema.extend({
   bio: z.string(),
   interests: z.array(z.string()),
   /** Approved photos in display order. */
-  photos: z.array(photoSchema),
+  photos: z.array(photoSchema.extend({ order: z.number(), isPrimary: z.boolean() })),
   city: citySchema,
   /** The pinned coming-out story. `id` is the id of its post. */
   story: z.object({ id: z.string(), text: z.string() }).nullable(),

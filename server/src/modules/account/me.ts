@@ -56,6 +56,7 @@ export async function getMe(context: AccountContext): Promise<Me> {
     isPremium,
     premiumUntil: account.premiumUntil?.toISOString() ?? null,
     createdAt: account.createdAt.toISOString(),
+    lastActiveAt: account.lastActiveAt.toISOString(),
     displayName: member?.displayName ?? null,
     birthDate: member?.birthDate ?? null,
     age: member && getAge(member.birthDate, now),

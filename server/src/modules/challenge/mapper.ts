@@ -26,5 +26,5 @@ export function toChallenge(row: ChallengeRow, language: Language): Challenge {
 }
 
 export function toChallengeEntry(row: EntryRow): ChallengeEntry {
-  return { ...row, at: row.createdAt.toISOString() };
+  return { ...row, userId: row.memberId, at: row.createdAt.toISOString() };
 }

@@ -24,7 +24,11 @@ function toMemberProfile(
     ...row.details,
     photos: row.approvedPhotos
       .slice(0, maxPhotoCount)
-      .map(photo => toPhoto(context, photo, row.isBlurred)),
+      .map((photo, order) => ({
+        ...toPhoto(context, photo, row.isBlurred),
+        order,
+        isPrimary: order === 0,
+      })),
     city: getCity(row.currentCityId),
     rank,
   };

@@ -75,6 +75,18 @@ test('refuses a file over 25 MB with 413, and an empty file with 400', async () 
   expect((await member.api.sendUpload(Buffer.alloc(0))).status).toBe(400);
 });
 
+test('refuses an image over 120 megapixels with 413', async () => {
+  const file = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+    .jpeg()
+    .toBuffer();
+  // Overwrites the height and the width in the JPEG frame header with 11,008.
+  file.set([43, 0, 43, 0], file.indexOf('ffc0', 'hex') + 5);
+  expect(await member.api.sendUpload(file)).toMatchObject({
+    status: 413,
+    body: { message: expect.stringContaining('120 megapixels') },
+  });
+});
+
 test('refuses a photo URL that is unsigned, altered, signed for the blurred variant or expired', async () => {
   const photo = await member.createUpload();
   const blurredUrl = toPhoto(server.context, photo, true).url;
