@@ -22,6 +22,7 @@ import { VIEWS_BY_ACCOUNT } from '../../dev/testing/screens/screenViews';
 
 // Jest has no XMLHttpRequest, so requests go through the Node.js build.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
+jest.mock('@react-native-community/datetimepicker', () => 'SystemDateTimePicker');
 jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'MapLibreMap',
   Camera: 'MapLibreCamera',
