@@ -1,6 +1,6 @@
 import { endpoints, HOUR_MS } from '@carnation/contract';
 import { CITY_IDS } from '../dev/seed/cityIds';
-import { openTab, tapButton } from './support/actions';
+import { advancePageClock, openTab, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const MONTEVIDEO_POSITION = { lat: -34.9058, lng: -56.1813 };
@@ -36,7 +36,7 @@ test('acceptance 4: another member sees a coffee pin, and it is gone after 1 hou
   const pin = viewerPage.getByRole('button', { name: /^Mateo, Coffee/ });
   await expect(pin).toBeVisible();
   server.clock.advance(HOUR_MS);
-  await viewerPage.clock.fastForward(HOUR_MS);
+  await advancePageClock(viewerPage, HOUR_MS);
   await expect(pin).toHaveCount(0);
 });
 

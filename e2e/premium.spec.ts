@@ -1,6 +1,12 @@
 import { DAY_MS, endpoints } from '@carnation/contract';
 import type { Page } from '@playwright/test';
-import { openDrawerEntry, openTab, setPreviewControls, tapButton } from './support/actions';
+import {
+  advancePageClock,
+  openDrawerEntry,
+  openTab,
+  setPreviewControls,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { pickPhoto } from './support/pickPhoto';
 
@@ -137,9 +143,9 @@ test('an open app ends premium at premiumUntil while offline', async ({ openApp,
   await expect(getText(page, 'You have Premium')).toBeVisible();
 
   await setPreviewControls(page, { isOffline: true });
-  await page.clock.fastForward(6.9 * DAY_MS);
+  await advancePageClock(page, 6.9 * DAY_MS);
   await expect(getText(page, 'You have Premium')).toBeVisible();
-  await page.clock.fastForward(0.2 * DAY_MS);
+  await advancePageClock(page, 0.2 * DAY_MS);
   await expect(getText(page, 'Go further')).toBeVisible();
   await expect(getText(page, 'Welcome to Premium')).toBeHidden();
 });

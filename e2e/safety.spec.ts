@@ -2,7 +2,13 @@ import { endpoints } from '@carnation/contract';
 import type { Page } from '@playwright/test';
 import { createChatPair } from '../dev/testing/chatActions';
 import type { TestServer } from '../dev/testing/testServer';
-import { openDrawerEntry, openTab, setPreviewControls, tapButton } from './support/actions';
+import {
+  advancePageClock,
+  openDrawerEntry,
+  openTab,
+  setPreviewControls,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { enterPin, leaveAndReturn, togglePrivacySwitch } from './support/safetyActions';
 
@@ -91,7 +97,7 @@ test('the delay survives a restart and a changed clock, and a link opens after t
   await expect(page.getByRole('button', { name: '1', exact: true })).toBeDisabled();
   await expect(page.getByText(/Carnation|Linked Luca/)).toHaveCount(0);
 
-  await page.clock.fastForward(31_000);
+  await advancePageClock(page, 31_000);
   await enterPin(page, 'Enter your PIN', PIN);
   await expect(page.getByRole('heading', { name: 'Linked Luca' })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { PreviewControls } from '../../dev/browser/services/previewControls';
 
 export async function tapButton(page: Page, name: string | RegExp) {
@@ -29,4 +29,15 @@ export async function waitForPersistedText(page: Page, text: string) {
     expectedText => sessionStorage.getItem('storage:queryCache')?.includes(expectedText),
     text,
   );
+}
+
+/** Moves a page's installed clock forward, and repeats the jump until the page reads the new time. */
+export async function advancePageClock(page: Page, durationMs: number) {
+  const readTimeMs = () => page.evaluate(() => Date.now());
+  const targetMs = (await readTimeMs()) + durationMs;
+  await expect(async () => {
+    await page.clock.fastForward(Math.max(1, Math.ceil(targetMs - (await readTimeMs()))));
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    expect(await readTimeMs()).toBeGreaterThanOrEqual(targetMs);
+  }).toPass({ timeout: 30_000 });
 }

@@ -12,36 +12,24 @@ interface OpenAppOptions extends PhoneOptions {
 interface TestFixtures {
   /** Opens the app on a new phone: signed in as `member`, or signed out without one. */
   openApp: (member?: { token: string } | null, options?: OpenAppOptions) => Promise<Page>;
-}
-
-interface WorkerFixtures {
-  /** `test.use({ isSeeded: true })` gives a file the sample community of `npm run dev`. */
-  isSeeded: boolean;
+  /** Each test has its own, so that no clock offset or data depends on the order of tests. */
   server: TestServer;
   /** The preview page with its control panel, connected to `server`. */
   previewUrl: string;
 }
 
-export const test = base.extend<TestFixtures, WorkerFixtures>({
-  isSeeded: [false, { scope: 'worker', option: true }],
+export const test = base.extend<TestFixtures>({
+  server: async ({}, provide) => {
+    const server = await startTestServer();
+    await provide(server);
+    await server.close();
+  },
 
-  server: [
-    async ({ isSeeded }, provide) => {
-      const server = await startTestServer({ isSeeded });
-      await provide(server);
-      await server.close();
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
-
-  previewUrl: [
-    async ({ server }, provide) => {
-      const preview = await servePreview(WEB_OUTPUT_DIRECTORY, server.url);
-      await provide(preview.url);
-      preview.close();
-    },
-    { scope: 'worker' },
-  ],
+  previewUrl: async ({ server }, provide) => {
+    const preview = await servePreview(WEB_OUTPUT_DIRECTORY, server.url);
+    await provide(preview.url);
+    preview.close();
+  },
 
   openApp: async ({ browser, previewUrl }, provide) => {
     const contexts: BrowserContext[] = [];

@@ -5,6 +5,7 @@ import {
   type ScreenFixtures,
 } from '../../dev/testing/screens/screenFixtures';
 import type { ScreenView } from '../../dev/testing/screens/screenViews';
+import { startTestServer, type TestServer } from '../../dev/testing/testServer';
 import { test as base, expect } from './fixtures';
 
 export const THEMES = ['light', 'dark'] as const;
@@ -50,12 +51,26 @@ interface ScreenTestFixtures {
   showView: (page: Page, view: ScreenView) => Promise<void>;
 }
 
+interface ScreenWorkerFixtures {
+  seededServer: TestServer;
+  screenFixtures: ScreenFixtures;
+}
+
 /** The fixtures for opening the views of the screen catalogue on a seeded server. */
-export const test = base.extend<ScreenTestFixtures, { screenFixtures: ScreenFixtures }>({
-  isSeeded: [true, { scope: 'worker' }],
+export const test = base.extend<ScreenTestFixtures, ScreenWorkerFixtures>({
+  seededServer: [
+    async ({}, provide) => {
+      const server = await startTestServer({ isSeeded: true });
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  server: ({ seededServer }, provide) => provide(seededServer),
 
   screenFixtures: [
-    async ({ server }, provide) => provide(await createScreenFixtures(server)),
+    async ({ seededServer }, provide) => provide(await createScreenFixtures(seededServer)),
     { scope: 'worker' },
   ],
 
