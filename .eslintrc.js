@@ -17,7 +17,14 @@ module.exports = {
   extends: ['@react-native', 'plugin:@typescript-eslint/recommended', 'plugin:import/typescript'],
   plugins: ['import'],
   env: { es2022: true },
-  ignorePatterns: ['android/', 'ios/', 'dist/', 'test-results/', 'playwright-report/'],
+  ignorePatterns: [
+    'android/',
+    'ios/',
+    'dist/',
+    'dev/public/vendor/',
+    'test-results/',
+    'playwright-report/',
+  ],
   settings: {
     'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
     'import/ignore': ['node_modules'],

@@ -32,7 +32,7 @@ test('acceptance 6: an invisible premium visit adds no entry to Visitors', async
   const viewerPage = await openApp(viewer);
   await togglePrivacySwitch(viewerPage, 'Invisible visits');
   await openDrawerEntry(viewerPage, 'Visitors');
-  await expect(viewerPage.getByRole('switch', { name: 'Invisible mode' })).toBeChecked();
+  await expect(viewerPage.getByRole('switch', { name: 'Invisible visits' })).toBeChecked();
   await tapButton(viewerPage, 'Back');
   await searchMembers(viewerPage, owner.displayName);
   await getMemberButton(viewerPage, owner.displayName).click();

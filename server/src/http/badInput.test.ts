@@ -184,7 +184,9 @@ test("requests with another member's ids change and reveal nothing of theirs", a
     const texts = await Promise.all(paths.map(async path => (await owner.api.fetch(path)).text()));
     // Likes, comments, follows and joins by others are allowed, and change only counts and previews.
     return texts.map(text =>
-      JSON.parse(text, (key, value) => (/Count$|Preview|url$/i.test(key) ? undefined : value)),
+      JSON.parse(text, (key, value) =>
+        /Count$|attendeePhotos|url$/i.test(key) ? undefined : value,
+      ),
     );
   };
   await expect

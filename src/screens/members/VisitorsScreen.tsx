@@ -34,8 +34,8 @@ export function VisitorsScreen({ navigation }: ScreenProps<'Visitors'>): ReactEl
         <SettingsRow
           type="switch"
           icon={EyeOff}
-          title={t('members.visitors.invisible')}
-          subtitle={t('members.visitors.invisibleHint')}
+          title={t('safety.switches.invisible.title')}
+          subtitle={t('safety.switches.invisible.subtitle')}
           hasCrown
           value={me.invisible}
           onValueChange={invisible =>

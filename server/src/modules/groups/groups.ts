@@ -28,11 +28,10 @@ function toGroup(context: RequestContext, row: GroupRow): Group {
   };
 }
 
-function toMeetingPoint({
-  cityId,
-  lat = null,
-  lng = null,
-}: Input<'createGroup'>): Pick<Group, 'lat' | 'lng'> {
+async function resolveMeetingPoint(
+  context: RequestContext,
+  { cityId, lat = null, lng = null }: Input<'createGroup'>,
+): Promise<Pick<Group, 'lat' | 'lng'>> {
   if (lat === null && lng === null) {
     return { lat, lng };
   }
@@ -43,6 +42,7 @@ function toMeetingPoint({
   if (getDistanceKm(position, requireKnownCity('cityId', cityId)) > CITY_RADIUS_KM) {
     throw new InvalidFieldError('lat', `and lng must be within ${CITY_RADIUS_KM} km of cityId`);
   }
+  await requireMatchingRisk(context, { cityId, ...position });
   return position;
 }
 
@@ -60,10 +60,9 @@ export async function getGroup(context: RequestContext, { id }: Input<'getGroup'
 export function createGroup(context: RequestContext, input: Input<'createGroup'>): Promise<Group> {
   const id = randomUUID();
   return withTransaction(context, async transaction => {
-    await requireMatchingRisk(transaction, input);
     await insertGroup(transaction, {
       ...toCommunityColumns(input),
-      ...toMeetingPoint(input),
+      ...(await resolveMeetingPoint(transaction, input)),
       id,
       category: input.category,
       ownerId: context.viewer.id,
@@ -80,7 +79,6 @@ export function updateGroup(
 ): Promise<Group> {
   return withOwnedGroup(context, id, async (transaction, group) => {
     const input = { ...group, cityId: requireFound(group.cityId), ...changes };
-    await requireMatchingRisk(transaction, input);
     // Another category would publish a member list that was private when its members joined.
     if (group.category === 'support' && input.category !== 'support') {
       throw new ApiError(
@@ -90,7 +88,7 @@ export function updateGroup(
     }
     await updateGroupRow(transaction, id, {
       ...toCommunityColumns(input),
-      ...toMeetingPoint(input),
+      ...(await resolveMeetingPoint(transaction, input)),
       category: input.category,
     });
     return getGroup(transaction, { id });

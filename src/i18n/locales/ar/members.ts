@@ -102,8 +102,6 @@ export const members = {
     period_other: 'آخر {{count}} يوم',
     emptyTitle: 'لا زوار بعد',
     emptyMessage: 'تابع أشخاصًا أو انضم إلى مجموعة أو اكتب منشورًا، وسيأتي الأعضاء لإلقاء التحية.',
-    invisible: 'وضع التخفي',
-    invisibleHint: 'لن يرى الأعضاء زياراتك',
   },
   block: {
     action: 'حظر',

@@ -100,8 +100,6 @@ export const members = {
     emptyTitle: 'Noch keine Besuche',
     emptyMessage:
       'Folge Leuten, tritt einer Gruppe bei oder poste etwas, dann schauen andere vorbei.',
-    invisible: 'Unsichtbar-Modus',
-    invisibleHint: 'Mitglieder sehen deine Besuche nicht',
   },
   block: {
     action: 'Blockieren',

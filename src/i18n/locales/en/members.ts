@@ -94,8 +94,6 @@ export const members = {
     emptyTitle: 'No visitors yet',
     emptyMessage:
       'Follow people, join a group or write a post, and members will come to say hello.',
-    invisible: 'Invisible mode',
-    invisibleHint: 'Members won’t see your visits',
   },
   block: {
     action: 'Block',

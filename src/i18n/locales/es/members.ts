@@ -94,8 +94,6 @@ export const members = {
     period_other: 'Últimos {{count}} días',
     emptyTitle: 'Aún no hay visitantes',
     emptyMessage: 'Sigue a gente, únete a un grupo o publica algo, y vendrán a saludarte.',
-    invisible: 'Modo invisible',
-    invisibleHint: 'Los miembros no verán tus visitas',
   },
   block: {
     action: 'Bloquear',

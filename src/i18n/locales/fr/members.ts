@@ -96,8 +96,6 @@ export const members = {
     emptyTitle: 'Pas encore de visites',
     emptyMessage:
       'Suis des personnes, rejoins un groupe ou publie quelque chose, et on viendra te dire bonjour.',
-    invisible: 'Mode invisible',
-    invisibleHint: 'Les membres ne verront pas tes visites',
   },
   block: {
     action: 'Bloquer',

@@ -95,8 +95,6 @@ export const members = {
     period_other: 'Últimos {{count}} dias',
     emptyTitle: 'Nenhuma visita ainda',
     emptyMessage: 'Siga pessoas, entre em um grupo ou publique algo, e logo vem gente dar um oi.',
-    invisible: 'Modo invisível',
-    invisibleHint: 'Os membros não verão suas visitas',
   },
   block: {
     action: 'Bloquear',
