@@ -22,13 +22,11 @@ function toMemberProfile(
   return {
     ...toNearbyMember(context, row, getSearchOrigin(context.viewer)),
     ...row.details,
-    photos: row.approvedPhotos
-      .slice(0, maxPhotoCount)
-      .map((photo, order) => ({
-        ...toPhoto(context, photo, row.isBlurred),
-        order,
-        isPrimary: order === 0,
-      })),
+    photos: row.approvedPhotos.slice(0, maxPhotoCount).map((photo, order) => ({
+      ...toPhoto(context, photo, row.isBlurred),
+      order,
+      isPrimary: order === 0,
+    })),
     city: getCity(row.currentCityId),
     rank,
   };

@@ -168,16 +168,14 @@ test.each([0, MIN_SCAN_FOLLOW_COUNT])(
         .where(eq(pages.id, (await createPage(authors[0])).scopeId));
       const copies = Array.from({ length: dormantCount }, () => ({ ...page, id: randomUUID() }));
       await db.insert(pages).values(copies);
-      await db
-        .insert(follows)
-        .values(
-          copies.map(({ id, createdAt }) => ({
-            followerId: viewer.id,
-            targetType: 'page',
-            targetId: id,
-            createdAt,
-          })),
-        );
+      await db.insert(follows).values(
+        copies.map(({ id, createdAt }) => ({
+          followerId: viewer.id,
+          targetType: 'page',
+          targetId: id,
+          createdAt,
+        })),
+      );
     }
     const postArbitrary = fc.record({
       authorIndex: fc.nat(2),

@@ -28,22 +28,20 @@ const TARGET_FACTORIES = {
   page: async owner => ({ id: (await createPage(owner)).scopeId }),
   async event({ id: creatorId }) {
     const id = randomUUID();
-    await server.context.db
-      .insert(events)
-      .values({
-        id,
-        creatorId,
-        hostType: 'user',
-        hostId: creatorId,
-        title: 'Picnic',
-        venue: 'Park',
-        startAt: new Date('2099-01-01'),
-        endAt: new Date('2099-01-02'),
-        lat: 41.9,
-        lng: -87.6,
-        cityId: CITY_IDS.chicago,
-        createdAt: server.clock.now(),
-      });
+    await server.context.db.insert(events).values({
+      id,
+      creatorId,
+      hostType: 'user',
+      hostId: creatorId,
+      title: 'Picnic',
+      venue: 'Park',
+      startAt: new Date('2099-01-01'),
+      endAt: new Date('2099-01-02'),
+      lat: 41.9,
+      lng: -87.6,
+      cityId: CITY_IDS.chicago,
+      createdAt: server.clock.now(),
+    });
     return { id };
   },
 };
