@@ -21,7 +21,13 @@ const createMessage = id => ({
 
 function ConnectedMessageList({ store }) {
   const thread = useStore(store, state => state.thread);
-  return <MessageList client={{ store }} conversation={{ id: 'conversation' }} thread={thread} />;
+  return (
+    <MessageList
+      client={{ store, loadOlderMessages: async () => {} }}
+      conversation={{ id: 'conversation' }}
+      thread={thread}
+    />
+  );
 }
 
 test('an incoming message renders only its own row', async () => {
