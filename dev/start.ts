@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { spawnExpoCli } from './expoCli';
 import { startDevServer } from './server/startDevServer';
+import { waitUntil } from './server/waitUntil';
 
+const METRO_START_TIMEOUT_MS = 300_000;
 const host = process.env.HOST ?? '127.0.0.1';
 const apiPort = Number(process.env.PORT ?? 4000);
 const metroPort = Number(process.env.METRO_PORT ?? 8081);
@@ -14,6 +16,12 @@ async function requireFreePort(port: number, variableName: string): Promise<void
     throw new Error(`${error.message}. Set ${variableName} to a free port.`);
   });
   await once(probe.close(), 'close');
+}
+
+function waitForMetro(): Promise<Response> {
+  const fetchStatus = (): Promise<Response | null> =>
+    fetch(`http://localhost:${metroPort}/status`).catch(() => null);
+  return waitUntil(`Metro on port ${metroPort}`, fetchStatus, METRO_START_TIMEOUT_MS);
 }
 
 async function printAddresses(apiUrl: string): Promise<void> {
@@ -40,7 +48,6 @@ async function runDevEnvironment(): Promise<void> {
   await requireFreePort(apiPort, 'PORT');
   await requireFreePort(metroPort, 'METRO_PORT');
   const server = await startDevServer({ host, port: apiPort });
-  await printAddresses(server.url);
   const metro = spawnExpoCli(['start', '--localhost', '--port', String(metroPort)], {
     stdio: ['ignore', 'inherit', 'inherit'],
     env: { EXPO_PUBLIC_API_PORT: new URL(server.url).port },
@@ -49,6 +56,9 @@ async function runDevEnvironment(): Promise<void> {
     process.on(signal, () => metro.kill());
   }
   process.on('exit', () => metro.kill());
+  waitForMetro()
+    .then(() => printAddresses(server.url))
+    .catch((error: Error) => console.error(error.message));
   const [exitCode] = await once(metro, 'exit');
   await server.close();
   process.exit(exitCode ?? 0);
