@@ -21,13 +21,13 @@ export interface PreviewControls {
   appIconName: AppIconName;
 }
 
-const BANGKOK_POSITION = { lat: 13.7286, lng: 100.534 };
+const CHICAGO_POSITION = { lat: 41.9214, lng: -87.6513 };
 
 /** Stored per tab, so that it survives a reload. */
 export const usePreviewControls = create<PreviewControls>()(
   persist(
     (): PreviewControls => ({
-      position: BANGKOK_POSITION,
+      position: CHICAGO_POSITION,
       isLocationDenied: false,
       hasRequestedLocation: false,
       billingOutcome: 'succeed',
