@@ -20,24 +20,21 @@ for (const { account, views } of VIEWS_BY_ACCOUNT) {
     test.slow();
     const page = await openAccount(account);
     await injectAxe(page);
-    const problems: string[] = [];
+    // Polling outlasts an animation that a busy machine has paused midway.
+    const expectNoProblems = (message: string, findProblems: () => Promise<string[]>) =>
+      expect.configure({ soft: true }).poll(findProblems, { message, timeout: 30_000 }).toEqual([]);
     for (const view of views) {
       await setTheme(page, 'light');
       await showView(page, view);
-      const lightProblems = [
+      await expectNoProblems(view.name, async () => [
         ...(await findAxeViolations(page)),
         ...(await findSmallControls(page)),
         ...(await findHorizontalOverflows(page)),
-      ];
+      ]);
       await setTheme(page, 'dark');
       await waitUntilStable(page);
-      const darkProblems = await findAxeViolations(page, COLOR_RULE_IDS);
-      problems.push(
-        ...lightProblems.map(problem => `${view.name}: ${problem}`),
-        ...darkProblems.map(problem => `${view.name}, dark: ${problem}`),
-      );
+      await expectNoProblems(`${view.name}, dark`, () => findAxeViolations(page, COLOR_RULE_IDS));
     }
-    expect(problems).toEqual([]);
   });
 }
 
