@@ -401,6 +401,15 @@ CREATE TABLE "rights_overrides" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "name_suffixes" (
+	"suffix" text COLLATE "C" NOT NULL,
+	"member_id" uuid NOT NULL,
+	"min_query_length" smallint NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"vector" "cube" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "search_points" (
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
@@ -631,7 +640,7 @@ CREATE INDEX "conversations_second_member_index" ON "conversations" USING btree 
 CREATE INDEX "messages_sequence_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
 CREATE INDEX "messages_change_index" ON "messages" USING btree ("conversation_id","change_sequence") WHERE "messages"."change_sequence" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_index" ON "messages" USING btree ("client_id","sender_id");--> statement-breakpoint
-CREATE INDEX "messages_sender_index" ON "messages" USING btree ("sender_id","sender_sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sender_index" ON "messages" USING btree ("sender_id","sender_sequence");--> statement-breakpoint
 CREATE INDEX "messages_sent_index" ON "messages" USING brin ("sent_at") WITH (autosummarize=true);--> statement-breakpoint
 CREATE INDEX "messages_expiry_index" ON "messages" USING btree ("state","expires_at") WHERE "messages"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "messages_photo_index" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
@@ -661,7 +670,6 @@ CREATE INDEX "groups_newest_index" ON "groups" USING btree ("created_at","id");-
 CREATE INDEX "groups_name_index" ON "groups" USING gin ((list_ngrams(search_name, 1, 3) collate "C")) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "members_review_queue_index" ON "members" USING btree ("status_changed_at","id") WHERE "members"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "members_search_point_index" ON "members" USING btree ("search_lat","search_lng","id");--> statement-breakpoint
-CREATE INDEX "members_search_name_index" ON "members" USING gin ((list_ngrams(search_name, 1, 3) collate "C")) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "members_search_interests_index" ON "members" USING gin ("search_interests") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "members_birth_date_index" ON "members" USING btree ("birth_date");--> statement-breakpoint
 CREATE INDEX "members_identity_index" ON "members" USING btree ("identity");--> statement-breakpoint
@@ -704,6 +712,7 @@ CREATE INDEX "follows_page_index" ON "follows" USING btree ("page_id","created_a
 CREATE INDEX "follows_group_index" ON "follows" USING btree ("group_id") WHERE "follows"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "articles_time_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_country_index" ON "articles" USING btree ("country_code","kind","published_at","id");--> statement-breakpoint
+CREATE INDEX "name_suffixes_index" ON "name_suffixes" USING btree ("suffix","member_id","min_query_length","lat","lng","vector");--> statement-breakpoint
 CREATE INDEX "search_points_vector_index" ON "search_points" USING gist ("vector",cube(array[lat, lng]));--> statement-breakpoint
 CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "uploads_created_index" ON "uploads" USING btree ("created_at");--> statement-breakpoint

@@ -62,6 +62,31 @@ CREATE TRIGGER derive_member_location
 BEFORE INSERT OR UPDATE OF home_city_id, device_city_id, nearest_city_id, city_override_id, cell_lat, cell_lng, hide_distance
 ON members FOR EACH ROW EXECUTE FUNCTION derive_member_location();
 --> statement-breakpoint
+CREATE FUNCTION index_member_name() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  max_suffix_length CONSTANT integer := 12;
+BEGIN
+  FOR start_index IN 1..coalesce(length(OLD.search_name), 0) LOOP
+    DELETE FROM name_suffixes
+    WHERE suffix = substr(OLD.search_name, start_index, max_suffix_length) AND member_id = OLD.id;
+  END LOOP;
+  INSERT INTO name_suffixes (suffix, member_id, min_query_length, lat, lng, vector)
+  SELECT name_suffix, NEW.id, prefix_length, point.lat, point.lng, point.vector
+  FROM search_points point, generate_series(1, length(NEW.search_name)) start_index,
+    substr(NEW.search_name, start_index, max_suffix_length) name_suffix,
+    LATERAL (SELECT prefix_length FROM generate_series(1, length(name_suffix)) prefix_length
+      WHERE strpos(NEW.search_name, left(name_suffix, prefix_length)) = start_index LIMIT 1) first_occurrence
+  WHERE point.lat = NEW.search_lat AND point.lng = NEW.search_lng;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER index_member_name AFTER INSERT OR DELETE ON members
+FOR EACH ROW EXECUTE FUNCTION index_member_name();
+--> statement-breakpoint
+CREATE TRIGGER reindex_member_name AFTER UPDATE ON members FOR EACH ROW
+WHEN ((OLD.search_name, OLD.search_lat, OLD.search_lng) <> (NEW.search_name, NEW.search_lat, NEW.search_lng))
+EXECUTE FUNCTION index_member_name();
+--> statement-breakpoint
 CREATE FUNCTION derive_support_post() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   -- The lock orders this insert with a concurrent change of the category.

@@ -33,17 +33,8 @@ export interface DomainEvents {
     change: 'created' | 'updated' | 'cancelled';
     actorId: string | null;
   };
-  /** One event per group commit. All chat waits for its subscribers: use a fixed number of queries. */
-  'messages.created': {
-    messages: {
-      id: string;
-      conversationId: string;
-      senderId: string;
-      recipientId: string;
-      /** The recipient had no unread message in the conversation before this one. */
-      isFirstUnread: boolean;
-    }[];
-  };
+  /** Published after the commit of a batch, outside any transaction. */
+  'messages.committed': { messageCount: number };
   /** Published before the content of the message is removed. */
   'message.unsending': { messageId: string };
   /** No unread message is left: they were read, cleared, unsent or have expired. */

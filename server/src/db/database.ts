@@ -23,6 +23,7 @@ const SESSION_SETTINGS = [
 export function createPool(
   config: Pick<Config, 'databaseUrl' | 'databasePoolSize' | 'databaseQueryTimeoutMs'>,
   logger: Logger,
+  extraSettings: string[] = [],
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: config.databaseUrl,
@@ -33,7 +34,7 @@ export function createPool(
     query_timeout: config.databaseQueryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
-    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
+    options: [...SESSION_SETTINGS, ...extraSettings].map(setting => `-c ${setting}`).join(' '),
   });
   const logError = (error: Error): void => logger.error({ error }, 'database connection failed');
   // An `error` event without a listener ends the process.
@@ -74,6 +75,7 @@ export function prepareStatement<Row extends pg.QueryResultRow>(
 }
 
 export const UNIQUE_VIOLATION = '23505';
+export const DEADLOCK_DETECTED = '40P01';
 
 /** Returns the SQLSTATE or socket error code of a failed query. */
 export function getDatabaseErrorCode(error: unknown): string | undefined {

@@ -2,12 +2,11 @@ import type pg from 'pg';
 import { isUnavailableError } from '../core/availability';
 import { extendContext } from '../core/context';
 import type { ServerContext } from '../core/context';
-import { createDatabase, getDatabaseErrorCode } from './database';
+import { createDatabase, DEADLOCK_DETECTED, getDatabaseErrorCode } from './database';
 import type { Database } from './database';
 
 type CommitCallback = NonNullable<ServerContext['commitCallbacks']>[number];
 
-const DEADLOCK_DETECTED = '40P01';
 const MAX_ATTEMPT_COUNT = 4;
 
 const databasesByClient = new WeakMap<pg.PoolClient, Database>();

@@ -6,7 +6,6 @@ import type { Request } from 'express';
 import { collectDefaultMetrics, Counter, Histogram, Registry } from 'prom-client';
 import type { ServerContext } from '../core/context';
 import type { StopCallback } from '../core/serverModule';
-import { runAfterCommit } from '../db/transaction';
 import { registerStateGauges } from './stateGauges';
 
 /** Labels by route pattern and never by URL, which can hold ids and search text. */
@@ -34,8 +33,7 @@ function observeMessages({ subscriptions }: ServerContext, registry: Registry): 
     registers: [registry],
   });
   subscriptions.push({
-    'messages.created': (transaction, { messages }) =>
-      runAfterCommit(transaction, () => counter.inc(messages.length)),
+    'messages.committed': (_context, { messageCount }) => counter.inc(messageCount),
   });
 }
 

@@ -20,7 +20,7 @@ import { uploads } from './uploads';
 
 export const messageStateEnum = pgEnum('message_state', MESSAGE_STATES);
 
-/** Every write to a conversation, its participants or its messages locks this row first. */
+/** Every write to a conversation, its participants or its messages locks and rewrites this row. */
 export const conversations = pgTable(
   'conversations',
   {
@@ -92,7 +92,7 @@ export const messages = pgTable(
       .where(sql`${table.changeSequence} is not null`),
     // clientId leads, so that the planner cannot choose this index for a scan by sender.
     uniqueIndex('messages_client_index').on(table.clientId, table.senderId),
-    index('messages_sender_index').on(table.senderId, table.senderSequence),
+    uniqueIndex('messages_sender_index').on(table.senderId, table.senderSequence),
     // For the daily totals. Unlike a B-tree, BRIN adds no index entry per message.
     index('messages_sent_index').using('brin', table.sentAt).with({ autosummarize: true }),
     index('messages_expiry_index')

@@ -19,7 +19,7 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { createTimeColumn } from '../columns';
 import { accounts } from './accounts';
 import { cities } from './cities';
-import { searchPoints, selectNameNgrams } from './search';
+import { searchPoints } from './search';
 import { uploads } from './uploads';
 
 export const memberStatusEnum = pgEnum('member_status', [
@@ -103,9 +103,6 @@ export const members = pgTable(
       foreignColumns: [searchPoints.lat, searchPoints.lng],
     }),
     index('members_search_point_index').on(table.searchLat, table.searchLng, table.id),
-    index('members_search_name_index')
-      .using('gin', selectNameNgrams(sql`search_name`))
-      .with({ fastupdate: false }),
     index('members_search_interests_index')
       .using('gin', table.searchInterests)
       .with({ fastupdate: false }),

@@ -1,9 +1,22 @@
 import { sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
-import { customType, doublePrecision, index, pgTable, primaryKey } from 'drizzle-orm/pg-core';
+import {
+  customType,
+  doublePrecision,
+  index,
+  pgTable,
+  primaryKey,
+  smallint,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 export const MAX_NGRAM_LENGTH = 3;
+/** The trigger index_member_name cuts suffixes to this length. */
+export const MAX_SUFFIX_LENGTH = 12;
 
+const createByteOrderedTextColumn = customType<{ data: string }>({
+  dataType: () => 'text COLLATE "C"',
+});
 const createCubeColumn = customType<{ data: string }>({ dataType: () => 'cube' });
 
 /** The position on the unit sphere. `<->` between two is the chord, which grows with the distance. */
@@ -31,5 +44,32 @@ export const searchPoints = pgTable(
   table => [
     primaryKey({ columns: [table.lat, table.lng] }),
     index('search_points_vector_index').using('gist', table.vector, pointCoordinates),
+  ],
+);
+
+/**
+ * The suffixes of each member's search name, with the search position. The members whose name
+ * contains a text are one range of the index. The trigger index_member_name maintains the rows.
+ */
+export const nameSuffixes = pgTable(
+  'name_suffixes',
+  {
+    suffix: createByteOrderedTextColumn().notNull(),
+    memberId: uuid().notNull(),
+    /** A shorter query also matches an earlier suffix of the same name. */
+    minQueryLength: smallint().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    vector: createCubeColumn().notNull(),
+  },
+  table => [
+    index('name_suffixes_index').on(
+      table.suffix,
+      table.memberId,
+      table.minQueryLength,
+      table.lat,
+      table.lng,
+      table.vector,
+    ),
   ],
 );

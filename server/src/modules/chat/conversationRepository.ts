@@ -114,14 +114,22 @@ export async function countUnreadMessages({ db, viewerParams }: RequestContext):
   return row?.unreadCount ?? 0;
 }
 
-/** Locks the matching conversations until the transaction ends, and returns their ids. */
+/**
+ * Locks the matching conversations until the transaction ends, and returns their ids. The update
+ * changes each row's `xmin`, by which a concurrent message batch detects that its snapshot is stale.
+ */
 async function lockMatchingConversations({ db }: ServerContext, condition: SQL): Promise<string[]> {
-  const rows = await db
+  const lockedIds = db
     .select({ id: conversations.id })
     .from(conversations)
     .where(condition)
     .orderBy(conversations.id)
     .for('no key update');
+  const rows = await db
+    .update(conversations)
+    .set({ lastSequence: conversations.lastSequence })
+    .where(sql`${conversations.id} = any(array${lockedIds})`)
+    .returning({ id: conversations.id });
   return rows.map(row => row.id);
 }
 

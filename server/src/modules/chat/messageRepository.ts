@@ -1,5 +1,6 @@
 import type { Message } from '@carnation/contract';
-import { and, between, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { accounts, messages, participants } from '../../db/schema';
 import { nestSql } from '../../db/sqlFragments';
@@ -37,46 +38,49 @@ export const lastReceivedMessageId = nestSql(sql<
     and ${messages.senderId} <> ${participants.memberId} and ${messages.state} = 'sent'
   order by ${messages.sequence} desc limit 1`);
 
-/** Newest first. */
-export async function findMessagesBefore(
+async function findMessages(
   { db }: ServerContext,
-  { id, clearedSequence }: ConversationLog,
-  beforeSequence: number,
+  conditions: (SQL | undefined)[],
+  order: SQL,
   rowLimit: number,
 ): Promise<MessageRow[]> {
   const rows = await db
     .select({ message: messageJson })
     .from(messages)
-    .where(
-      and(
-        eq(messages.conversationId, id),
-        gt(messages.sequence, clearedSequence),
-        lt(messages.sequence, beforeSequence),
-      ),
-    )
-    .orderBy(desc(messages.sequence))
+    .where(and(...conditions))
+    .orderBy(order)
     .limit(rowLimit);
   return rows.map(row => row.message);
 }
 
-/** Finds the messages that were created or last changed in the inclusive range of sequence numbers. */
-export async function findChangedMessages(
-  { db }: ServerContext,
+/** Newest first. */
+export function findMessagesBefore(
+  context: ServerContext,
   { id, clearedSequence }: ConversationLog,
-  ...range: [first: number, last: number]
+  beforeSequence: number,
+  rowLimit: number,
 ): Promise<MessageRow[]> {
-  const rows = await db
-    .select({ message: messageJson })
-    .from(messages)
-    .where(
-      and(
-        eq(messages.conversationId, id),
-        or(between(messages.sequence, ...range), between(messages.changeSequence, ...range)),
-        or(gt(messages.sequence, clearedSequence), eq(messages.state, 'expired')),
-      ),
-    )
-    .orderBy(messages.sequence);
-  return rows.map(row => row.message);
+  const conditions = [
+    eq(messages.conversationId, id),
+    gt(messages.sequence, clearedSequence),
+    lt(messages.sequence, beforeSequence),
+  ];
+  return findMessages(context, conditions, desc(messages.sequence), rowLimit);
+}
+
+/** Finds the messages that were created or last changed in the inclusive range of sequence numbers. */
+export function findChangedMessages(
+  context: ServerContext,
+  { id, clearedSequence }: ConversationLog,
+  first: number,
+  last: number,
+): Promise<MessageRow[]> {
+  const conditions = [
+    eq(messages.conversationId, id),
+    or(between(messages.sequence, first, last), between(messages.changeSequence, first, last)),
+    or(gt(messages.sequence, clearedSequence), eq(messages.state, 'expired')),
+  ];
+  return findMessages(context, conditions, asc(messages.sequence), Number.MAX_SAFE_INTEGER);
 }
 
 export async function findOwnMessage(

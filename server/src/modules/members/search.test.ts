@@ -36,6 +36,47 @@ test('finds names in any script from one character, ignoring case and accents', 
   expect(await searchNames(viewer, { query: '  ' })).toHaveLength(names.length);
 });
 
+test('finds each member once by any part of the current name, at the current position', async () => {
+  const [viewer, target] = await createMembers([{ position: getPositionNorth(0) }, {}]);
+  const { db } = server.context;
+  const textArbitrary = fc.string({
+    unit: fc.constantFrom('a', 'a', 'b', '🌈'),
+    minLength: 1,
+    maxLength: 20,
+    size: 'max',
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      textArbitrary,
+      fc.nat(8),
+      fc.nat(19),
+      fc.constantFrom('', 'a', 'b'),
+      async (name, startIndex, length, ending) => {
+        await db.execute(sql`update members set search_name = ${name}, cell_lat = ${getPositionNorth(length).lat},
+        cell_lng = ${chicago.lng} where id = ${target.id}`);
+        const query = [...name].slice(startIndex, startIndex + length).join('') + ending;
+        const expected = name.includes(query) ? await searchAll(viewer, { maxDistanceKm: 15 }) : [];
+        expect(await searchAll(viewer, { query, maxDistanceKm: 15 })).toEqual(expected);
+      },
+    ),
+    { numRuns: 60 },
+  );
+
+  await db.execute(sql`delete from accounts where id = ${target.id}`);
+  expect(
+    (await db.execute(sql`select from name_suffixes where member_id = ${target.id}`)).rowCount,
+  ).toBe(0);
+});
+
+test('finds a name behind nearer namesakes who are not listed', async () => {
+  const [viewer] = await createMembers([
+    {},
+    ...Array(5).fill({ displayName: 'Robin', isPaused: true }),
+    { displayName: 'Robin B', cityId: CITY_IDS.berlin },
+  ]);
+  expect(await searchNames(viewer, { query: 'robin', limit: 1 })).toEqual(['Robin B']);
+});
+
 test('lists no blocking, blocked, unapproved, hidden or paused member, and no protected one to a pending viewer', async () => {
   await server.context.db.execute(
     sql`update cities set is_high_risk = true where id = ${CITY_IDS.kampala}`,

@@ -3,15 +3,15 @@ import type { SQL } from 'drizzle-orm';
 import { isFollowing, isMemberListed, isMemberOnline } from '../../access/memberVisibility';
 import { visibleStory } from '../../access/profileVisibility';
 import { viewerId } from '../../access/viewer';
+import { matchesNameSuffix } from '../../db/nameSearch';
 import { NIL_UUID } from '../../db/paging';
 import {
-  MAX_NGRAM_LENGTH,
   members,
+  nameSuffixes,
   onlineMembers,
   pinnedStories,
   pointCoordinates,
   searchPoints,
-  selectNameNgrams,
   selectUnitVector,
 } from '../../db/schema';
 
@@ -19,9 +19,7 @@ function castPlaceholder(name: string, type: string): SQL {
   return sql`${sql.placeholder(name)}::${sql.raw(type)}`;
 }
 
-/** A subquery, like `origin` below: planning for each text costs a third of the lookup. */
-const queryText = sql`(select ${castPlaceholder('query', 'text')})`;
-const ngramLength = sql`least(length(${queryText}), ${sql.raw(String(MAX_NGRAM_LENGTH))})`;
+const queryText = castPlaceholder('query', 'text');
 
 /** Each condition takes its value, if it has one, from the placeholder of the same name. */
 export const SEARCH_CONDITIONS = {
@@ -38,21 +36,20 @@ export const SEARCH_CONDITIONS = {
 
 export type ConditionName = keyof typeof SEARCH_CONDITIONS;
 
-/** The same conditions in a form that an index or a smaller table can drive. */
-const LOOKUP_CONDITIONS = {
-  ...SEARCH_CONDITIONS,
-  query: sql`${SEARCH_CONDITIONS.query}
-    and ${selectNameNgrams(members.searchName)} @> list_ngrams(${queryText}, ${ngramLength}, ${ngramLength})`,
-  isOnline: sql`not ${members.hideOnlineState}
-    and ${members.id} = any(array(select ${onlineMembers.memberId} from ${onlineMembers}))`,
-  hasStory: sql`${SEARCH_CONDITIONS.hasStory}
-    and ${members.id} = any(array(select ${pinnedStories.memberId} from ${pinnedStories}))`,
-};
+/** The conditions that an index of `members` can drive. */
+export const INDEXED_CONDITION_NAMES: ConditionName[] = [
+  'bornOnOrBefore',
+  'bornAfter',
+  'identity',
+  'interests',
+  'createdAfter',
+];
 
 // A scalar subquery is evaluated once and hides its value from the planner, which then keeps one
 // plan that returns the first rows early, whatever the origin and the limits are.
 const origin = sql`(select ${selectUnitVector(castPlaceholder('originLat', 'float8'), castPlaceholder('originLng', 'float8'))})`;
 const candidateLimit = sql`(select ${castPlaceholder('candidateLimit', 'bigint')})`;
+const sortLimit = sql`(select ${castPlaceholder('sortLimit', 'bigint')})`;
 const rowLimit = sql`(select ${castPlaceholder('rowLimit', 'bigint')})`;
 
 const maxChord = castPlaceholder('maxChord', 'float8');
@@ -61,7 +58,14 @@ const cursorPoint = sql.join(
   ['cursorChord', 'cursorLat', 'cursorLng'].map(name => castPlaceholder(name, 'float8')),
   sql`, `,
 );
-const isResult = sql`${members.id} <> ${viewerId} and ${isMemberListed}`;
+
+function matchesConditions(conditionNames: ConditionName[]): SQL | undefined {
+  return and(...conditionNames.map(name => SEARCH_CONDITIONS[name]));
+}
+
+function isResult(conditionNames: ConditionName[]): SQL | undefined {
+  return and(sql`${members.id} <> ${viewerId}`, isMemberListed, matchesConditions(conditionNames));
+}
 
 /** The index supplies the whole order. The unknown limit makes the planner prefer that to a sort. */
 const nearestPoints = sql`select * from (
@@ -75,7 +79,7 @@ const nearestPoints = sql`select * from (
  * Reads search points nearest first, and the members of each by id, until the page is full or
  * `candidateLimit` members were read. The lateral join is a nested loop, which keeps that order.
  */
-export function buildScanQuery(conditionNames: ConditionName[]): SQL {
+function buildScanQuery(conditionNames: ConditionName[]): SQL {
   return sql`select members.id, members.chord, false as is_truncated from (
       select members.*, point.chord from (${nearestPoints}) point
       cross join lateral (
@@ -87,24 +91,63 @@ export function buildScanQuery(conditionNames: ConditionName[]): SQL {
       ) members
       limit ${candidateLimit}
     ) members
-    where ${and(isResult, ...conditionNames.map(name => SEARCH_CONDITIONS[name]))}
+    where ${isResult(conditionNames)}
     limit ${rowLimit}`;
 }
 
 /**
- * Finds the matching members by index and sorts them. When `candidateLimit` or more match, the rows
- * have `is_truncated` set and must be discarded.
+ * Sorts `candidates` (id, lat, lng, vector) and checks the nearest until the page is full. A row
+ * has `is_truncated` set when `source`, the FROM clause that drives them, has more than
+ * `candidateLimit` rows, or when the nearest `sortLimit` do not fill the page.
  */
-export function buildLookupQuery(conditionNames: ConditionName[]): SQL {
-  return sql`select id, chord, is_truncated from (
-      select *, ${selectUnitVector(sql`lat`, sql`lng`)} <-> ${origin} as chord,
-        count(*) over () = ${candidateLimit} as is_truncated
-      from (
-        select ${members.id}, ${members.searchLat} as lat, ${members.searchLng} as lng from ${members}
-        where ${and(isResult, ...conditionNames.map(name => LOOKUP_CONDITIONS[name]))}
-        limit ${candidateLimit}
+function buildLookupQuery(source: SQL, candidates: SQL, conditionNames: ConditionName[]): SQL {
+  return sql`with excess as materialized (select from ${source} offset ${candidateLimit} limit (select 1))
+    select ${viewerId} as id, 0 as chord, true as is_truncated from excess
+    union all (
+      select id, chord, is_truncated from (
+        select id, chord, row_number() over (rows unbounded preceding) = ${sortLimit} as is_truncated from (
+          select * from (select id, lat, lng, vector <-> ${origin} as chord from (${candidates}) candidate offset 0) candidate
+          where (chord, lat, lng, id) > (${cursorPoint}, ${cursorId}) and chord < ${maxChord}
+            and not exists (select from excess)
+          order by chord, lat, lng, id limit ${sortLimit}
+        ) candidate
       ) candidate
-    ) candidate
-    where is_truncated or (chord < ${maxChord} and (chord, lat, lng, id) > (${cursorPoint}, ${cursorId}))
-    order by chord, lat, lng, id limit ${rowLimit}`;
+      where is_truncated or (select true from ${members} where ${members.id} = candidate.id and ${isResult(conditionNames)})
+      limit ${rowLimit})`;
 }
+
+function selectMemberCandidates(condition: SQL | undefined): SQL {
+  return sql`select ${members.id}, ${members.searchLat} as lat, ${members.searchLng} as lng,
+    ${selectUnitVector(members.searchLat, members.searchLng)} as vector from ${members} where ${condition}`;
+}
+
+function buildNameLookupQuery(conditionNames: ConditionName[]): SQL {
+  const source = sql`${nameSuffixes} where ${matchesNameSuffix(queryText)}`;
+  const candidates = sql`select member_id as id, lat, lng, vector from ${source}`;
+  return buildLookupQuery(source, candidates, conditionNames);
+}
+
+function buildTableLookupQuery(
+  table: typeof onlineMembers | typeof pinnedStories,
+  conditionNames: ConditionName[],
+): SQL {
+  const isInTable = sql`${members.id} = any(array(select ${table.memberId} from ${table}))`;
+  return buildLookupQuery(sql`${table}`, selectMemberCandidates(isInTable), conditionNames);
+}
+
+function buildIndexLookupQuery(conditionNames: ConditionName[]): SQL {
+  const condition = matchesConditions(
+    conditionNames.filter(name => INDEXED_CONDITION_NAMES.includes(name)),
+  );
+  const source = sql`${members} where ${condition}`;
+  return buildLookupQuery(source, selectMemberCandidates(condition), conditionNames);
+}
+
+/** Each query returns (id, chord, is_truncated). */
+export const QUERY_BUILDERS = {
+  scan: buildScanQuery,
+  name: buildNameLookupQuery,
+  online: conditionNames => buildTableLookupQuery(onlineMembers, conditionNames),
+  story: conditionNames => buildTableLookupQuery(pinnedStories, conditionNames),
+  index: buildIndexLookupQuery,
+} satisfies Record<string, (conditionNames: ConditionName[]) => SQL>;

@@ -3,24 +3,33 @@ import { sql } from 'drizzle-orm';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { prepareListQuery } from '../../db/listQuery';
 import type { ListQuery } from '../../db/listQuery';
-import { MAX_NGRAM_LENGTH, members, searchPoints } from '../../db/schema';
+import { members, searchPoints } from '../../db/schema';
 import { nearbyMemberColumns } from './nearbyMember';
 import type { NearbyMemberRow } from './nearbyMember';
 import type { SearchCursor } from './searchCursor';
-import { buildLookupQuery, buildScanQuery, SEARCH_CONDITIONS } from './searchQueries';
+import { INDEXED_CONDITION_NAMES, QUERY_BUILDERS, SEARCH_CONDITIONS } from './searchQueries';
 import type { ConditionName } from './searchQueries';
 
 /** The most members that the bounded scan reads. */
 export const SCAN_CANDIDATE_LIMIT = 1000;
-/** The most matches that the index lookup sorts. */
+/** The most members that a lookup reads. */
 export const LOOKUP_CANDIDATE_LIMIT = 4000;
+/** The most matches of a name that are sorted. They are read from an index alone. */
+const NAME_CANDIDATE_LIMIT = 20_000;
+/** A shorter query usually matches enough of the nearest members to fill a page. */
+const MIN_SELECTIVE_QUERY_LENGTH = 3;
 
-const QUERY_BUILDERS = { scan: buildScanQuery, lookup: buildLookupQuery };
 const CONDITION_NAMES = Object.keys(SEARCH_CONDITIONS) as ConditionName[];
 
 type Strategy = keyof typeof QUERY_BUILDERS;
 type SearchRow = NearbyMemberRow & { chord: number; isTruncated: boolean };
 type SearchQuery = ListQuery<SearchRow[]>;
+
+interface SearchStep {
+  strategy: Strategy;
+  candidateLimit: number | null;
+  sortLimit: number | null;
+}
 
 /** A condition applies when its value is truthy. */
 export type SearchCriteria = Partial<Record<ConditionName, string | string[] | boolean>> & {
@@ -62,9 +71,35 @@ function getMaxChord(maxDistanceKm = Infinity): number {
   return angle < Math.PI ? 2 * Math.sin(angle / 2) : Math.PI;
 }
 
+/** Returns the queries of bounded cost that can answer a search, cheapest first. */
+function listBoundedSteps(criteria: SearchCriteria, rowLimit: number): SearchStep[] {
+  const { query = '', isOnline, hasStory } = criteria;
+  const hasAny = (names: ConditionName[]): boolean => names.some(name => criteria[name]);
+  const hasOnlyQuery = !hasAny(CONDITION_NAMES.filter(name => name !== 'query'));
+  const steps: [isApplicable: unknown, Strategy, candidateLimit: number, sortLimit?: number][] = [
+    [
+      hasAny(CONDITION_NAMES) && query.length < MIN_SELECTIVE_QUERY_LENGTH,
+      'scan',
+      SCAN_CANDIDATE_LIMIT,
+    ],
+    [query && hasOnlyQuery, 'name', NAME_CANDIDATE_LIMIT, 2 * rowLimit],
+    [query, 'name', NAME_CANDIDATE_LIMIT, LOOKUP_CANDIDATE_LIMIT],
+    [isOnline, 'online', LOOKUP_CANDIDATE_LIMIT],
+    [hasStory, 'story', LOOKUP_CANDIDATE_LIMIT],
+    [hasAny(INDEXED_CONDITION_NAMES), 'index', LOOKUP_CANDIDATE_LIMIT],
+  ];
+  return steps
+    .filter(([isApplicable]) => isApplicable)
+    .map(([, strategy, candidateLimit, sortLimit = null]) => ({
+      strategy,
+      candidateLimit,
+      sortLimit,
+    }));
+}
+
 /**
- * Returns the `rowLimit` nearest matches after `cursor`, in at most three queries: a bounded scan
- * for frequent matches, an index lookup for rare ones, and an unbounded scan for the rest.
+ * Returns the `rowLimit` nearest matches after `cursor`. A bounded scan finds frequent matches, a
+ * lookup rare ones, and an unbounded scan the rest.
  */
 export async function findNearestMembers(
   { db, viewerParams }: RequestContext,
@@ -73,7 +108,7 @@ export async function findNearestMembers(
   rowLimit: number,
 ): Promise<SearchRow[]> {
   const conditionNames = CONDITION_NAMES.filter(name => criteria[name]);
-  const findRows = (strategy: Strategy, candidateLimit: number | null): Promise<SearchRow[]> =>
+  const findRows = ({ strategy, candidateLimit, sortLimit }: SearchStep): Promise<SearchRow[]> =>
     getSearchQuery(
       strategy,
       conditionNames,
@@ -86,22 +121,21 @@ export async function findNearestMembers(
       cursorId: cursor.id,
       maxChord: getMaxChord(criteria.maxDistanceKm),
       candidateLimit,
+      sortLimit,
       rowLimit,
       ...viewerParams,
       ...criteria,
     });
 
-  if (conditionNames.length === 0) {
-    return findRows('scan', null);
-  }
-  if ((criteria.query ?? '').length < MAX_NGRAM_LENGTH) {
-    const nearestRows = await findRows('scan', SCAN_CANDIDATE_LIMIT);
-    if (nearestRows.length === rowLimit) {
-      return nearestRows;
+  for (const step of listBoundedSteps(criteria, rowLimit)) {
+    const rows = await findRows(step);
+    const isComplete =
+      step.strategy === 'scan' ? rows.length === rowLimit : !rows.some(row => row.isTruncated);
+    if (isComplete) {
+      return rows;
     }
   }
-  const rows = await findRows('lookup', LOOKUP_CANDIDATE_LIMIT);
-  return rows[0]?.isTruncated ? findRows('scan', null) : rows;
+  return findRows({ strategy: 'scan', candidateLimit: null, sortLimit: null });
 }
 
 export async function deleteUnusedSearchPoints({ db }: ServerContext): Promise<void> {

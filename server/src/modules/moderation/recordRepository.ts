@@ -1,42 +1,63 @@
 import { idSchema } from '@carnation/contract';
-import type { Input, Paged } from '@carnation/contract';
+import type { Input, Paged, PagingQuery } from '@carnation/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { z } from 'zod';
 import { isPageVisible } from '../../access/contentVisibility';
 import type { AccountContext, ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
-import { matchesName } from '../../db/nameSearch';
-import { createKeyset } from '../../db/paging';
-import { auditEntries, members, pages } from '../../db/schema';
+import { matchesName, matchesNameSuffix } from '../../db/nameSearch';
+import { createKeyset, createPage, decodeCursor, NIL_UUID } from '../../db/paging';
+import { auditEntries, members, nameSuffixes, pages } from '../../db/schema';
 import { nestSql } from '../../db/sqlFragments';
 import { moderatedMemberColumns, selectNamedMember } from './moderatedMember';
 import type { ModeratedMemberRow } from './moderatedMember';
 
-function matchesLookUp(query: string | undefined): SQL {
-  if (!query) {
-    return eq(members.status, 'banned');
-  }
-  if (idSchema.safeParse(query).success) {
-    return eq(members.id, query);
-  }
-  return matchesName(members.searchName, query);
+const suffixCursorSchema = z.tuple([z.string().regex(/^[^\0]*$/), idSchema]);
+
+/** Names that end with `query` come first. */
+async function findMembersByName(
+  { db, viewerParams }: AccountContext,
+  query: string,
+  { cursor, limit }: PagingQuery,
+): Promise<Paged<ModeratedMemberRow>> {
+  const [cursorSuffix, cursorId] = cursor
+    ? decodeCursor(cursor, suffixCursorSchema)
+    : ['', NIL_UUID];
+  const { suffix, memberId } = nameSuffixes;
+  const rows = await db
+    .select({ ...moderatedMemberColumns, suffix, cursorId: memberId })
+    .from(nameSuffixes)
+    .innerJoin(members, eq(members.id, memberId))
+    .where(
+      sql`${matchesNameSuffix(sql`${query}::text`)} and strpos(${members.searchName}, ${query}) > 0
+        and (${suffix}, ${memberId}) > (${cursorSuffix}, ${cursorId})`,
+    )
+    .orderBy(suffix, memberId)
+    .limit(limit + 1)
+    .execute(viewerParams);
+  return createPage(rows, limit, row => [row.suffix, row.cursorId]);
 }
 
 const memberKeyset = createKeyset(members.statusChangedAt, members.id);
 
+/** Finds members by name or id, and the banned ones without a query. */
 export function findModeratedMembers(
-  { db, viewerParams }: AccountContext,
+  context: AccountContext,
   { query, ...paging }: Input<'lookUpMembers'>,
 ): Promise<Paged<ModeratedMemberRow>> {
+  if (query && !idSchema.safeParse(query).success) {
+    return findMembersByName(context, query, paging);
+  }
+  const condition = query ? eq(members.id, query) : eq(members.status, 'banned');
   return memberKeyset.readPage(paging, keysetParams =>
-    db
+    context.db
       .select({ ...moderatedMemberColumns, ...memberKeyset.columns })
       .from(members)
-      .where(and(matchesLookUp(query), memberKeyset.condition))
+      .where(and(condition, memberKeyset.condition))
       .orderBy(...memberKeyset.order)
       .limit(memberKeyset.limit)
-      .execute({ ...viewerParams, ...keysetParams }),
+      .execute({ ...context.viewerParams, ...keysetParams }),
   );
 }
 

@@ -1,10 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from '@carnation/contract';
+import { HOUR_MS, MINUTE_MS, PREFERENCE_TYPE_BY_NOTIFICATION } from '@carnation/contract';
 import type { NotificationType } from '@carnation/contract';
 import type { ServerContext } from '../../core/context';
 import { runAfterCommit } from '../../db/transaction';
 import { emitToAccount } from '../../realtime/emit';
 import { insertNotifications } from './writeRepository';
-import type { ChangedRecipient, NewNotification } from './writeRepository';
+import type { ChangedRecipient, NewNotification, NotificationParams } from './writeRepository';
 
 /** A notification that is read within this time causes no e-mail. */
 const EMAIL_DELAY_MS = 2 * MINUTE_MS;
@@ -27,10 +27,13 @@ const REPEAT_INTERVALS_MS: Record<NotificationType, number | null> = {
 };
 
 export function signalRecipients(context: ServerContext, recipients: ChangedRecipient[]): void {
-  recipients.forEach(({ recipientId }) =>
-    emitToAccount(context, recipientId, 'notifications.changed'),
+  const devicesByRecipient = new Map(
+    recipients.map(({ recipientId, devices }) => [recipientId, devices ?? []]),
   );
-  const devices = recipients.flatMap(recipient => recipient.devices ?? []);
+  for (const recipientId of devicesByRecipient.keys()) {
+    emitToAccount(context, recipientId, 'notifications.changed');
+  }
+  const devices = [...devicesByRecipient.values()].flat();
   if (devices.length > 0) {
     runAfterCommit(context, committed => {
       // Not awaited: a slow push transport must not delay the acknowledgement of a message.
@@ -41,19 +44,25 @@ export function signalRecipients(context: ServerContext, recipients: ChangedReci
   }
 }
 
+export function getNotificationParams(type: NotificationType, now: Date): NotificationParams {
+  const nowMs = now.getTime();
+  const repeatIntervalMs = REPEAT_INTERVALS_MS[type];
+  return {
+    type,
+    preferenceType: PREFERENCE_TYPE_BY_NOTIFICATION[type],
+    now,
+    emailDueAt: new Date(type === 'urgent_report' ? nowMs : nowMs + EMAIL_DELAY_MS),
+    replaceUntil: repeatIntervalMs === null ? null : new Date(nowMs - repeatIntervalMs),
+  };
+}
+
 export async function createNotifications(
   context: ServerContext,
   type: NotificationType,
   items: NewNotification[],
 ): Promise<void> {
-  if (items.length === 0) {
-    return;
+  if (items.length > 0) {
+    const params = getNotificationParams(type, context.clock.now());
+    signalRecipients(context, await insertNotifications(context, items, params));
   }
-  const nowMs = context.clock.now().getTime();
-  const repeatIntervalMs = REPEAT_INTERVALS_MS[type];
-  const recipients = await insertNotifications(context, type, items, {
-    emailDueAt: new Date(type === 'urgent_report' ? nowMs : nowMs + EMAIL_DELAY_MS),
-    replaceUntil: repeatIntervalMs === null ? null : new Date(nowMs - repeatIntervalMs),
-  });
-  signalRecipients(context, recipients);
 }

@@ -8,19 +8,6 @@ import {
 } from './writeRepository';
 
 export const subscriptions: Subscriptions = {
-  'messages.created': (context, { messages }) =>
-    createNotifications(
-      context,
-      'message',
-      messages
-        .filter(message => message.isFirstUnread)
-        .map(({ recipientId, conversationId, senderId }) => ({
-          recipientId,
-          subjectId: conversationId,
-          actorId: senderId,
-        })),
-    ),
-
   'conversation.read': async (context, { conversationId, readerId }) =>
     signalRecipients(context, await deleteMessageNotification(context, conversationId, readerId)),
 

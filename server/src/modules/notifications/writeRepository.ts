@@ -1,6 +1,6 @@
-import { PREFERENCE_TYPE_BY_NOTIFICATION } from '@carnation/contract';
-import type { NotificationType } from '@carnation/contract';
+import type { NotificationType, PreferenceType } from '@carnation/contract';
 import { lt, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../core/context';
 import { prepareStatement } from '../../db/database';
 import { notifications } from '../../db/schema';
@@ -18,11 +18,14 @@ export type ChangedRecipient = { recipientId: string; devices: PushDevice[] | nu
 
 export type DueMail = { recipientId: string; type: NotificationType; notificationIds: string[] };
 
-interface InsertOptions {
+export type NotificationParams = {
+  type: NotificationType;
+  preferenceType: PreferenceType;
+  now: Date;
   emailDueAt: Date;
   /** A notification with the same recipient, type and subject is replaced if it is no newer than this. */
   replaceUntil: Date | null;
-}
+};
 
 const { placeholder } = sql;
 
@@ -36,39 +39,38 @@ const selectChangedRecipients = sql`select recipient_id as "recipientId", ${reci
 
 const preferenceType = sql`${placeholder('preferenceType')}::preference_type`;
 
+/**
+ * Inserts a notification for each row (recipient_id, subject_id, actor_id) of the relation `items`,
+ * and returns a `ChangedRecipient` for each. The statement needs `NotificationParams`.
+ */
+export function buildNotificationInsert(items: SQL): SQL {
+  return sql`insert into notifications as changed (recipient_id, subject_id, actor_id, type, created_at, email_due_at)
+    select item.recipient_id, item.subject_id, item.actor_id,
+      ${placeholder('type')}::notification_type, ${placeholder('now')}::timestamptz,
+      (select ${placeholder('emailDueAt')}::timestamptz
+        from ${selectChannels(sql`item.recipient_id`, preferenceType)} channels where channels.email)
+    from ${items} item(recipient_id, subject_id, actor_id)
+    order by item.recipient_id
+    on conflict (subject_id, recipient_id, type) do update
+      set id = excluded.id, is_read = false, created_at = excluded.created_at, email_due_at = excluded.email_due_at
+      where changed.created_at <= ${placeholder('replaceUntil')}::timestamptz
+    returning recipient_id as "recipientId", (select ${recipientDevices}
+      from ${selectChannels(sql`changed.recipient_id`, preferenceType)} channels where channels.push) as devices`;
+}
+
 const insertStatement = prepareStatement<ChangedRecipient>(
   'insert_notifications',
-  sql`with changed as (
-      insert into notifications (recipient_id, subject_id, actor_id, type, created_at, email_due_at)
-      select item.recipient_id, item.subject_id, item.actor_id,
-        ${placeholder('type')}::notification_type, ${placeholder('now')}::timestamptz,
-        (select ${placeholder('emailDueAt')}::timestamptz
-          from ${selectChannels(sql`item.recipient_id`, preferenceType)} channels where channels.email)
-      from unnest(${placeholder('recipientIds')}::uuid[], ${placeholder('subjectIds')}::uuid[],
-        ${placeholder('actorIds')}::uuid[]) item(recipient_id, subject_id, actor_id)
-      order by item.recipient_id
-      on conflict (subject_id, recipient_id, type) do update
-        set id = excluded.id, is_read = false, created_at = excluded.created_at, email_due_at = excluded.email_due_at
-        where notifications.created_at <= ${placeholder('replaceUntil')}::timestamptz
-      returning recipient_id
-    )
-    select recipient_id as "recipientId", (select ${recipientDevices}
-      from ${selectChannels(sql`changed.recipient_id`, preferenceType)} channels where channels.push) as devices
-    from changed group by recipient_id`,
+  buildNotificationInsert(sql`unnest(${placeholder('recipientIds')}::uuid[],
+    ${placeholder('subjectIds')}::uuid[], ${placeholder('actorIds')}::uuid[])`),
 );
 
-/** One statement for any number of `items`, because it runs inside the chat's group commit. */
 export function insertNotifications(
-  { db, clock }: ServerContext,
-  type: NotificationType,
+  { db }: ServerContext,
   items: NewNotification[],
-  options: InsertOptions,
+  params: NotificationParams,
 ): Promise<ChangedRecipient[]> {
   return insertStatement(db, {
-    ...options,
-    type,
-    preferenceType: PREFERENCE_TYPE_BY_NOTIFICATION[type],
-    now: clock.now(),
+    ...params,
     recipientIds: items.map(item => item.recipientId),
     subjectIds: items.map(item => item.subjectId),
     actorIds: items.map(item => item.actorId ?? null),

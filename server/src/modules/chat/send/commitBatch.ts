@@ -1,100 +1,56 @@
-import { normalizeSearchText } from '@carnation/contract';
 import { publishEvent } from '../../../core/context';
 import type { ServerContext } from '../../../core/context';
-import { signValue } from '../../../core/secrets';
-import { getDatabaseErrorCode } from '../../../db/database';
-import { withTransaction } from '../../../db/transaction';
+import { DEADLOCK_DETECTED, getDatabaseErrorCode } from '../../../db/database';
 import { toApiError } from '../../../http/errorHandler';
-import { findSendFacts, findTextTargets, insertMessages, tryLockBatch } from './batchRepository';
-import { decideOutcomes } from './decisions';
-import type { Candidate } from './decisions';
+import { signalRecipients } from '../../notifications/delivery';
+import { writeBatch } from './batchRepository';
+import { toOutcome } from './outcomes';
 import type { SendOutcome, SendRequest } from './types';
 
 /** SQLSTATE classes 22 and 23 (data, integrity): the errors that one message can cause. */
 const MESSAGE_ERROR_CODE_PATTERN = /^2[23]/;
+/** These are violated when another instance stores a message of the sender after the snapshot. */
+const SENDER_CONSTRAINT_NAMES = ['messages_sender_index', 'messages_client_index'];
 
-/** Ignores case, accents and spacing, so that trivial variations count as one text. */
-function hashText({ config }: ServerContext, { senderId, text }: SendRequest): string {
-  return signValue(config, 'unanswered-text', senderId + normalizeSearchText(text));
-}
-
-async function findCandidates(
-  transaction: ServerContext,
-  requests: SendRequest[],
-  now: Date,
-): Promise<Candidate[]> {
-  const busyIds = await tryLockBatch(transaction, requests);
-  // A second statement, because its snapshot must be taken after the locks.
-  const factRows = await findSendFacts(transaction, requests, now);
-  return factRows.map((facts, index) => {
-    const request = requests[index] as SendRequest;
-    const isUnanswered = facts.state === 'active' && !facts.hasRecipientWritten;
-    return {
-      request,
-      facts,
-      hasLocks: !busyIds.has(request.conversationId),
-      textHash: isUnanswered && request.text !== '' ? hashText(transaction, request) : null,
-    };
-  });
-}
-
-async function writeBatch(
-  transaction: ServerContext,
-  requests: SendRequest[],
-): Promise<SendOutcome[]> {
-  const now = transaction.clock.now();
-  const candidates = await findCandidates(transaction, requests, now);
-  const texts = candidates.flatMap(({ request, textHash }) =>
-    textHash ? { senderId: request.senderId, textHash } : [],
+function isConcurrencyError(error: unknown): boolean {
+  const { cause } = error as { cause?: { constraint?: string } };
+  return (
+    getDatabaseErrorCode(error) === DEADLOCK_DETECTED ||
+    SENDER_CONSTRAINT_NAMES.includes(cause?.constraint ?? '')
   );
-  const outcomes = decideOutcomes(candidates, {
-    now,
-    rateLimit: transaction.config.rateLimits.messages,
-    textTargets: await findTextTargets(transaction, texts, now),
-  });
-  const created = outcomes.filter(outcome => outcome.type === 'created');
-  if (created.length > 0) {
-    await insertMessages(transaction, created, now);
-    await publishEvent(transaction, 'messages.created', {
-      messages: created.map(({ request, message, recipientId, isFirstUnread }) => ({
-        id: message.id,
-        conversationId: request.conversationId,
-        senderId: request.senderId,
-        recipientId,
-        isFirstUnread,
-      })),
-    });
-  }
-  return outcomes;
 }
 
-/** Commits `requests` in one transaction, or singly if one of them makes it fail. Never rejects. */
+async function storeBatch(context: ServerContext, requests: SendRequest[]): Promise<SendOutcome[]> {
+  const sentAt = context.clock.now();
+  const { rows, notifiedRecipients } = await writeBatch(context, requests, sentAt);
+  signalRecipients(context, notifiedRecipients);
+  await publishEvent(context, 'messages.committed', {
+    messageCount: rows.filter(row => row.verdict === 'created').length,
+  });
+  return rows.map((row, index) =>
+    toOutcome(requests[index] as SendRequest, row, context.config.rateLimits.messages, sentAt),
+  );
+}
+
+/** Commits `requests` together, or singly if one of them makes that fail. Never rejects. */
 export async function commitBatch(
   context: ServerContext,
   requests: SendRequest[],
 ): Promise<SendOutcome[]> {
   try {
-    return await withTransaction(context, transaction => writeBatch(transaction, requests));
+    return await storeBatch(context, requests);
   } catch (error) {
-    if (
-      requests.length === 1 ||
-      !MESSAGE_ERROR_CODE_PATTERN.test(getDatabaseErrorCode(error) ?? '')
-    ) {
-      const { code, message } = toApiError(error, context.logger);
-      return requests.map(request => ({ type: 'refused', request, refusal: { code, message } }));
+    if (requests.length > 1 && MESSAGE_ERROR_CODE_PATTERN.test(getDatabaseErrorCode(error) ?? '')) {
+      const outcomes: SendOutcome[] = [];
+      for (const request of requests) {
+        outcomes.push(...(await commitBatch(context, [request])));
+      }
+      return outcomes;
     }
-    const outcomes: SendOutcome[] = [];
-    for (const request of requests) {
-      const isBehindDeferred = outcomes.some(
-        outcome =>
-          outcome.type === 'deferred' && outcome.request.conversationId === request.conversationId,
-      );
-      outcomes.push(
-        ...(isBehindDeferred
-          ? [{ type: 'deferred', request } as const]
-          : await commitBatch(context, [request])),
-      );
+    if (isConcurrencyError(error)) {
+      return requests.map(request => ({ type: 'deferred', request }));
     }
-    return outcomes;
+    const { code, message } = toApiError(error, context.logger);
+    return requests.map(request => ({ type: 'refused', request, refusal: { code, message } }));
   }
 }

@@ -1,17 +1,20 @@
 import { messageSendSchema } from '@carnation/contract';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
+import { extendContext } from '../../../core/context';
 import type { ServerContext } from '../../../core/context';
 import { ApiError, parseInput } from '../../../core/errors';
 import type { StopCallback } from '../../../core/serverModule';
+import { createDatabase, createPool } from '../../../db/database';
 import { toApiError } from '../../../http/errorHandler';
 import { emitToAccount } from '../../../realtime/emit';
 import type { MemberSocket } from '../../../realtime/types';
 import { parsePhotoUrl } from '../../../storage/photoUrls';
 import { toMessage } from '../mappers';
+import { BATCH_PLANNER_SETTINGS } from './batchRepository';
 import { commitBatch } from './commitBatch';
-import { FOREIGN_PHOTO_REFUSAL } from './decisions';
-import { createSendQueue } from './sendQueue';
+import { FOREIGN_PHOTO_REFUSAL } from './outcomes';
+import { createSendQueue, MAX_CONCURRENT_BATCH_COUNT } from './sendQueue';
 import type { FinalOutcome } from './sendQueue';
 import type { CreatedOutcome, DuplicateOutcome, Refusal, SendRequest } from './types';
 
@@ -100,8 +103,15 @@ function deliverOutcome(context: ServerContext, outcome: FinalOutcome): void {
 }
 
 export function listenForMessages(context: ServerContext): StopCallback {
+  // With its own connections, chat never waits behind slow requests.
+  const pool = createPool(
+    { ...context.config, databasePoolSize: MAX_CONCURRENT_BATCH_COUNT },
+    context.logger,
+    BATCH_PLANNER_SETTINGS,
+  );
+  const batchContext = extendContext(context, { pool, db: createDatabase(pool) });
   const queue = createSendQueue({
-    commit: requests => commitBatch(context, requests),
+    commit: requests => commitBatch(batchContext, requests),
     deliver: outcome => deliverOutcome(context, outcome),
   });
   context.io.on('connection', socket => {
@@ -114,5 +124,8 @@ export function listenForMessages(context: ServerContext): StopCallback {
       }
     });
   });
-  return queue.drain;
+  return async () => {
+    await queue.drain();
+    await pool.end();
+  };
 }

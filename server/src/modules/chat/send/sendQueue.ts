@@ -3,7 +3,7 @@ import type { Refusal, SendOutcome, SendRequest } from './types';
 
 const MAX_BATCH_SIZE = 200;
 /** Lets PostgreSQL work on some batches while this process delivers another. */
-const MAX_CONCURRENT_BATCH_COUNT = 4;
+export const MAX_CONCURRENT_BATCH_COUNT = 4;
 const MAX_QUEUED_COUNT = 20_000;
 /** Keeps one sender from filling the queue. */
 const MAX_QUEUED_COUNT_PER_SENDER = 500;
@@ -13,6 +13,7 @@ const MAX_LOCK_RETRY_DELAY_MS = 20;
 export type FinalOutcome = Exclude<SendOutcome, { type: 'deferred' }>;
 
 interface SendQueueOptions {
+  /** No two of `requests` share a sender or a conversation. */
   commit(requests: SendRequest[]): Promise<SendOutcome[]>;
   deliver(outcome: FinalOutcome): void;
 }
@@ -53,10 +54,7 @@ export function createSendQueue({ commit, deliver }: SendQueueOptions): SendQueu
   }
 
   function deferRequest(request: SendRequest): void {
-    const deferred = deferredByConversation.get(request.conversationId) ?? [];
-    if (deferred.push(request) > 1) {
-      return;
-    }
+    const deferred = [request];
     deferredByConversation.set(request.conversationId, deferred);
     setTimeout(() => {
       deferredByConversation.delete(request.conversationId);
@@ -77,12 +75,15 @@ export function createSendQueue({ commit, deliver }: SendQueueOptions): SendQueu
       if (batch.length === MAX_BATCH_SIZE) {
         return true;
       }
-      if (blockedIds.has(request.senderId) || blockedIds.has(request.conversationId)) {
+      const isBlocked = blockedIds.has(request.senderId) || blockedIds.has(request.conversationId);
+      const deferred = isBlocked ? undefined : deferredByConversation.get(request.conversationId);
+      if (!deferred) {
         blockLaterRequests(request);
-        return true;
       }
-      (deferredByConversation.get(request.conversationId) ?? batch).push(request);
-      return false;
+      if (!isBlocked) {
+        (deferred ?? batch).push(request);
+      }
+      return isBlocked;
     });
     return batch;
   }

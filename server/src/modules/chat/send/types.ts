@@ -19,23 +19,19 @@ export interface CreatedOutcome {
   request: SendRequest;
   message: MessageRow;
   recipientId: string;
-  senderSequence: number;
-  isFirstUnread: boolean;
-  /** Set for a text in a conversation without a reply. */
-  textHash: string | null;
 }
 
 export interface DuplicateOutcome {
   type: 'duplicate';
   request: SendRequest;
   message: Omit<MessageAck, 'clientId'>;
-  /** Set if an earlier batch stored the message and the conversation is still active. */
-  recipientId?: string;
+  /** Set if the conversation is still active. */
+  recipientId: string | null;
 }
 
 export type SendOutcome =
   | CreatedOutcome
   | DuplicateOutcome
   | { type: 'refused'; request: SendRequest; refusal: Refusal }
-  /** Another transaction holds the lock of the conversation or of the sender. */
+  /** Another transaction was writing to the conversation, or a message of the sender. */
   | { type: 'deferred'; request: SendRequest };
