@@ -215,6 +215,7 @@ CREATE TABLE "groups" (
 	"lng" double precision,
 	"member_count" integer DEFAULT 0 NOT NULL,
 	"is_hidden" boolean DEFAULT false NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -253,6 +254,7 @@ CREATE TABLE "members" (
 	"share_read_receipts" boolean DEFAULT true NOT NULL,
 	"show_notification_previews" boolean DEFAULT false NOT NULL,
 	"default_message_lifetime_hours" integer,
+	"notifications_read_until" timestamp (3) with time zone,
 	"follower_count" integer DEFAULT 0 NOT NULL,
 	"following_count" integer DEFAULT 0 NOT NULL,
 	"consented_at" timestamp (3) with time zone NOT NULL,
@@ -315,6 +317,7 @@ CREATE TABLE "pages" (
 	"verified" boolean DEFAULT false NOT NULL,
 	"follower_count" integer DEFAULT 0 NOT NULL,
 	"is_hidden" boolean DEFAULT false NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -87,6 +87,8 @@ export const members = pgTable(
     shareReadReceipts: boolean().notNull().default(true),
     showNotificationPreviews: boolean().notNull().default(false),
     defaultMessageLifetimeHours: integer().$type<MessageLifetimeHours>(),
+    /** Notifications up to this time are read, whatever their `isRead` says. */
+    notificationsReadUntil: createTimeColumn(),
 
     followerCount: integer().notNull().default(0),
     followingCount: integer().notNull().default(0),
