@@ -1,12 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { confirmDiscard } from '@/components/confirmAction';
+import { useScreenExit, type ScreenExit } from '@/navigation/useScreenExit';
 
 /**
- * Asks for confirmation before the screen is removed while `isDirty` is true. Call the returned
- * function after a successful save, before navigating, to disable the guard.
+ * Asks for confirmation before the screen is removed while `isDirty` is true. The returned
+ * functions remove it without asking, after a successful save.
  */
-export function useDiscardGuard(isDirty: boolean): () => void {
+export function useDiscardGuard(isDirty: boolean): ScreenExit {
   const navigation = useNavigation();
   const isDisabled = useRef(false);
 
@@ -16,7 +17,7 @@ export function useDiscardGuard(isDirty: boolean): () => void {
     }
   });
 
-  return useCallback(() => {
+  return useScreenExit(() => {
     isDisabled.current = true;
-  }, []);
+  });
 }

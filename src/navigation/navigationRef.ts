@@ -1,14 +1,13 @@
-import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  StackActions,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useAppLock } from '@/stores/appLock';
 import { registerSignOutCleanup } from '@/stores/session';
 import { parseLink, type RouteTarget } from './parseLink';
-import type { RootStackParamList, RouteName } from './types';
-
-type RouteArguments = {
-  [Name in RouteName]: undefined extends RootStackParamList[Name]
-    ? [name: Name, params?: RootStackParamList[Name]]
-    : [name: Name, params: RootStackParamList[Name]];
-}[RouteName];
+import type { RootStackParamList, RouteArguments } from './types';
 
 export const navigationRef = createNavigationContainerRef<RootStackParamList>();
 
@@ -18,6 +17,14 @@ registerSignOutCleanup(() => {
   pendingTarget = null;
 });
 
+/** `navigate` would reuse the open screen, and its input, for the record in `params`. */
+function createOpenAction({ name, params }: RouteTarget): NavigationAction {
+  const route = navigationRef.getCurrentRoute();
+  return route?.name === name && JSON.stringify(route.params) !== JSON.stringify(params)
+    ? StackActions.push(name, params)
+    : CommonActions.navigate(name, params, { pop: name === 'Tabs' });
+}
+
 export function openPendingRoute(): void {
   if (
     pendingTarget !== null &&
@@ -25,9 +32,9 @@ export function openPendingRoute(): void {
     navigationRef.isReady() &&
     navigationRef.getRootState()?.routeNames.includes(pendingTarget.name)
   ) {
-    const { name, params } = pendingTarget;
+    const action = createOpenAction(pendingTarget);
     pendingTarget = null;
-    navigationRef.dispatch(CommonActions.navigate(name, params, { pop: name === 'Tabs' }));
+    navigationRef.dispatch(action);
   }
 }
 

@@ -19,6 +19,12 @@ export type RootStackParamList = AreaParamList & {
 };
 
 export type RouteName = keyof RootStackParamList;
+export type RouteArguments = {
+  [Name in RouteName]: undefined extends RootStackParamList[Name]
+    ? [name: Name, params?: RootStackParamList[Name]]
+    : [name: Name, params: RootStackParamList[Name]];
+}[RouteName];
+
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
 
 export type AccountState = Me['status'] | 'signedOut';

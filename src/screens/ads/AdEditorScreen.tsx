@@ -6,16 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCreateAd, useDeleteAd, useUpdateAd } from '@/api/ads';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
 import { showNotice } from '@/components/notices';
 import { openWebLink } from '@/components/openWebLink';
 import { PhotoField } from '@/components/PhotoField';
 import { AdCard } from '@/components/posts/AdCard';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -26,7 +24,7 @@ import { CountryField } from '../rights/CountryField';
 
 const DIRTY_CHANGE = { shouldDirty: true };
 
-export function AdEditorScreen({ route, navigation }: ScreenProps<'AdEditor'>): ReactElement {
+export function AdEditorScreen({ route }: ScreenProps<'AdEditor'>): ReactElement {
   const { t } = useTranslation();
   const ad = route.params?.ad;
   const createAd = useCreateAd();
@@ -44,24 +42,19 @@ export function AdEditorScreen({ route, navigation }: ScreenProps<'AdEditor'>): 
   });
   const values = watch();
   const photoUri = attachment.photo?.uri ?? values.photoUrl;
-  const disableGuard = useDiscardGuard(formState.isDirty || !!attachment.photo);
-
-  function closeEditor(): void {
-    disableGuard();
-    navigation.goBack();
-  }
+  const { closeScreen } = useDiscardGuard(formState.isDirty || !!attachment.photo);
 
   const submitAd = handleSubmit(async fields => {
     const input = { ...fields, photoUrl: (await attachment.uploadPhoto()) ?? fields.photoUrl };
     await (ad ? updateAd.mutateAsync({ ...input, id: ad.id }) : createAd.mutateAsync(input));
     showNotice(t('feed.ads.saved'));
-    closeEditor();
+    closeScreen();
   });
 
   async function confirmDeletion(id: string): Promise<void> {
     const title = t('feed.ads.deleteTitle');
     if (await confirmAction({ title, confirmLabel: t('common.delete'), isDestructive: true })) {
-      deleteAd.mutate({ id }, { onSuccess: closeEditor });
+      deleteAd.mutate({ id }, { onSuccess: closeScreen });
     }
   }
 
@@ -72,26 +65,21 @@ export function AdEditorScreen({ route, navigation }: ScreenProps<'AdEditor'>): 
   }
 
   return (
-    <Screen
-      isScrollable
-      header={
-        <ScreenHeader
-          title={t(ad ? 'feed.ads.edit' : 'feed.ads.create')}
-          actions={
-            ad && (
-              <IconButton
-                icon={Trash}
-                tone="danger"
-                label={t('common.delete')}
-                onPress={() => confirmDeletion(ad.id)}
-              />
-            )
-          }
-        />
+    <FormScreen
+      title={t(ad ? 'feed.ads.edit' : 'feed.ads.create')}
+      headerActions={
+        ad && (
+          <IconButton
+            icon={Trash}
+            tone="danger"
+            label={t('common.delete')}
+            onPress={() => confirmDeletion(ad.id)}
+          />
+        )
       }
-      footer={
-        <Button label={t('common.save')} isLoading={formState.isSubmitting} onPress={submitAd} />
-      }
+      submitLabel={t('common.save')}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitAd}
     >
       <AppText variant="overline">{t('feed.ads.preview')}</AppText>
       <AdCard
@@ -150,6 +138,6 @@ export function AdEditorScreen({ route, navigation }: ScreenProps<'AdEditor'>): 
           onValueChange={isActive => setValue('isActive', isActive, DIRTY_CHANGE)}
         />
       </SettingsGroup>
-    </Screen>
+    </FormScreen>
   );
 }

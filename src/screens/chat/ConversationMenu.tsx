@@ -19,6 +19,7 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { Sheet } from '@/components/Sheet';
 import { useBlockMember } from '@/hooks/useBlockMember';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useScreenExit } from '@/navigation/useScreenExit';
 import type { ChatClient } from '@/services/chat/chatClient';
 
 interface ConversationMenuProps {
@@ -52,6 +53,7 @@ export function ConversationMenu({
 }: ConversationMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { closeScreen } = useScreenExit();
   const blockMember = useBlockMember();
   const clearConversation = useClearConversation();
   const setLifetime = useSetMessageLifetime();
@@ -67,7 +69,7 @@ export function ConversationMenu({
       .reverse()
       .forEach(entry => client.discardMessage(entry.clientId));
     void client.synchronizeThread(id);
-    navigation.goBack();
+    closeScreen();
   }
 
   async function confirmClear(): Promise<void> {

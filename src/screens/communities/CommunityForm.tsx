@@ -9,14 +9,11 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, useController, useFormContext, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { CityField } from '@/components/CityField';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface CommunityFieldsProps {
   kind: CommunityKind;
@@ -31,7 +28,6 @@ interface CommunityFormProps<Values extends CommunityInput> extends CommunityFie
   form: UseFormReturn<Values, unknown, Values>;
   isEditing: boolean;
   onSave: (values: Values) => Promise<Community>;
-  onCreated: (id: string) => void;
 }
 
 export function getDefaultValues(
@@ -49,46 +45,37 @@ export function CommunityForm<Values extends CommunityInput>({
   form,
   isEditing,
   onSave,
-  onCreated,
   ...fieldsProps
 }: CommunityFormProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { isDirty, isSubmitting } = form.formState;
-  const disableGuard = useDiscardGuard(isDirty);
+  const { closeScreen, replaceScreen } = useDiscardGuard(isDirty);
   const { kind } = fieldsProps;
 
   const submitForm = form.handleSubmit(async values => {
     const { id } = await onSave(values);
-    disableGuard();
     showNotice(isEditing ? t('communities.saved') : t(`${kind}s.created`));
-    if (!navigation.isFocused()) {
-      return;
-    }
     if (isEditing) {
-      navigation.goBack();
+      closeScreen();
+    } else if (kind === 'group') {
+      replaceScreen('GroupDetail', { groupId: id });
     } else {
-      onCreated(id);
+      replaceScreen('PageDetail', { pageId: id });
     }
   });
 
   return (
-    <Screen
-      isScrollable
+    <FormScreen
       padding="form"
-      header={<ScreenHeader title={isEditing ? t(`${kind}s.edit`) : t(`${kind}s.create`)} />}
-      footer={
-        <Button
-          label={isEditing ? t('common.save') : t(`${kind}s.form.submit`)}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      }
+      title={isEditing ? t(`${kind}s.edit`) : t(`${kind}s.create`)}
+      submitLabel={isEditing ? t('common.save') : t(`${kind}s.form.submit`)}
+      isSubmitting={isSubmitting}
+      onSubmit={submitForm}
     >
       <FormProvider {...form}>
         <CommunityFields {...fieldsProps} />
       </FormProvider>
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -10,7 +10,7 @@ import { confirmAction } from '@/components/confirmAction';
 import { IconButton } from '@/components/IconButton';
 import { showNotice } from '@/components/notices';
 import { ReportSheet } from '@/components/reports/ReportSheet';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useScreenExit } from '@/navigation/useScreenExit';
 
 interface CommunityMenuProps {
   kind: CommunityKind;
@@ -24,14 +24,14 @@ export function CommunityMenu({
   ownerActions = [],
 }: CommunityMenuProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const { closeScreen } = useScreenExit();
   const deleteCommunity = useDeleteCommunity(kind);
   const [isOpen, setIsOpen] = useState(false);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
-  function closeScreen(): void {
+  function finishDeletion(): void {
     showNotice(t(`${kind}s.deleted`));
-    navigation.goBack();
+    closeScreen();
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -42,7 +42,7 @@ export function CommunityMenu({
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteCommunity.mutate({ id }, { onSuccess: closeScreen });
+      deleteCommunity.mutate({ id }, { onSuccess: finishDeletion });
     }
   }
 

@@ -7,16 +7,13 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateEvent, useUpdateEvent } from '@/api/events';
-import { Button } from '@/components/Button';
 import { DestinationField, type Destination } from '@/components/DestinationField';
 import { FormChipSelect } from '@/components/FormChipSelect';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   eventFormSchema,
   getEventChanges,
@@ -36,13 +33,12 @@ interface EventFormProps {
 
 export function EventForm({ event, initialCity, initialHost }: EventFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const createEvent = useCreateEvent();
   const updateEvent = useUpdateEvent();
   const [host, setHost] = useState(initialHost);
   const [initialValues] = useState(() => getInitialValues(initialCity, event));
   const { control, formState, handleSubmit } = useZodForm(eventFormSchema, initialValues);
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const { closeScreen, replaceScreen } = useDiscardGuard(formState.isDirty);
 
   async function saveNewEvent(values: EventFormValues): Promise<void> {
     const { id } = await createEvent.mutateAsync({
@@ -51,9 +47,8 @@ export function EventForm({ event, initialCity, initialHost }: EventFormProps): 
       hostType: host.scope === 'profile' ? 'user' : host.scope,
       hostId: host.scopeId,
     });
-    disableGuard();
     showNotice(t('events.form.created'));
-    navigation.replace('EventDetail', { eventId: id });
+    replaceScreen('EventDetail', { eventId: id });
   }
 
   async function saveChanges(id: string, values: EventFormValues): Promise<void> {
@@ -63,9 +58,8 @@ export function EventForm({ event, initialCity, initialHost }: EventFormProps): 
       includesLaterDates,
       ...getEventChanges(initialValues, values),
     });
-    disableGuard();
     showNotice(t('events.form.saved'));
-    navigation.goBack();
+    closeScreen();
   }
 
   const submitForm = handleSubmit(
@@ -75,17 +69,12 @@ export function EventForm({ event, initialCity, initialHost }: EventFormProps): 
   );
 
   return (
-    <Screen
-      isScrollable
+    <FormScreen
       padding="form"
-      header={<ScreenHeader title={t(event ? 'events.form.editTitle' : 'events.create')} />}
-      footer={
-        <Button
-          label={t(event ? 'common.save' : 'events.form.submit')}
-          isLoading={createEvent.isPending || updateEvent.isPending}
-          onPress={submitForm}
-        />
-      }
+      title={t(event ? 'events.form.editTitle' : 'events.create')}
+      submitLabel={t(event ? 'common.save' : 'events.form.submit')}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitForm}
     >
       {event?.hasLaterDates && (
         <FormChipSelect
@@ -116,6 +105,6 @@ export function EventForm({ event, initialCity, initialHost }: EventFormProps): 
         multiline
         characterLimit={MAX_EVENT_DESCRIPTION_LENGTH}
       />
-    </Screen>
+    </FormScreen>
   );
 }

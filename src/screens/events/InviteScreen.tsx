@@ -15,9 +15,11 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/navigation/types';
+import { useScreenExit } from '@/navigation/useScreenExit';
 
-export function InviteScreen({ route, navigation }: ScreenProps<'EventInvite'>): ReactElement {
+export function InviteScreen({ route }: ScreenProps<'EventInvite'>): ReactElement {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const { eventId } = route.params;
   const invitees = useInvitees(eventId);
   const invite = useInviteToEvent();
@@ -43,7 +45,7 @@ export function InviteScreen({ route, navigation }: ScreenProps<'EventInvite'>):
       {
         onSuccess({ invitedCount }) {
           showNotice(t('events.invite.sent', { count: invitedCount }));
-          navigation.goBack();
+          closeScreen();
         },
         onError: () => invitees.refetch(),
       },

@@ -17,6 +17,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useRequireApproval } from '@/hooks/useRequireApproval';
 import type { ScreenProps } from '@/navigation/types';
+import { useScreenExit } from '@/navigation/useScreenExit';
 import { createStyles } from '@/theme';
 import { CommentComposer } from './CommentComposer';
 import { CommentMenu } from './CommentMenu';
@@ -24,14 +25,15 @@ import { CommentRow } from './CommentRow';
 
 const getCommentId = (comment: PostComment): string => comment.id;
 
-export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'>): ReactElement {
+export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const styles = useStyles();
   const isApproved = useMe().status === 'approved';
   const requireApproval = useRequireApproval();
   const postQuery = usePost(route.params.postId);
   const comments = useComments(route.params.postId);
-  const { openMenu, menu } = usePostMenu(navigation.goBack);
+  const { openMenu, menu } = usePostMenu(closeScreen);
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
   const [commentMenu, setCommentMenu] = useState<{ comment: PostComment; isOpen: boolean }>();
   const [sentCommentId, setSentCommentId] = useState<string | null>(null);

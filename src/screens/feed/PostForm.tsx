@@ -11,17 +11,14 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCreatePost, usePostDestinations, useUpdatePost } from '@/api/posts';
-import { Button } from '@/components/Button';
 import { DestinationField, type Destination } from '@/components/DestinationField';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
 import { PhotoField } from '@/components/PhotoField';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePhotoAttachment } from '@/hooks/usePhotoAttachment';
 import { useZodForm } from '@/hooks/useZodForm';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { PostPositionField } from './PostPositionField';
 
 const postFormSchema = z.object({
@@ -38,7 +35,6 @@ interface PostFormProps {
 
 export function PostForm({ post, initialDestination }: PostFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const createPost = useCreatePost();
   const updatePost = useUpdatePost();
   const attachment = usePhotoAttachment();
@@ -50,7 +46,7 @@ export function PostForm({ post, initialDestination }: PostFormProps): ReactElem
     position: coordinatesSchema.safeParse(post).data ?? null,
   });
   const hasPhoto = !!(attachment.photo ?? savedPhoto);
-  const disableGuard = useDiscardGuard(
+  const { closeScreen } = useDiscardGuard(
     formState.isDirty || !!attachment.photo || hasPhoto !== !!post?.photo,
   );
   // The map shows no post of a support group.
@@ -72,26 +68,16 @@ export function PostForm({ post, initialDestination }: PostFormProps): ReactElem
       ? updatePost.mutateAsync({ ...content, id: post.id })
       : createPost.mutateAsync({ ...content, ...destination }));
     showNotice(t(post ? 'feed.composer.saved' : 'feed.composer.published'));
-    disableGuard();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (
-    <Screen
-      isScrollable
-      header={
-        <ScreenHeader
-          variant="modal"
-          title={t(post ? 'feed.composer.editTitle' : 'feed.composer.title')}
-        />
-      }
-      footer={
-        <Button
-          label={t(post ? 'common.save' : 'feed.composer.submit')}
-          isLoading={formState.isSubmitting}
-          onPress={submitPost}
-        />
-      }
+    <FormScreen
+      isModal
+      title={t(post ? 'feed.composer.editTitle' : 'feed.composer.title')}
+      submitLabel={t(post ? 'common.save' : 'feed.composer.submit')}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitPost}
     >
       <DestinationField value={destination} onChange={setDestination} isDisabled={!!post} />
       <FormTextField
@@ -125,6 +111,6 @@ export function PostForm({ post, initialDestination }: PostFormProps): ReactElem
           )}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -4,51 +4,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateStory, useUpdatePost } from '@/api/posts';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** Edits `story`, or publishes a new one. */
 export function StoryForm({ story }: { story?: Post }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const createStory = useCreateStory();
   const updatePost = useUpdatePost();
   const { control, formState, handleSubmit } = useZodForm(storyInputSchema, {
     text: story?.text ?? '',
   });
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const { closeScreen } = useDiscardGuard(formState.isDirty);
 
   const submitStory = handleSubmit(async ({ text }) => {
     await (story
       ? updatePost.mutateAsync({ id: story.id, text })
       : createStory.mutateAsync({ text }));
     showNotice(t(story ? 'feed.composer.saved' : 'feed.stories.published'));
-    disableGuard();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (
-    <Screen
-      isScrollable
-      header={
-        <ScreenHeader
-          variant="modal"
-          title={t(story ? 'feed.stories.editTitle' : 'feed.stories.share')}
-        />
-      }
-      footer={
-        <Button
-          label={t(story ? 'common.save' : 'feed.stories.submit')}
-          isLoading={formState.isSubmitting}
-          onPress={submitStory}
-        />
-      }
+    <FormScreen
+      isModal
+      title={t(story ? 'feed.stories.editTitle' : 'feed.stories.share')}
+      submitLabel={t(story ? 'common.save' : 'feed.stories.submit')}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitStory}
     >
       {!story && (
         <Banner
@@ -68,6 +54,6 @@ export function StoryForm({ story }: { story?: Post }): ReactElement {
         numberOfLines={12}
         characterLimit={MAX_POST_LENGTH}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -10,7 +10,7 @@ import { CommunityForm, getDefaultValues } from '../communities/CommunityForm';
 import { getCategoryOptions } from './getCategoryOptions';
 import { MeetingPointField } from './MeetingPointField';
 
-export function GroupFormScreen({ route, navigation }: ScreenProps<'GroupForm'>): ReactElement {
+export function GroupFormScreen({ route }: ScreenProps<'GroupForm'>): ReactElement {
   const { t } = useTranslation();
   const group = route.params?.group;
   const createGroup = useCreateGroup();
@@ -39,7 +39,6 @@ export function GroupFormScreen({ route, navigation }: ScreenProps<'GroupForm'>)
           ? updateGroup.mutateAsync({ id: group.id, ...values })
           : createGroup.mutateAsync(values)
       }
-      onCreated={groupId => navigation.replace('GroupDetail', { groupId })}
       onCityChange={() => setMeetingPoint(null)}
       categoryField={
         <FormChipSelect

@@ -9,7 +9,7 @@ import { ActionMenu } from '@/components/ActionMenu';
 import { IconButton, type IconButtonProps } from '@/components/IconButton';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { useBlockMember } from '@/hooks/useBlockMember';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useScreenExit } from '@/navigation/useScreenExit';
 
 interface ProfileMenuProps extends Pick<IconButtonProps, 'variant'> {
   member: MemberProfile;
@@ -19,14 +19,14 @@ interface ProfileMenuProps extends Pick<IconButtonProps, 'variant'> {
 
 export function ProfileMenu({ member, photoId, variant }: ProfileMenuProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const { closeScreen } = useScreenExit();
   const blockMember = useBlockMember();
   const [isOpen, setIsOpen] = useState(false);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
   async function blockAndLeaveProfile(): Promise<void> {
     if (await blockMember(member)) {
-      navigation.goBack();
+      closeScreen();
     }
   }
 
@@ -63,7 +63,7 @@ export function ProfileMenu({ member, photoId, variant }: ProfileMenuProps): Rea
       <ReportSheet
         target={reportTarget}
         onClose={() => setReportTarget(null)}
-        onBlocked={navigation.goBack}
+        onBlocked={closeScreen}
       />
     </>
   );

@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { CommunityForm, getDefaultValues } from '../communities/CommunityForm';
 import { getTypeOptions } from './getTypeOptions';
 
-export function PageFormScreen({ route, navigation }: ScreenProps<'PageForm'>): ReactElement {
+export function PageFormScreen({ route }: ScreenProps<'PageForm'>): ReactElement {
   const { t } = useTranslation();
   const page = route.params?.page;
   const createPage = useCreatePage();
@@ -29,7 +29,6 @@ export function PageFormScreen({ route, navigation }: ScreenProps<'PageForm'>): 
       onSave={values =>
         page ? updatePage.mutateAsync({ id: page.id, ...values }) : createPage.mutateAsync(values)
       }
-      onCreated={pageId => navigation.replace('PageDetail', { pageId })}
       categoryField={
         <FormChipSelect
           control={form.control}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMe, useUpdateMe } from '@/api/me';
-import { Button } from '@/components/Button';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
 import {
@@ -12,42 +12,33 @@ import {
   HomeCityField,
   IdentityField,
 } from '@/components/profile/ProfileFields';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
-import type { ScreenProps } from '@/navigation/types';
 import { commitInterestDraft, editProfileSchema, getDefaultValues } from './editProfileForm';
 import { InterestsField } from './InterestsField';
 import { PhotoGrid } from './PhotoGrid';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const updateMe = useUpdateMe();
   const form = useZodForm(editProfileSchema, getDefaultValues(me));
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const { closeScreen } = useDiscardGuard(form.formState.isDirty);
   const isApproved = me.status === 'approved';
 
   const submitForm = form.handleSubmit(async values => {
     await updateMe.mutateAsync(values);
     showNotice(t('profile.edit.saved'));
-    disableGuard();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (
     <FormProvider {...form}>
-      <Screen
-        isScrollable
-        header={<ScreenHeader title={t('profile.edit.title')} />}
-        footer={
-          <Button
-            label={t('common.save')}
-            isLoading={updateMe.isPending}
-            onPress={() => commitInterestDraft(form) && submitForm()}
-          />
-        }
+      <FormScreen
+        title={t('profile.edit.title')}
+        submitLabel={t('common.save')}
+        isSubmitting={form.formState.isSubmitting}
+        onSubmit={() => commitInterestDraft(form) && submitForm()}
       >
         {/* A new photo resubmits a rejected profile, which would close this form unsaved. */}
         {me.status !== 'rejected' && <PhotoGrid />}
@@ -75,7 +66,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         <HomeCityField
           hint={isApproved && !me.isPremium ? t('profile.fields.homeCityHint') : undefined}
         />
-      </Screen>
+      </FormScreen>
     </FormProvider>
   );
 }

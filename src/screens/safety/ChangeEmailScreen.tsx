@@ -13,7 +13,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useZodForm } from '@/hooks/useZodForm';
-import type { ScreenProps } from '@/navigation/types';
+import { useScreenExit } from '@/navigation/useScreenExit';
 import { hasErrorCode } from '@/utils/apiError';
 import { CodeEntryScreen } from '../auth/CodeEntryScreen';
 import { EMAIL_INPUT_PROPS } from '../auth/emailInputProps';
@@ -26,8 +26,9 @@ interface EmailChangeState {
   pin?: string;
 }
 
-export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactElement {
+export function ChangeEmailScreen(): ReactElement {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const currentEmail = useMe().email;
   const requestChange = useRequestEmailChange();
   const confirmChange = useConfirmEmailChange();
@@ -64,7 +65,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
 
   function finishChange(): void {
     showNotice(t('safety.email.changed'));
-    navigation.goBack();
+    closeScreen();
   }
 
   if (step === 'code') {

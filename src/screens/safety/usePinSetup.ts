@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRemovePin, useSetPin, useVerifyPin } from '@/api/safety';
 import { showNotice } from '@/components/notices';
 import type { PinHandler } from '@/components/pin/PinPrompt';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useScreenExit } from '@/navigation/useScreenExit';
 import { disableAppLock, saveDevicePin } from '@/services/appLock/devicePin';
 import { useServices } from '@/services/ServicesContext';
 import { hasErrorCode } from '@/utils/apiError';
@@ -18,7 +18,7 @@ interface PinSetup {
 
 export function usePinSetup(mode: PinSetupMode): PinSetup {
   const { t } = useTranslation('translation', { keyPrefix: 'safety.pin' });
-  const navigation = useAppNavigation();
+  const { closeScreen } = useScreenExit();
   const services = useServices();
   const setPin = useSetPin();
   const verifyPin = useVerifyPin();
@@ -29,9 +29,7 @@ export function usePinSetup(mode: PinSetupMode): PinSetup {
 
   function finishSetup(): null {
     showNotice(t(`results.${mode}`));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
     return null;
   }
 

@@ -1,15 +1,12 @@
 import { feedbackTextSchema, MAX_FEEDBACK_LENGTH, type Diagnostics } from '@carnation/contract';
-import { useNavigation } from '@react-navigation/native';
 import Bug from 'lucide-react-native/icons/bug';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateFeedback } from '@/api/settings';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
@@ -21,11 +18,10 @@ import { DiagnosticsCard } from './DiagnosticsCard';
 
 export function FeedbackScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { device } = useServices();
   const createFeedback = useCreateFeedback();
   const { control, formState, handleSubmit } = useZodForm(feedbackTextSchema, { text: '' });
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const { closeScreen } = useDiscardGuard(formState.isDirty);
   // A snapshot, so that what is sent equals what was shown.
   const [diagnostics, setDiagnostics] = useState<Diagnostics | null>(null);
 
@@ -39,23 +35,17 @@ export function FeedbackScreen(): ReactElement {
 
   const submitForm = handleSubmit(async ({ text }) => {
     await createFeedback.mutateAsync({ text, diagnostics });
-    disableGuard();
     showNotice(t('settings.feedback.sent'));
-    navigation.goBack();
+    closeScreen();
   });
 
   return (
-    <Screen
-      isScrollable
+    <FormScreen
       padding="form"
-      header={<ScreenHeader title={t('settings.feedback.title')} />}
-      footer={
-        <Button
-          label={t('settings.feedback.send')}
-          isLoading={createFeedback.isPending}
-          onPress={submitForm}
-        />
-      }
+      title={t('settings.feedback.title')}
+      submitLabel={t('settings.feedback.send')}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitForm}
     >
       <TwoToneTitle>{t('settings.feedback.heading')}</TwoToneTitle>
       <AppText tone="secondary">{t('settings.feedback.message')}</AppText>
@@ -79,6 +69,6 @@ export function FeedbackScreen(): ReactElement {
       {diagnostics && (
         <DiagnosticsCard label={t('settings.feedback.preview')} diagnostics={diagnostics} />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

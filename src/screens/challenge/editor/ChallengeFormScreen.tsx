@@ -14,10 +14,9 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
 import { FormChipSelect } from '@/components/FormChipSelect';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SliderField } from '@/components/SliderField';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
@@ -29,10 +28,7 @@ import { QuestionCard } from '../QuestionCard';
 const CHOICE_INDEXES = [...Array(MAX_CHOICE_COUNT).keys()];
 const DIRTY_CHANGE = { shouldDirty: true };
 
-export function ChallengeFormScreen({
-  route,
-  navigation,
-}: ScreenProps<'ChallengeForm'>): ReactElement {
+export function ChallengeFormScreen({ route }: ScreenProps<'ChallengeForm'>): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const { formatDate, formatNumber } = useFormat();
@@ -59,12 +55,7 @@ export function ChallengeFormScreen({
     correctAnswer = '',
     points = DEFAULT_CHALLENGE_POINTS,
   } = watch();
-  const disableGuard = useDiscardGuard(formState.isDirty);
-
-  function closeForm(): void {
-    disableGuard();
-    navigation.goBack();
-  }
+  const { closeScreen } = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async values => {
     const isDateTaken =
@@ -77,7 +68,7 @@ export function ChallengeFormScreen({
     if (!isDateTaken || (await confirmAction(confirmation))) {
       await scheduleChallenge.mutateAsync(values);
       showNotice(t('challenge.editor.saved'));
-      closeForm();
+      closeScreen();
     }
   });
 
@@ -89,23 +80,16 @@ export function ChallengeFormScreen({
         isDestructive: true,
       })
     ) {
-      deleteChallenge.mutate({ id }, { onSuccess: closeForm });
+      deleteChallenge.mutate({ id }, { onSuccess: closeScreen });
     }
   }
 
   return (
-    <Screen
-      isScrollable
-      header={
-        <ScreenHeader title={t(challenge ? 'challenge.editor.edit' : 'challenge.editor.create')} />
-      }
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={scheduleChallenge.isPending}
-          onPress={submitForm}
-        />
-      }
+    <FormScreen
+      title={t(challenge ? 'challenge.editor.edit' : 'challenge.editor.create')}
+      submitLabel={t('common.save')}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitForm}
     >
       {challenge ? (
         <AppText variant="subheading">{formatDate(date, 'full')}</AppText>
@@ -178,6 +162,6 @@ export function ChallengeFormScreen({
           onPress={() => confirmDeletion(challenge.id)}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

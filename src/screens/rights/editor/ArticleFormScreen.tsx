@@ -14,6 +14,7 @@ import { useArticle, useCreateArticle, useDeleteArticle, useUpdateArticle } from
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
 import { FormChipSelect } from '@/components/FormChipSelect';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
 import { showNotice } from '@/components/notices';
@@ -24,7 +25,6 @@ import { Sheet } from '@/components/Sheet';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { ScreenProps } from '@/navigation/types';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ArticleContent } from '../ArticleContent';
 import { CountryField } from '../CountryField';
 
@@ -48,7 +48,6 @@ function ExistingArticleForm({ articleId }: { articleId: string }): ReactElement
 
 function ArticleForm({ article }: { article?: Article }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const createArticle = useCreateArticle();
   const updateArticle = useUpdateArticle();
   const deleteArticle = useDeleteArticle();
@@ -60,19 +59,14 @@ function ArticleForm({ article }: { article?: Article }): ReactElement {
     title,
     body,
   });
-  const disableGuard = useDiscardGuard(formState.isDirty);
-
-  function closeForm(): void {
-    disableGuard();
-    navigation.goBack();
-  }
+  const { closeScreen } = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async values => {
     await (article
       ? updateArticle.mutateAsync({ id: article.id, ...values })
       : createArticle.mutateAsync(values));
     showNotice(t('rights.articleEditor.saved'));
-    closeForm();
+    closeScreen();
   });
 
   async function confirmDeletion(id: string): Promise<void> {
@@ -83,36 +77,27 @@ function ArticleForm({ article }: { article?: Article }): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteArticle.mutate({ id }, { onSuccess: closeForm });
+      deleteArticle.mutate({ id }, { onSuccess: closeScreen });
     }
   }
 
   return (
-    <Screen
-      isScrollable
+    <FormScreen
       padding="form"
-      header={
-        <ScreenHeader
-          title={t(article ? 'rights.articleEditor.edit' : 'rights.articleEditor.create')}
-          actions={
-            article && (
-              <IconButton
-                icon={Trash}
-                tone="danger"
-                label={t('rights.articleEditor.delete')}
-                onPress={() => confirmDeletion(article.id)}
-              />
-            )
-          }
-        />
+      title={t(article ? 'rights.articleEditor.edit' : 'rights.articleEditor.create')}
+      headerActions={
+        article && (
+          <IconButton
+            icon={Trash}
+            tone="danger"
+            label={t('rights.articleEditor.delete')}
+            onPress={() => confirmDeletion(article.id)}
+          />
+        )
       }
-      footer={
-        <Button
-          label={t('rights.articleEditor.publish')}
-          isLoading={createArticle.isPending || updateArticle.isPending}
-          onPress={submitForm}
-        />
-      }
+      submitLabel={t('rights.articleEditor.publish')}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitForm}
     >
       <FormChipSelect
         control={control}
@@ -156,6 +141,6 @@ function ArticleForm({ article }: { article?: Article }): ReactElement {
       >
         {preview && <ArticleContent article={preview} />}
       </Sheet>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -21,6 +21,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
 import { FormChipSelect } from '@/components/FormChipSelect';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
 import { QueryFallback } from '@/components/QueryView';
@@ -30,7 +31,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { ScreenProps } from '@/navigation/types';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createStyles } from '@/theme';
 import { getRightsChanges, isFieldEqual } from './rightsChanges';
 import { RightsEventsField } from './RightsEventsField';
@@ -38,26 +38,19 @@ import { RightsEventsField } from './RightsEventsField';
 export function RightsFormScreen({ route }: ScreenProps<'RightsForm'>): ReactElement {
   const { countryCode } = route.params;
   const query = useEditableRights(countryCode);
-  const header = <ScreenHeader title={useGetCountryName()(countryCode)} />;
+  const title = useGetCountryName()(countryCode);
   return query.data ? (
-    <RightsForm key={countryCode} rights={query.data} header={header} />
+    <RightsForm key={countryCode} rights={query.data} title={title} />
   ) : (
-    <Screen header={header}>
+    <Screen header={<ScreenHeader title={title} />}>
       <QueryFallback query={query} />
     </Screen>
   );
 }
 
-function RightsForm({
-  rights,
-  header,
-}: {
-  rights: EditableRights;
-  header: ReactElement;
-}): ReactElement {
+function RightsForm({ rights, title }: { rights: EditableRights; title: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const updateRights = useUpdateRights();
   // A refetch must not change the values that the form is compared with.
   const [initialRights] = useState(rights);
@@ -66,7 +59,7 @@ function RightsForm({
     rightsFactsSchema,
     facts,
   );
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const { closeScreen } = useDiscardGuard(formState.isDirty);
   const values = watch();
 
   const submitForm = handleSubmit(async nextFacts => {
@@ -84,9 +77,8 @@ function RightsForm({
         countryCode,
         ...getRightsChanges(initialRights, nextFacts),
       });
-      disableGuard();
       showNotice(t('rights.editor.saved'));
-      navigation.goBack();
+      closeScreen();
     }
   });
 
@@ -118,12 +110,11 @@ function RightsForm({
   }
 
   return (
-    <Screen
-      isScrollable
-      header={header}
-      footer={
-        <Button label={t('common.save')} isLoading={updateRights.isPending} onPress={submitForm} />
-      }
+    <FormScreen
+      title={title}
+      submitLabel={t('common.save')}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitForm}
     >
       <AppText role="heading" variant="overline">
         {t('rights.editor.preview')}
@@ -171,7 +162,7 @@ function RightsForm({
         onChange={events => setValue('events', events, { shouldDirty: true })}
       />
       {renderRevertButton('events', t('rights.editor.fields.events'))}
-    </Screen>
+    </FormScreen>
   );
 }
 
