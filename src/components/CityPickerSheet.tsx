@@ -1,12 +1,12 @@
-import { normalizeSearchText, type City, type Country } from '@carnation/contract';
+import type { City, Country } from '@carnation/contract';
 import { FlashList } from '@shopify/flash-list';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 import { useCities, useCountries, useGetCountryName } from '@/api/cities';
+import { useSearchQuery } from '@/hooks/useSearchQuery';
 import { createStyles } from '@/theme';
 import { findCountries } from '@/utils/findCountries';
 import { EmptyState } from './EmptyState';
@@ -17,7 +17,6 @@ import { QueryView } from './QueryView';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
-const SEARCH_DEBOUNCE_MS = 200;
 const MAX_COUNTRY_MATCH_COUNT = 3;
 
 interface CityPickerProps {
@@ -64,8 +63,7 @@ function CityPicker({ onSelect, header }: CityPickerProps): ReactElement {
   const getCountryName = useGetCountryName();
   const [country, setCountry] = useState<Country | null>(null);
   const [searchText, setSearchText] = useState('');
-  const [debouncedText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
-  const query = searchText && normalizeSearchText(debouncedText);
+  const query = useSearchQuery(searchText);
   const showsCities = country !== null || query !== '';
   const cities = useCities({ countryCode: country?.countryCode, query }, showsCities);
   const matchingCountries =

@@ -1,7 +1,7 @@
-import { normalizeSearchText, type City } from '@carnation/contract';
+import type { City } from '@carnation/contract';
 import { useState } from 'react';
 import { useMe } from '@/api/me';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSearchQuery } from '@/hooks/useSearchQuery';
 
 interface FilterValues<Relation, Category> {
   searchText: string;
@@ -27,7 +27,7 @@ export function useDirectoryFilters<Relation, Category>(
   });
   const { searchText, relation } = values;
   const activeValues: typeof values = relation ? { searchText, relation } : values;
-  const query = normalizeSearchText(useDebouncedValue(searchText));
+  const query = useSearchQuery(searchText);
   return {
     ...activeValues,
     search: { query: query || undefined, cityId: activeValues.city?.id, relation },

@@ -1,10 +1,4 @@
-import {
-  isFilterActive,
-  MAX_SEARCH_LENGTH,
-  normalizeSearchText,
-  splitCharacters,
-  type NearbyMember,
-} from '@carnation/contract';
+import { isFilterActive, type NearbyMember } from '@carnation/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -12,7 +6,6 @@ import Users from 'lucide-react-native/icons/users';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { useMemberSearch } from '@/api/members';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -20,13 +13,13 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
+import { useSearchQuery } from '@/hooks/useSearchQuery';
 import { createStyles } from '@/theme';
 import { FilterChips } from './FilterChips';
 import { ALL_FILTER_SECTIONS, FilterSheet } from './FilterSheet';
 import { MemberCard } from './MemberCard';
 import { useMemberFilters, type FilterSection } from './useMemberFilters';
 
-const SEARCH_DEBOUNCE_MS = 200;
 const MIN_COLUMN_WIDTH = 180;
 
 export function MembersScreen(): ReactElement {
@@ -38,10 +31,7 @@ export function MembersScreen(): ReactElement {
   const [sheetSections, setSheetSections] = useState<FilterSection[]>([]);
   const applied = useMemberFilters();
   const draft = useMemberFilters();
-  const [query] = useDebounce(
-    splitCharacters(normalizeSearchText(searchText)).slice(0, MAX_SEARCH_LENGTH).join(''),
-    SEARCH_DEBOUNCE_MS,
-  );
+  const query = useSearchQuery(searchText);
   const results = useMemberSearch(query, applied.filters);
   const filterCount = Object.values(applied.filters).filter(isFilterActive).length;
   const searchKey = JSON.stringify([query, applied.filters]);

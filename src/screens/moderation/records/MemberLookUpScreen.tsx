@@ -1,7 +1,6 @@
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 import { useMemberLookUp } from '@/api/moderation';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
@@ -9,9 +8,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { useFormat } from '@/hooks/useFormat';
+import { useSearchQuery } from '@/hooks/useSearchQuery';
 import { ListDetailScreen } from '../ListDetailScreen';
 import { MemberHistory } from './MemberHistory';
-import { SEARCH_DEBOUNCE_MS, SearchHeader } from './SearchHeader';
+import { SearchHeader } from './SearchHeader';
 import { StatusBadge } from './StatusBadge';
 
 export function MemberLookUpScreen(): ReactElement {
@@ -19,7 +19,7 @@ export function MemberLookUpScreen(): ReactElement {
   const { formatDate } = useFormat();
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const query = useSearchQuery(searchText);
   const members = useMemberLookUp(query);
   return (
     <ListDetailScreen

@@ -2,7 +2,6 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 import { useDecision, useModeratedPages } from '@/api/moderation';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,16 +9,17 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Switch } from '@/components/Switch';
+import { useSearchQuery } from '@/hooks/useSearchQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { RecordScreen } from './RecordScreen';
-import { SEARCH_DEBOUNCE_MS, SearchHeader } from './SearchHeader';
+import { SearchHeader } from './SearchHeader';
 
 export function PageVerificationScreen({
   navigation,
 }: ScreenProps<'PageVerification'>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const query = useSearchQuery(searchText);
   const pages = useModeratedPages(query);
   const verification = useDecision('verifyPage');
   const revocation = useDecision('unverifyPage');

@@ -3,8 +3,6 @@ import { View } from 'react-native';
 import { SearchField } from '@/components/SearchField';
 import { createStyles } from '@/theme';
 
-export const SEARCH_DEBOUNCE_MS = 250;
-
 export function SearchHeader({
   children,
   ...fieldProps
