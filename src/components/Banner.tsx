@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { createStyles, TINTS, useTheme } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -46,6 +47,7 @@ export function Banner({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const handleActionPress = useSingleFlight(() => action?.onPress());
   const { background, tone, defaultIcon } = APPEARANCES[variant];
   return (
     <View
@@ -63,7 +65,7 @@ export function Banner({
           {message}
         </AppText>
         {action && (
-          <AppPressable onPress={() => action.onPress()} style={styles.action}>
+          <AppPressable onPress={handleActionPress} style={styles.action}>
             <AppText variant="labelStrong" tone={tone} style={styles.actionLabel}>
               {action.label}
             </AppText>

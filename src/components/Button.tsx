@@ -1,14 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useScaleAnimation } from '@/hooks/useScaleAnimation';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { createStyles, MAX_FONT_SCALE, TONE_COLOR_NAMES, useTheme, type Tone } from '@/theme';
-import { ApiError } from '@/utils/apiError';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { showErrorNotice } from './notices';
 
 const VARIANT_TONES = {
   primary: 'onPrimary',
@@ -52,29 +51,11 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isHandlingPress = useRef(false);
+  const handlePress = useSingleFlight(onPress);
   const { scaleStyle, pressHandlers } = useScaleAnimation();
   const tone = VARIANT_TONES[variant];
   const isSmall = size === 'small';
   const disabledStyle = variant === 'primary' ? styles.primaryDisabled : styles.disabled;
-
-  async function handlePress(): Promise<void> {
-    if (isHandlingPress.current) {
-      return;
-    }
-    isHandlingPress.current = true;
-    try {
-      await onPress();
-    } catch (error) {
-      // The mutation that rejects with an ApiError also displays it.
-      if (!(error instanceof ApiError)) {
-        showErrorNotice(error);
-        throw error;
-      }
-    } finally {
-      isHandlingPress.current = false;
-    }
-  }
 
   return (
     <AppPressable

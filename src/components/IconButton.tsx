@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { createStyles, type Tone } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { CountBadge } from './CountBadge';
@@ -18,7 +19,8 @@ export interface IconButtonProps {
   icon: LucideIcon;
   /** The accessible name. */
   label: string;
-  onPress: () => void;
+  /** Further presses are ignored until a returned promise settles. */
+  onPress: () => unknown;
   variant?: keyof typeof VARIANT_TONES;
   tone?: Tone;
   badgeCount?: number;
@@ -40,11 +42,12 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const handlePress = useSingleFlight(onPress);
   return (
     <AppPressable
       aria-label={badgeCount > 0 ? t('common.labelWithBadge', { label, count: badgeCount }) : label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
     >
       <Icon size={variant === 'plain' ? 24 : 22} tone={tone} {...iconProps} />

@@ -11,6 +11,7 @@ import { LanguagePicker } from '@/components/LanguagePicker';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getActiveLanguage } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -25,16 +26,14 @@ export function SignInEmailScreen(): ReactElement {
   const requestCode = useRequestCode();
   const form = useZodForm(endpoints.requestCode.body, { email: '' });
 
-  const submitEmail = form.handleSubmit(({ email }) => {
-    if (!requestCode.isPending) {
-      requestCode.mutate(
+  const submitEmail = useSingleFlight(
+    form.handleSubmit(({ email }) =>
+      requestCode.mutateAsync(
         { email, language: getActiveLanguage() },
-        {
-          onSuccess: () => navigation.navigate('SignInCode', { email }),
-        },
-      );
-    }
-  });
+        { onSuccess: () => navigation.navigate('SignInCode', { email }) },
+      ),
+    ),
+  );
 
   return (
     <Screen

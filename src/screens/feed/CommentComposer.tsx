@@ -28,18 +28,12 @@ export function CommentComposer({ post, inputRef, onSent }: CommentComposerProps
   const hasText = field.value.trim() !== '';
   useDiscardGuard(hasText);
 
-  const submitComment = handleSubmit(({ text }) =>
-    createComment.mutate(
-      { id: post.id, text },
-      {
-        onSuccess: comment => {
-          // Text that was typed during the request stays in the input.
-          reset({ text: getValues('text').replace(field.value, '') });
-          onSent(comment.id);
-        },
-      },
-    ),
-  );
+  const submitComment = handleSubmit(async ({ text }) => {
+    const comment = await createComment.mutateAsync({ id: post.id, text });
+    // Text that was typed during the request stays in the input.
+    reset({ text: getValues('text').replace(field.value, '') });
+    onSent(comment.id);
+  });
 
   return (
     <>

@@ -12,6 +12,7 @@ import { PinPrompt } from '@/components/pin/PinPrompt';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useScreenExit } from '@/navigation/useScreenExit';
 import { hasErrorCode } from '@/utils/apiError';
@@ -45,17 +46,17 @@ export function ChangeEmailScreen(): ReactElement {
   }
   useHardwareBack(step === 'email' ? null : returnToEmailStep);
 
-  const submitEmail = form.handleSubmit(({ email }) => {
-    if (!requestChange.isPending) {
-      requestChange.mutate(
+  const submitEmail = useSingleFlight(
+    form.handleSubmit(({ email }) =>
+      requestChange.mutateAsync(
         { email },
         {
           onSuccess: () => setState({ step: 'code', email }),
           onError: error => hasErrorCode(error, 'pin_required') && setState({ step: 'pin', email }),
         },
-      );
-    }
-  });
+      ),
+    ),
+  );
 
   const submitPin = useDuressCheck(async pin => {
     await requestChange.mutateAsync({ ...request, pin });

@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { callEndpoint } from '@/api/client';
+import { i18n } from '@/i18n';
+import { SignInEmailScreen } from '@/screens/auth/SignInEmailScreen';
+import { CommentComposer } from '@/screens/feed/CommentComposer';
+import { ChangeEmailScreen } from '@/screens/safety/ChangeEmailScreen';
+import { renderStack } from '../../dev/testing/renderWithProviders';
+
+jest.mock('@/api/client', () => ({ callEndpoint: jest.fn() }));
+jest.useFakeTimers();
+
+const CommentScreen = () => <CommentComposer post={{ id: 'post' }} />;
+
+test.each([
+  [CommentScreen, 'feed.comments.label', 'feed.comments.send'],
+  [SignInEmailScreen, 'auth.email.label', 'auth.email.submit'],
+  [ChangeEmailScreen, 'safety.email.label', 'auth.email.submit'],
+])('%p sends one request for submits within one render', async (Form, fieldKey, buttonKey) => {
+  callEndpoint.mockReset().mockReturnValue(new Promise(() => {}));
+  renderStack({ Form });
+  const field = screen.getByLabelText(i18n.t(fieldKey));
+  await act(async () => fireEvent.changeText(field, 'sam@example.com'));
+  const button = screen.getByRole('button', { name: i18n.t(buttonKey) });
+
+  await act(async () => {
+    fireEvent(field, 'submitEditing');
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await jest.advanceTimersByTimeAsync(100);
+  });
+
+  expect(callEndpoint).toHaveBeenCalledTimes(1);
+});
