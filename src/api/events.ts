@@ -66,11 +66,11 @@ export function useSetAttendance(): ApiMutation<'setAttendance'> {
 }
 
 export function useAttendees(id: string): ApiPagedQuery<'listAttendees'> {
-  return useEndpointPagedQuery(endpoints.listAttendees, { id }, { isPersisted: false });
+  return useEndpointPagedQuery(endpoints.listAttendees, { id });
 }
 
 export function useInvitees(id: string): ApiPagedQuery<'listInvitees'> {
-  return useEndpointPagedQuery(endpoints.listInvitees, { id }, { isPersisted: false });
+  return useEndpointPagedQuery(endpoints.listInvitees, { id });
 }
 
 export function useInviteToEvent(): ApiMutation<'inviteToEvent'> {

@@ -57,11 +57,11 @@ export function useSetMembership(isMember: boolean): ApiMutation<'joinGroup' | '
 
 /** Member lists are not persisted, because a searched phone must not reveal them. */
 export function useGroupMembers(id: string, enabled = true): ApiPagedQuery<'listGroupMembers'> {
-  return useEndpointPagedQuery(endpoints.listGroupMembers, { id }, { enabled, isPersisted: false });
+  return useEndpointPagedQuery(endpoints.listGroupMembers, { id }, { enabled });
 }
 
 export function useGroupRemovals(id: string): ApiPagedQuery<'listGroupRemovals'> {
-  return useEndpointPagedQuery(endpoints.listGroupRemovals, { id }, { isPersisted: false });
+  return useEndpointPagedQuery(endpoints.listGroupRemovals, { id });
 }
 
 export function useRemoveGroupMember(): ApiMutation<'removeGroupMember'> {

@@ -20,11 +20,10 @@ import type { z } from 'zod';
 import type { ApiError } from '@/utils/apiError';
 import { invalidateEndpoints, type Rollback } from './cache';
 import { callEndpoint } from './client';
+import { canPersistResponse } from './persistencePolicy';
 import { getQueryKey } from './queryKeys';
 
 const UNPERSISTED_GC_TIME_MS = 5 * MINUTE_MS;
-/** These responses say who is nearby, which a searched phone must not reveal. */
-const UNPERSISTED_PATHS = ['/members', '/cities/:id/pins'];
 
 type PagedEndpoint = Endpoint & { response: z.ZodType<{ nextCursor: string | null }> };
 type QueryOf<E extends Endpoint> = UseQueryResult<EndpointResponse<E>>;
@@ -48,8 +47,6 @@ interface ObserverOptions {
 }
 
 interface QueryOptions extends ObserverOptions {
-  /** Keeps the result on the device. Defaults to `isPersistedByDefault`. */
-  isPersisted?: boolean;
   /** Shows the result of the previous input while the next one loads. */
   keepsPreviousData?: boolean;
 }
@@ -66,21 +63,12 @@ interface MutationOptions<E extends Endpoint> {
   timeoutMs?: number;
 }
 
-function isPersistedByDefault({ access, path }: Endpoint, input: object): boolean {
-  const hasSearchText = 'query' in input && Boolean(input.query);
-  return access !== 'moderator' && !hasSearchText && !UNPERSISTED_PATHS.includes(path);
-}
-
 function resolveQueryOptions(
   endpoint: Endpoint,
   input: object,
-  options: QueryOptions,
+  { keepsPreviousData, ...observerOptions }: QueryOptions,
 ): ObserverOptions & { meta: QueryMeta; placeholderData?: typeof keepPreviousData } {
-  const {
-    isPersisted = isPersistedByDefault(endpoint, input),
-    keepsPreviousData,
-    ...observerOptions
-  } = options;
+  const isPersisted = canPersistResponse(endpoint, input);
   return {
     meta: { isPersisted },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,

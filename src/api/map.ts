@@ -35,7 +35,7 @@ export function storePresenceChange(cityId: string, { userId, pin }: PresenceCha
 }
 
 export function usePresenceQuery(enabled: boolean): ApiQuery<'getPresence'> {
-  return useEndpointQuery(endpoints.getPresence, {}, { enabled, isPersisted: false });
+  return useEndpointQuery(endpoints.getPresence, {}, { enabled });
 }
 
 export function useSetPresence(): ApiMutation<'setPresence'> {

@@ -29,9 +29,5 @@ export function useVisitors(): ApiPagedQuery<'listVisitors'> {
 }
 
 export function useFollowSuggestions(): ApiQuery<'listFollowSuggestions'> {
-  return useEndpointQuery(
-    endpoints.listFollowSuggestions,
-    { limit: SUGGESTION_COUNT },
-    { isPersisted: false },
-  );
+  return useEndpointQuery(endpoints.listFollowSuggestions, { limit: SUGGESTION_COUNT });
 }

@@ -91,11 +91,7 @@ export function useDecision<Name extends DecisionName>(name: Name): ApiMutation<
 }
 
 export function useOwnAppeal(): ApiQuery<'getOwnAppeal'> {
-  return useEndpointQuery(
-    endpoints.getOwnAppeal,
-    {},
-    { isPersisted: false, gcTime: 0, ...POLLING },
-  );
+  return useEndpointQuery(endpoints.getOwnAppeal, {}, { gcTime: 0, ...POLLING });
 }
 
 export function useCreateAppeal(): ApiMutation<'createAppeal'> {

@@ -49,7 +49,7 @@ export async function cancelPinReset(pin: string): Promise<boolean> {
 }
 
 export function useDeviceSessions(): ApiPagedQuery<'listSessions'> {
-  return useEndpointPagedQuery(endpoints.listSessions, {}, { isPersisted: false });
+  return useEndpointPagedQuery(endpoints.listSessions, {});
 }
 
 export function useRevokeSession(): ApiMutation<'revokeSession'> {

@@ -14,6 +14,7 @@ import { showNotice } from '@/components/notices';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import type { ScreenProps } from '@/navigation/types';
 import { useScreenExit } from '@/navigation/useScreenExit';
 
@@ -23,6 +24,7 @@ export function InviteScreen({ route }: ScreenProps<'EventInvite'>): ReactElemen
   const { eventId } = route.params;
   const invitees = useInvitees(eventId);
   const invite = useInviteToEvent();
+  useScreenshotBlocking();
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   // A checked member who unfollows leaves the list, and could not be unchecked.
   const memberIds = checkedIds.filter(id =>

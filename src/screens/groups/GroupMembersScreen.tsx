@@ -17,6 +17,7 @@ import { showNotice } from '@/components/notices';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import type { ScreenProps } from '@/navigation/types';
 import { isolateBidiText } from '@/utils/formatUserText';
 
@@ -31,6 +32,7 @@ export function GroupMembersScreen({
   const mutations = { transfer: useTransferGroup(), removal: useRemoveGroupMember() };
   const [selectedMember, setSelectedMember] = useState<GroupMember>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  useScreenshotBlocking();
 
   async function confirmOperation(
     operation: keyof typeof mutations,

@@ -9,6 +9,7 @@ import { showNotice } from '@/components/notices';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import type { ScreenProps } from '@/navigation/types';
 
 export function GroupRemovalsScreen({ route }: ScreenProps<'GroupRemovals'>): ReactElement {
@@ -16,6 +17,7 @@ export function GroupRemovalsScreen({ route }: ScreenProps<'GroupRemovals'>): Re
   const { groupId } = route.params;
   const removals = useGroupRemovals(groupId);
   const liftRemoval = useLiftGroupRemoval();
+  useScreenshotBlocking();
 
   async function allowMember(memberId: string): Promise<void> {
     await liftRemoval.mutateAsync({ id: groupId, memberId });

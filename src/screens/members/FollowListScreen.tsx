@@ -8,6 +8,7 @@ import { MemberRow } from '@/components/members/MemberRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import type { ScreenProps } from '@/navigation/types';
 import { useFindMembersAction } from './useFindMembersAction';
 
@@ -17,6 +18,7 @@ export function FollowListScreen({ route }: ScreenProps<'FollowList'>): ReactEle
   const isOwnList = useMe().id === memberId;
   const members = useFollowList(memberId, direction);
   const findMembersAction = useFindMembersAction();
+  useScreenshotBlocking();
   return (
     <Screen header={<ScreenHeader title={t(`members.profile.${direction}`)} />}>
       <PagedList

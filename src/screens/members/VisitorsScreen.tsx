@@ -15,6 +15,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import { useFormat } from '@/hooks/useFormat';
+import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import type { ScreenProps } from '@/navigation/types';
 import { createStyles } from '@/theme';
 import { useFindMembersAction } from './useFindMembersAction';
@@ -27,6 +28,7 @@ export function VisitorsScreen({ navigation }: ScreenProps<'Visitors'>): ReactEl
   const updateMe = useUpdateMe();
   const visitors = useVisitors();
   const findMembersAction = useFindMembersAction();
+  useScreenshotBlocking();
 
   const header = (
     <View style={styles.header}>
