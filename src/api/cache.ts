@@ -1,4 +1,9 @@
-import type { Endpoint, EndpointInput, EndpointResponse } from '@carnation/contract';
+import {
+  endpoints,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from '@carnation/contract';
 import type { Query, QueryKey } from '@tanstack/react-query';
 import { replaceEntity, type Entity } from './entities';
 import { queryClient } from './queryClient';
@@ -12,6 +17,8 @@ export type EndpointItem<E extends Endpoint> = E extends unknown
     ? Item
     : EndpointResponse<E>
   : never;
+
+export const ALL_ENDPOINTS: readonly Endpoint[] = Object.values(endpoints);
 
 /** Marks every cached query of `targets` as stale and refetches the mounted ones. */
 export async function invalidateEndpoints(...targets: Endpoint[]): Promise<void> {

@@ -49,7 +49,12 @@ export function useClearPresence(): ApiMutation<'clearPresence'> {
 export function useSetCityOverride(): ApiMutation<'setCityOverride'> {
   return useEndpointMutation(endpoints.setCityOverride, {
     onSuccess: storeMe,
-    invalidates: [...PRESENCE_ENDPOINTS, endpoints.searchMembers],
+    invalidates: [
+      ...PRESENCE_ENDPOINTS,
+      endpoints.searchMembers,
+      endpoints.listFollowSuggestions,
+      endpoints.listAds,
+    ],
   });
 }
 

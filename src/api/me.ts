@@ -1,7 +1,7 @@
 import { endpoints, MINUTE_MS, type Me } from '@carnation/contract';
 import { createContext, useContext } from 'react';
 import { invalidateEndpoints, setEndpointData } from './cache';
-import { useEndpointMutation, useEndpointQuery, type ApiMutation, type ApiQuery } from './hooks';
+import { useEndpointQuery, type ApiQuery } from './hooks';
 
 export const MeContext = createContext<Me | null>(null);
 
@@ -29,8 +29,4 @@ export function storeMe(me: Me): void {
 
 export function refreshMe(): Promise<void> {
   return invalidateEndpoints(endpoints.getMe);
-}
-
-export function useUpdateMe(): ApiMutation<'updateMe'> {
-  return useEndpointMutation(endpoints.updateMe, { onSuccess: storeMe });
 }

@@ -1,5 +1,5 @@
-import { endpoints, type Endpoint, type Endpoints } from '@carnation/contract';
-import { removeEntity, setEndpointData } from './cache';
+import { endpoints, type Endpoints } from '@carnation/contract';
+import { ALL_ENDPOINTS, removeEntity, setEndpointData } from './cache';
 import {
   useEndpointMutation,
   useEndpointPagedQuery,
@@ -11,7 +11,6 @@ import {
 
 const MODERATION_POLL_INTERVAL_MS = 30_000;
 
-const ALL_ENDPOINTS: Endpoint[] = Object.values(endpoints);
 const POLLING = { refetchInterval: MODERATION_POLL_INTERVAL_MS };
 const QUEUE_ENDPOINTS = [
   endpoints.listQueuedProfiles,

@@ -1,5 +1,5 @@
-import { endpoints, type Endpoint } from '@carnation/contract';
-import { patchEntity, removeEntity, type Rollback } from './cache';
+import { endpoints } from '@carnation/contract';
+import { ALL_ENDPOINTS, patchEntity, removeEntity, type Rollback } from './cache';
 import {
   useEndpointMutation,
   useEndpointPagedQuery,
@@ -11,7 +11,6 @@ import { getQueryKey } from './queryKeys';
 
 export type FollowDirection = 'followers' | 'following';
 
-const ALL_ENDPOINTS: Endpoint[] = Object.values(endpoints);
 const MEMBER_LIST_ENDPOINTS = [
   endpoints.searchMembers,
   endpoints.listVisitors,
@@ -22,7 +21,6 @@ const MEMBER_LIST_ENDPOINTS = [
 const FOLLOW_DEPENDENT_ENDPOINTS = [
   endpoints.getFeed,
   endpoints.getMe,
-  endpoints.getFeed,
   endpoints.listFollowers,
   endpoints.listFollowing,
 ];

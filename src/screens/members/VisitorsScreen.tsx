@@ -4,28 +4,24 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMe, useUpdateMe } from '@/api/me';
 import { useVisitors } from '@/api/members';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { MemberRow } from '@/components/members/MemberRow';
 import { PagedList } from '@/components/PagedList';
+import { PrivacySwitch } from '@/components/profile/PrivacySwitch';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsGroup } from '@/components/SettingsGroup';
-import { SettingsRow } from '@/components/SettingsRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
-import type { ScreenProps } from '@/navigation/types';
 import { createStyles } from '@/theme';
 import { useFindMembersAction } from './useFindMembersAction';
 
-export function VisitorsScreen({ navigation }: ScreenProps<'Visitors'>): ReactElement {
+export function VisitorsScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatRelativeTime } = useFormat();
-  const me = useMe();
-  const updateMe = useUpdateMe();
   const visitors = useVisitors();
   const findMembersAction = useFindMembersAction();
   useScreenshotBlocking();
@@ -33,17 +29,7 @@ export function VisitorsScreen({ navigation }: ScreenProps<'Visitors'>): ReactEl
   const header = (
     <View style={styles.header}>
       <SettingsGroup>
-        <SettingsRow
-          type="switch"
-          icon={EyeOff}
-          title={t('safety.switches.invisible.title')}
-          subtitle={t('safety.switches.invisible.subtitle')}
-          hasCrown
-          value={me.invisible}
-          onValueChange={invisible =>
-            me.isPremium ? updateMe.mutate({ invisible }) : navigation.navigate('Premium')
-          }
-        />
+        <PrivacySwitch field="invisible" icon={EyeOff} isPremiumOnly />
       </SettingsGroup>
       <AppText variant="overline">
         {t('members.visitors.period', { count: VISIT_RETENTION_DAY_COUNT })}

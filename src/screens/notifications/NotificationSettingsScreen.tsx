@@ -4,8 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMe, useUpdateMe } from '@/api/me';
+import { useMe } from '@/api/me';
 import { useNotificationPreferences, useUpdateNotificationPreference } from '@/api/notifications';
+import { useUpdatePrivacySettings } from '@/api/safety';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { QueryView } from '@/components/QueryView';
@@ -61,7 +62,7 @@ function PreferenceTable({ preferences }: { preferences: NotificationPreference[
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { isProtected, showNotificationPreviews } = useMe();
-  const updateMe = useUpdateMe();
+  const updateSettings = useUpdatePrivacySettings();
   const preferences = useNotificationPreferences();
   return (
     <Screen isScrollable header={<ScreenHeader title={t('notifications.settings.title')} />}>
@@ -83,7 +84,7 @@ export function NotificationSettingsScreen(): ReactElement {
           title={t('notifications.settings.previews')}
           subtitle={t('notifications.settings.previewsHint')}
           value={showNotificationPreviews}
-          onValueChange={value => updateMe.mutate({ showNotificationPreviews: value })}
+          onValueChange={value => updateSettings.mutate({ showNotificationPreviews: value })}
         />
       </SettingsGroup>
     </Screen>

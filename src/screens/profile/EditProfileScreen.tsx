@@ -2,7 +2,8 @@ import { MAX_BIO_LENGTH, MAX_PRONOUNS_LENGTH } from '@carnation/contract';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useMe, useUpdateMe } from '@/api/me';
+import { useMe } from '@/api/me';
+import { useUpdateProfile } from '@/api/profile';
 import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
@@ -21,13 +22,13 @@ import { PhotoGrid } from './PhotoGrid';
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const updateMe = useUpdateMe();
+  const updateProfile = useUpdateProfile();
   const form = useZodForm(editProfileSchema, getDefaultValues(me));
   const { closeScreen } = useDiscardGuard(form.formState.isDirty);
   const isApproved = me.status === 'approved';
 
   const submitForm = form.handleSubmit(async values => {
-    await updateMe.mutateAsync(values);
+    await updateProfile.mutateAsync(values);
     showNotice(t('profile.edit.saved'));
     closeScreen();
   });

@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
+import { PrivacySwitch } from '@/components/profile/PrivacySwitch';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsGroup } from '@/components/SettingsGroup';
@@ -20,7 +21,6 @@ import { SettingsRow } from '@/components/SettingsRow';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppLock } from '@/stores/appLock';
 import { AccountAccessGroup } from './AccountAccessGroup';
-import { PrivacySwitch } from './PrivacySwitch';
 import { AppIconRow, MessageLifetimeRow, PinLockRow } from './ProtectionRows';
 
 export function PrivacySettingsScreen({
