@@ -2,7 +2,7 @@ import { DAY_MS, endpoints } from '@carnation/contract';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { showErrorNotice } from '@/components/notices';
 import { openRoute } from '@/navigation/navigationRef';
-import { hasErrorCode, type ApiError } from '@/utils/apiError';
+import { isTransientError, type ApiError } from '@/utils/apiError';
 import { getQueryKey } from './queryKeys';
 
 declare module '@tanstack/react-query' {
@@ -55,9 +55,7 @@ export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {
       gcTime: DAY_MS,
-      retry: (failureCount, error) =>
-        failureCount < MAX_RETRY_COUNT &&
-        hasErrorCode(error, 'offline', 'unreachable', 'internal_error', 'service_unavailable'),
+      retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
     },
     // The default mode would hold a write until the device is online again.
     mutations: { networkMode: 'always', gcTime: 0 },

@@ -1,7 +1,25 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { queryClient } from '@/api/queryClient';
+import { showErrorNotice } from '@/components/notices';
 import { useTheme } from '@/theme';
+import { isTransientError } from '@/utils/apiError';
 import { useIsOnline } from './useIsOnline';
+
+/** A query that has data keeps showing it after a server failure, so only a notice reports one. */
+async function refreshWithErrorNotice(refresh: () => Promise<unknown>): Promise<void> {
+  const unsubscribe = queryClient.getQueryCache().subscribe(event => {
+    if (
+      event.type === 'updated' &&
+      event.action.type === 'error' &&
+      event.query.state.data !== undefined &&
+      isTransientError(event.action.error)
+    ) {
+      showErrorNotice(event.action.error);
+    }
+  });
+  await refresh().finally(unsubscribe);
+}
 
 /** Returns a themed pull-to-refresh control that spins until `onRefresh` settles. */
 export function useRefreshControl(
@@ -19,7 +37,7 @@ export function useRefreshControl(
       refreshing={isRefreshing && isOnline}
       onRefresh={() => {
         setIsRefreshing(true);
-        void onRefresh().finally(() => setIsRefreshing(false));
+        void refreshWithErrorNotice(onRefresh).finally(() => setIsRefreshing(false));
       }}
       tintColor={colors.primaryText}
       colors={[colors.primaryText]}

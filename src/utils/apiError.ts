@@ -30,3 +30,8 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** True when a repetition of the request can succeed. */
+export function isTransientError(error: unknown): boolean {
+  return hasErrorCode(error, 'offline', 'unreachable', 'internal_error', 'service_unavailable');
+}
