@@ -9,11 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLeaderboard, useTodayChallenge } from '@/api/challenge';
 import { Banner } from '@/components/Banner';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
+import { RadioChipRow } from '@/components/RadioChipRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -48,17 +47,15 @@ export function ChallengeScreen(): ReactElement {
       <AnswerForm key={challenge.id} challenge={challenge} refetchChallenge={refetchChallenge} />
       <View>
         <SectionHeader title={t('challenge.topList')} />
-        <ChipRow isInsideGutter>
-          {LEADERBOARD_PERIODS.map(value => (
-            <Chip
-              key={value}
-              role="radio"
-              label={t(`challenge.periods.${value}`)}
-              isSelected={value === period}
-              onPress={() => setPeriod(value)}
-            />
-          ))}
-        </ChipRow>
+        <RadioChipRow
+          isInsideGutter
+          options={LEADERBOARD_PERIODS.map(value => ({
+            value,
+            label: t(`challenge.periods.${value}`),
+          }))}
+          value={period}
+          onChange={setPeriod}
+        />
       </View>
       {ownRanking && (
         <Banner

@@ -9,11 +9,10 @@ import { View } from 'react-native';
 import { useAds } from '@/api/ads';
 import { useMe } from '@/api/me';
 import { useFeed } from '@/api/posts';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { FloatingButton } from '@/components/FloatingButton';
 import { PostList } from '@/components/posts/PostList';
+import { RadioChipRow } from '@/components/RadioChipRow';
 import { Screen } from '@/components/Screen';
 import { useRequireApproval } from '@/hooks/useRequireApproval';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -50,20 +49,14 @@ export function HomeScreen(): ReactElement {
           <View>
             <HomeShortcuts />
             <HomeBanners />
-            <ChipRow>
-              <Chip
-                role="radio"
-                label={t('feed.home.following')}
-                isSelected={!isCityFeed}
-                onPress={() => setIsCityFeed(false)}
-              />
-              <Chip
-                role="radio"
-                label={t('feed.home.inCity', { city })}
-                isSelected={isCityFeed}
-                onPress={() => setIsCityFeed(true)}
-              />
-            </ChipRow>
+            <RadioChipRow
+              options={[
+                { value: false, label: t('feed.home.following') },
+                { value: true, label: t('feed.home.inCity', { city }) },
+              ]}
+              value={isCityFeed}
+              onChange={setIsCityFeed}
+            />
             {!isCityFeed && (
               <FeedIntroduction
                 feed={feed}

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { ApiPagedQuery } from '@/api/hooks';
 import { useMe } from '@/api/me';
 import { useArticles, useHighRiskCountry, useRights } from '@/api/rights';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { NextPageStatus } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
+import { RadioChipRow } from '@/components/RadioChipRow';
 import { LegalSituationPanel } from '@/components/rights/LegalSituationPanel';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -57,17 +56,12 @@ export function RightsScreen({ route, navigation }: ScreenProps<'Rights'>): Reac
             {data => (
               <>
                 <RightsOverview rights={data} />
-                <ChipRow isInsideGutter>
-                  {SECTIONS.map(name => (
-                    <Chip
-                      key={name}
-                      role="radio"
-                      label={t(`rights.sections.${name}`)}
-                      isSelected={name === section}
-                      onPress={() => setSection(name)}
-                    />
-                  ))}
-                </ChipRow>
+                <RadioChipRow
+                  isInsideGutter
+                  options={SECTIONS.map(value => ({ value, label: t(`rights.sections.${value}`) }))}
+                  value={section}
+                  onChange={setSection}
+                />
                 {section === 'history' ? (
                   <RightsTimeline history={data.history} />
                 ) : (

@@ -3,11 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { useDecision, useMemberReportCases, useModeratedMember } from '@/api/moderation';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { QueryFallback } from '@/components/QueryView';
+import { RadioChipRow } from '@/components/RadioChipRow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { BanButton } from '../decisions/BanButton';
 import { DecisionBar } from '../decisions/DecisionBar';
@@ -33,20 +32,14 @@ export function MemberHistory({ memberId }: { memberId: string }): ReactElement 
   const header = (
     <>
       <MemberOverview member={member} />
-      <ChipRow>
-        <Chip
-          role="radio"
-          label={t('moderation.queues.reports.title')}
-          isSelected={!areDecisionsShown}
-          onPress={() => setAreDecisionsShown(false)}
-        />
-        <Chip
-          role="radio"
-          label={t('moderation.members.decisions')}
-          isSelected={areDecisionsShown}
-          onPress={() => setAreDecisionsShown(true)}
-        />
-      </ChipRow>
+      <RadioChipRow
+        options={[
+          { value: false, label: t('moderation.queues.reports.title') },
+          { value: true, label: t('moderation.members.decisions') },
+        ]}
+        value={areDecisionsShown}
+        onChange={setAreDecisionsShown}
+      />
     </>
   );
   return (

@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useFeedbackInbox, useUpdateFeedback } from '@/api/settings';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
+import { RadioChipRow } from '@/components/RadioChipRow';
 import { UserText } from '@/components/UserText';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -61,17 +60,11 @@ export function FeedbackInboxScreen(): ReactElement {
         layout="cards"
         getKey={feedback => feedback.id}
         header={
-          <ChipRow>
-            {FILTERS.map(option => (
-              <Chip
-                key={option}
-                role="radio"
-                label={t(`settings.inbox.${option}`)}
-                isSelected={option === filter}
-                onPress={() => setFilter(option)}
-              />
-            ))}
-          </ChipRow>
+          <RadioChipRow
+            options={FILTERS.map(value => ({ value, label: t(`settings.inbox.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
         }
         renderItem={feedback => <FeedbackCard feedback={feedback} />}
         empty={
