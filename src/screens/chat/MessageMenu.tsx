@@ -5,7 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsendMessage } from '@/api/chat';
 import { useMe } from '@/api/me';
@@ -27,11 +27,6 @@ export function MessageMenu({ client, item, onClose, onReport }: MessageMenuProp
   const { t } = useTranslation();
   const me = useMe();
   const unsendMessage = useUnsendMessage();
-  // Keeps the actions in place while the sheet slides out.
-  const [shownItem, setShownItem] = useState(item);
-  if (item && item !== shownItem) {
-    setShownItem(item);
-  }
 
   async function confirmUnsend({ id, conversationId }: Message): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -92,7 +87,7 @@ export function MessageMenu({ client, item, onClose, onReport }: MessageMenuProp
     <ActionMenu
       isOpen={item !== undefined}
       onClose={onClose}
-      actions={shownItem ? listActions(shownItem) : []}
+      actions={item ? listActions(item) : []}
     />
   );
 }

@@ -1,13 +1,12 @@
 import type { Community, CommunityKind, ReportTarget } from '@carnation/contract';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteCommunity } from '@/api/communities';
-import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import type { MenuAction } from '@/components/ActionMenu';
 import { confirmAction } from '@/components/confirmAction';
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { showNotice } from '@/components/notices';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { useScreenExit } from '@/navigation/useScreenExit';
@@ -26,7 +25,6 @@ export function CommunityMenu({
   const { t } = useTranslation();
   const { closeScreen } = useScreenExit();
   const deleteCommunity = useDeleteCommunity(kind);
-  const [isOpen, setIsOpen] = useState(false);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
   function finishDeletion(): void {
@@ -61,8 +59,7 @@ export function CommunityMenu({
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('common.moreOptions')} onPress={() => setIsOpen(true)} />
-      <ActionMenu isOpen={isOpen} onClose={() => setIsOpen(false)} actions={actions} />
+      <MenuButton actions={actions} />
       <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
     </>
   );

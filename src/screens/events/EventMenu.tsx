@@ -1,15 +1,14 @@
-import type { CommunityEvent } from '@carnation/contract';
+import type { CommunityEvent, ReportTarget } from '@carnation/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCancelEvent } from '@/api/events';
 import { useMe } from '@/api/me';
-import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import type { MenuAction } from '@/components/ActionMenu';
 import { confirmAction } from '@/components/confirmAction';
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { isolateBidiText } from '@/utils/formatUserText';
@@ -19,8 +18,7 @@ export function EventMenu({ event }: { event: CommunityEvent }): ReactElement {
   const navigation = useAppNavigation();
   const viewerId = useMe().id;
   const cancelEvent = useCancelEvent();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const { id } = event;
   const canEdit = event.canManage && !event.isPast && !event.isCancelled;
   const isOwn = event.creator ? event.creator.id === viewerId : event.canManage;
@@ -54,29 +52,14 @@ export function EventMenu({ event }: { event: CommunityEvent }): ReactElement {
     !isOwn && {
       label: t('events.detail.report'),
       icon: Flag,
-      onPress: () => setOpenSheet('report'),
+      onPress: () => setReportTarget({ targetType: 'event', targetId: id }),
     },
   ];
 
   return (
     <>
-      {actions.some(Boolean) && (
-        <IconButton
-          icon={Ellipsis}
-          label={t('common.moreOptions')}
-          onPress={() => setOpenSheet('menu')}
-        />
-      )}
-      <ActionMenu
-        isOpen={openSheet === 'menu'}
-        onClose={closeSheet}
-        title={t('events.detail.title')}
-        actions={actions}
-      />
-      <ReportSheet
-        target={openSheet === 'report' ? { targetType: 'event', targetId: id } : null}
-        onClose={closeSheet}
-      />
+      <MenuButton title={t('events.detail.title')} actions={actions} />
+      <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
     </>
   );
 }

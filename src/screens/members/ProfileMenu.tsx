@@ -1,12 +1,11 @@
 import type { MemberProfile, ReportTarget } from '@carnation/contract';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionMenu } from '@/components/ActionMenu';
-import { IconButton, type IconButtonProps } from '@/components/IconButton';
+import type { IconButtonProps } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { useBlockMember } from '@/hooks/useBlockMember';
 import { useScreenExit } from '@/navigation/useScreenExit';
@@ -21,7 +20,6 @@ export function ProfileMenu({ member, photoId, variant }: ProfileMenuProps): Rea
   const { t } = useTranslation();
   const { closeScreen } = useScreenExit();
   const blockMember = useBlockMember();
-  const [isOpen, setIsOpen] = useState(false);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
   async function blockAndLeaveProfile(): Promise<void> {
@@ -32,15 +30,8 @@ export function ProfileMenu({ member, photoId, variant }: ProfileMenuProps): Rea
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('common.moreOptions')}
+      <MenuButton
         variant={variant}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionMenu
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
         actions={[
           {
             label: t('members.profile.report'),
