@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/theme';
 import { AppText } from '../AppText';
+import { isEventOpen } from './isEventOpen';
 
 export function DateTile({ event }: { event: CommunityEvent }): ReactElement {
   const styles = useStyles();
   const { formatDate } = useFormat();
-  const isClosed = event.isCancelled || event.isPast;
+  const isClosed = !isEventOpen(event);
   const tone = isClosed ? 'secondary' : 'primary';
   return (
     <View style={[styles.tile, isClosed && styles.closed]}>

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSetAttendance } from '@/api/events';
 import { useFormat } from '@/hooks/useFormat';
 import { useRequireApproval } from '@/hooks/useRequireApproval';
+import { isEventOpen } from './isEventOpen';
 
 interface Attendance {
-  /** The event is neither past nor cancelled. */
   isOpen: boolean;
   isGoing: boolean;
   countLabel: string;
@@ -18,7 +18,7 @@ export function useAttendance(event: CommunityEvent): Attendance {
   const requireApproval = useRequireApproval();
   const mutation = useSetAttendance();
   const { id, attendeeCount: count } = event;
-  const isOpen = !event.isPast && !event.isCancelled;
+  const isOpen = isEventOpen(event);
   return {
     isOpen,
     isGoing: event.attendanceState === 'going',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEvent } from '@/api/events';
+import { isEventOpen } from '@/components/events/isEventOpen';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -23,9 +24,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
           actions={event && <EventMenu event={event} />}
         />
       }
-      footer={
-        event && !event.isPast && !event.isCancelled ? <AttendanceBar event={event} /> : undefined
-      }
+      footer={event && isEventOpen(event) ? <AttendanceBar event={event} /> : undefined}
     >
       <QueryView query={query} isPadded={false}>
         {data => <EventOverview event={data} />}

@@ -8,6 +8,7 @@ import { useCancelEvent } from '@/api/events';
 import { useMe } from '@/api/me';
 import type { MenuAction } from '@/components/ActionMenu';
 import { confirmAction } from '@/components/confirmAction';
+import { isEventOpen } from '@/components/events/isEventOpen';
 import { MenuButton } from '@/components/MenuButton';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -20,7 +21,7 @@ export function EventMenu({ event }: { event: CommunityEvent }): ReactElement {
   const cancelEvent = useCancelEvent();
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const { id } = event;
-  const canEdit = event.canManage && !event.isPast && !event.isCancelled;
+  const canEdit = event.canManage && isEventOpen(event);
   const isOwn = event.creator ? event.creator.id === viewerId : event.canManage;
 
   const createCancelAction = (label: string, includesLaterDates: boolean): MenuAction => ({

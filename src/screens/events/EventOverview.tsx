@@ -12,6 +12,7 @@ import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DateTile } from '@/components/events/DateTile';
+import { isEventOpen } from '@/components/events/isEventOpen';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SpotMap } from '@/components/map/SpotMap';
@@ -33,7 +34,7 @@ export function EventOverview({ event }: { event: CommunityEvent }): ReactElemen
   const { formatDate, formatTime } = useFormat();
   const shareCalendar = useShareEventCalendar();
   const { id, startAt, endAt, city, lat, lng, isCancelled } = event;
-  const isClosed = isCancelled || event.isPast;
+  const isClosed = !isEventOpen(event);
   const hasEndDate = Date.parse(endAt) - Date.parse(startAt) > MAX_UNDATED_DURATION_MS;
 
   return (
