@@ -1,5 +1,4 @@
 import type { Photo } from '@carnation/contract';
-import { Image } from 'expo-image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { createStyles } from '@/theme';
 import { ActionMenu } from './ActionMenu';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { PhotoPreview } from './PhotoPreview';
 
 interface PhotoFieldProps {
   attachment: PhotoAttachment;
@@ -31,12 +31,10 @@ export function PhotoField({
     <View>
       {uri ? (
         <>
-          <Image
-            source={{ uri }}
-            cachePolicy="none"
+          <PhotoPreview
+            uri={uri}
+            label={t('common.photo')}
             contentFit="contain"
-            accessible
-            accessibilityLabel={t('common.photo')}
             style={styles.preview}
           />
           <IconButton

@@ -1,5 +1,4 @@
 import { adInputSchema, MAX_AD_TEXT_LENGTH, MAX_AD_TITLE_LENGTH } from '@carnation/contract';
-import { Image } from 'expo-image';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { IconButton } from '@/components/IconButton';
 import { showNotice } from '@/components/notices';
 import { openWebLink } from '@/components/openWebLink';
 import { PhotoField } from '@/components/PhotoField';
+import { PhotoPreview } from '@/components/PhotoPreview';
 import { AdCard } from '@/components/posts/AdCard';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
@@ -86,15 +86,7 @@ export function AdEditorScreen({ route }: ScreenProps<'AdEditor'>): ReactElement
         advertiser={values.advertiser || t('feed.ads.advertiser')}
         title={values.title || t('feed.ads.headline')}
         text={values.text || t('feed.ads.text')}
-        image={
-          photoUri && (
-            <Image
-              source={{ uri: photoUri }}
-              accessibilityLabel=""
-              style={StyleSheet.absoluteFill}
-            />
-          )
-        }
+        image={photoUri && <PhotoPreview uri={photoUri} style={StyleSheet.absoluteFill} />}
         onPress={openLink}
       />
       <FormTextField

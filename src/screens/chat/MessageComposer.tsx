@@ -4,7 +4,6 @@ import {
   messageTextSchema,
   normalizeBodyText,
 } from '@carnation/contract';
-import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
@@ -14,6 +13,7 @@ import { View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
+import { PhotoPreview } from '@/components/PhotoPreview';
 import { PillInput } from '@/components/PillInput';
 import { useFormat } from '@/hooks/useFormat';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
@@ -67,11 +67,9 @@ export const MessageComposer = memo(
         {errorText !== '' && <Banner variant="danger" message={errorText} />}
         {localPhoto && (
           <View style={styles.attachment}>
-            <Image
-              source={{ uri: localPhoto.uri }}
-              cachePolicy="none"
-              accessible
-              accessibilityLabel={t('chat.composer.attachedPhoto')}
+            <PhotoPreview
+              uri={localPhoto.uri}
+              label={t('chat.composer.attachedPhoto')}
               style={styles.attachedPhoto}
             />
             <IconButton

@@ -1,11 +1,11 @@
 import type { Photo } from '@carnation/contract';
-import { Image } from 'expo-image';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { PhotoPreview } from '@/components/PhotoPreview';
 import { RemotePhoto } from '@/components/RemotePhoto';
 import type { LocalPhoto } from '@/services/photoPicker';
 import { createStyles } from '@/theme';
@@ -72,11 +72,9 @@ export function PendingPhoto({ photo }: { photo: LocalPhoto }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Image
-      source={{ uri: photo.uri }}
-      cachePolicy="none"
-      accessible
-      accessibilityLabel={t('common.photo')}
+    <PhotoPreview
+      uri={photo.uri}
+      label={t('common.photo')}
       style={[styles.photo, { height: getHeight(photo) }]}
     />
   );

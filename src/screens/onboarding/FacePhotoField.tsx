@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import Glasses from 'lucide-react-native/icons/glasses';
 import ScanFace from 'lucide-react-native/icons/scan-face';
@@ -14,6 +13,7 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { PhotoPreview } from '@/components/PhotoPreview';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyles } from '@/theme';
 import type { FacePhoto } from './useFacePhoto';
@@ -52,12 +52,7 @@ export function FacePhotoField({ facePhoto }: { facePhoto: FacePhoto }): ReactEl
         style={styles.picker}
       >
         {photo ? (
-          <Image
-            source={{ uri: photo.uri }}
-            cachePolicy="none"
-            accessibilityLabel=""
-            style={styles.photo}
-          />
+          <PhotoPreview uri={photo.uri} style={styles.photo} />
         ) : (
           <IconTile icon={UserRound} size={PHOTO_SIZE} isRound />
         )}
