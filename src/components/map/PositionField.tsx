@@ -8,8 +8,8 @@ import { Button } from '../Button';
 import { FormField, type FieldProps } from '../FormField';
 import { SelectField } from '../SelectField';
 import { Sheet } from '../Sheet';
+import { PositionMap } from './PositionMap';
 import { PositionPicker } from './PositionPicker';
-import { SpotMap } from './SpotMap';
 
 interface PositionFieldProps extends FieldProps {
   city: City;
@@ -32,9 +32,9 @@ export function PositionField({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = (): void => setIsPickerOpen(true);
 
-  function confirmSpot(spot: Coordinates): void {
+  function confirmPosition(position: Coordinates): void {
     setIsPickerOpen(false);
-    onChange(spot);
+    onChange(position);
   }
 
   return (
@@ -42,7 +42,7 @@ export function PositionField({
       {value ? (
         <FormField {...fieldProps}>
           <View>
-            <SpotMap city={city} spot={value} center={value} style={styles.preview} />
+            <PositionMap city={city} position={value} center={value} style={styles.preview} />
             <View style={styles.actions}>
               {onClear && (
                 <Button
@@ -71,7 +71,7 @@ export function PositionField({
         title={fieldProps.label}
         isScrollable={false}
       >
-        <PositionPicker city={city} initialSpot={value} onConfirm={confirmSpot} />
+        <PositionPicker city={city} initialPosition={value} onConfirm={confirmPosition} />
       </Sheet>
     </>
   );

@@ -16,30 +16,31 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { showNotice } from '../notices';
-import { SpotMap } from './SpotMap';
+import { PositionMap } from './PositionMap';
 
 interface PositionPickerProps {
   city: City;
-  initialSpot: Coordinates | null;
-  onConfirm: (spot: Coordinates) => void;
+  initialPosition: Coordinates | null;
+  onConfirm: (position: Coordinates) => void;
 }
 
 export function PositionPicker({
   city,
-  initialSpot,
+  initialPosition,
   onConfirm,
 }: PositionPickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDistance } = useFormat();
   const { requestPosition } = useDeviceLocation();
-  const [spot, setSpot] = useState(initialSpot);
-  const [center, setCenter] = useState(initialSpot);
+  const [position, setPosition] = useState(initialPosition);
+  const [center, setCenter] = useState(initialPosition);
 
-  function moveSpot(position: Coordinates): boolean {
-    const isInCity = getDistanceKm(city, roundPinPosition(position)) <= CITY_RADIUS_KM;
+  function selectPosition(exactPosition: Coordinates): boolean {
+    const roundedPosition = roundPinPosition(exactPosition);
+    const isInCity = getDistanceKm(city, roundedPosition) <= CITY_RADIUS_KM;
     if (isInCity) {
-      setSpot(roundPinPosition(position));
+      setPosition(roundedPosition);
     } else {
       showNotice(
         t('map.position.tooFar', { distance: formatDistance(CITY_RADIUS_KM), cityName: city.name }),
@@ -49,10 +50,10 @@ export function PositionPicker({
     return isInCity;
   }
 
-  async function moveSpotToDevice(): Promise<void> {
-    const position = await requestPosition();
-    if (position && moveSpot(position)) {
-      setCenter(position);
+  async function selectDevicePosition(): Promise<void> {
+    const devicePosition = await requestPosition();
+    if (devicePosition && selectPosition(devicePosition)) {
+      setCenter(devicePosition);
     }
   }
 
@@ -61,19 +62,19 @@ export function PositionPicker({
       <AppText variant="caption" style={styles.instruction}>
         {t('map.position.instruction')}
       </AppText>
-      <SpotMap city={city} spot={spot} center={center} onPress={moveSpot} />
+      <PositionMap city={city} position={position} center={center} onPress={selectPosition} />
       <View style={styles.actions}>
         <IconButton
           icon={LocateFixed}
           variant="tinted"
           label={t('map.position.useDevice')}
-          onPress={moveSpotToDevice}
+          onPress={selectDevicePosition}
         />
         <Button
           label={t('map.position.confirm')}
-          isDisabled={!spot}
+          isDisabled={!position}
           style={styles.confirm}
-          onPress={() => spot && onConfirm(spot)}
+          onPress={() => position && onConfirm(position)}
         />
       </View>
     </>

@@ -15,7 +15,7 @@ import { DateTile } from '@/components/events/DateTile';
 import { isEventOpen } from '@/components/events/isEventOpen';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { SpotMap } from '@/components/map/SpotMap';
+import { PositionMap } from '@/components/map/PositionMap';
 import { SectionHeader } from '@/components/SectionHeader';
 import { UserText } from '@/components/UserText';
 import { useFormat } from '@/hooks/useFormat';
@@ -106,7 +106,7 @@ export function EventOverview({ event }: { event: CommunityEvent }): ReactElemen
       )}
       <View style={styles.section}>
         <SectionHeader title={t('events.detail.where')} />
-        <SpotMap city={city} spot={{ lat, lng }} center={{ lat, lng }} style={styles.map} />
+        <PositionMap city={city} position={{ lat, lng }} center={{ lat, lng }} style={styles.map} />
       </View>
     </>
   );

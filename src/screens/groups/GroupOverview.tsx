@@ -9,7 +9,7 @@ import { useGroupMembers } from '@/api/groups';
 import { AvatarStack } from '@/components/AvatarStack';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { SpotMap } from '@/components/map/SpotMap';
+import { PositionMap } from '@/components/map/PositionMap';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { createStyles } from '@/theme';
 
@@ -46,7 +46,12 @@ export function GroupOverview({ group, onOpenMembers }: GroupOverviewProps): Rea
             leading={<Icon icon={MapPin} tone="primary" />}
             isPadded={false}
           />
-          <SpotMap city={city} spot={{ lat, lng }} center={{ lat, lng }} style={styles.map} />
+          <PositionMap
+            city={city}
+            position={{ lat, lng }}
+            center={{ lat, lng }}
+            style={styles.map}
+          />
         </View>
       )}
     </SettingsGroup>

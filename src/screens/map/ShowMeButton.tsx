@@ -23,9 +23,9 @@ export function ShowMeButton({ city }: { city: City }): ReactElement {
   const requireApproval = useRequireApproval();
   const { permissionStatus, requestPermission, requestPosition } = useDeviceLocation();
   const [isLocating, setIsLocating] = useState(false);
-  const [initialSpot, setInitialSpot] = useState<Coordinates | null>(null);
+  const [initialPosition, setInitialPosition] = useState<Coordinates | null>(null);
   const isDenied = permissionStatus === 'denied' || permissionStatus === 'blocked';
-  const closeForm = (): void => setInitialSpot(null);
+  const closeForm = (): void => setInitialPosition(null);
 
   async function openForm(): Promise<void> {
     setIsLocating(true);
@@ -33,7 +33,7 @@ export function ShowMeButton({ city }: { city: City }): ReactElement {
     if (position) {
       // A protected member's pin never defaults to where they really are.
       const isUsable = !isProtected && getDistanceKm(city, position) < CITY_RADIUS_KM;
-      setInitialSpot(roundPinPosition(isUsable ? position : getDefaultCamera(city).center));
+      setInitialPosition(roundPinPosition(isUsable ? position : getDefaultCamera(city).center));
     }
   }
 
@@ -52,8 +52,10 @@ export function ShowMeButton({ city }: { city: City }): ReactElement {
         isLoading={isLocating}
         onPress={() => requireApproval(openForm)}
       />
-      <Sheet isOpen={!!initialSpot} onClose={closeForm} title={t('map.showMe.title')}>
-        {initialSpot && <ShowMeForm city={city} initialSpot={initialSpot} onDone={closeForm} />}
+      <Sheet isOpen={!!initialPosition} onClose={closeForm} title={t('map.showMe.title')}>
+        {initialPosition && (
+          <ShowMeForm city={city} initialPosition={initialPosition} onDone={closeForm} />
+        )}
       </Sheet>
     </>
   );

@@ -18,17 +18,17 @@ import { ACTIVITY_ICONS } from './pinIcons';
 
 interface ShowMeFormProps {
   city: City;
-  initialSpot: Coordinates;
+  initialPosition: Coordinates;
   onDone: () => void;
 }
 
-export function ShowMeForm({ city, initialSpot, onDone }: ShowMeFormProps): ReactElement {
+export function ShowMeForm({ city, initialPosition, onDone }: ShowMeFormProps): ReactElement {
   const { t } = useTranslation();
   const setPresence = useSetPresence();
   const highRiskCountry = useHighRiskCountry(city.countryCode);
   const [activity, setActivity] = useState<Activity>('coffee');
   const [durationHours, setDurationHours] = useState(1);
-  const [spot, setSpot] = useState(initialSpot);
+  const [position, setPosition] = useState(initialPosition);
 
   async function submitPresence(): Promise<void> {
     const isConfirmed =
@@ -40,7 +40,7 @@ export function ShowMeForm({ city, initialSpot, onDone }: ShowMeFormProps): Reac
         isDestructive: true,
       }));
     if (isConfirmed) {
-      await setPresence.mutateAsync({ activity, durationHours, ...spot });
+      await setPresence.mutateAsync({ activity, durationHours, ...position });
       onDone();
     }
   }
@@ -69,8 +69,8 @@ export function ShowMeForm({ city, initialSpot, onDone }: ShowMeFormProps): Reac
         label={t('map.showMe.spot')}
         hint={t('map.showMe.spotHint')}
         city={city}
-        value={spot}
-        onChange={setSpot}
+        value={position}
+        onChange={setPosition}
       />
       <Button
         label={t('map.showMe.submit')}

@@ -6,11 +6,11 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useTheme } from '@/theme';
 import { CityMap } from './CityMap';
 
-const SPOT_ZOOM = 14;
+const POSITION_ZOOM = 14;
 
-interface SpotMapProps {
+interface PositionMapProps {
   city: City;
-  spot: Coordinates | null;
+  position: Coordinates | null;
   /** Null shows the whole city. */
   center: Coordinates | null;
   /** Without it, the map is a static preview. */
@@ -19,7 +19,7 @@ interface SpotMapProps {
 }
 
 /** A map with one marked position. */
-export function SpotMap({ spot, center, ...mapProps }: SpotMapProps): ReactElement {
+export function PositionMap({ position, center, ...mapProps }: PositionMapProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { lat, lng } = center ?? {};
@@ -27,7 +27,7 @@ export function SpotMap({ spot, center, ...mapProps }: SpotMapProps): ReactEleme
     () =>
       lat === undefined || lng === undefined
         ? undefined
-        : { center: { lat, lng }, zoom: SPOT_ZOOM },
+        : { center: { lat, lng }, zoom: POSITION_ZOOM },
     [lat, lng],
   );
   const element = (
@@ -39,11 +39,11 @@ export function SpotMap({ spot, center, ...mapProps }: SpotMapProps): ReactEleme
       camera={camera}
       isInteractive={!!mapProps.onPress}
       markers={
-        spot
+        position
           ? [
               {
-                id: 'spot',
-                position: spot,
+                id: 'position',
+                position,
                 element,
                 anchor: 'bottom',
                 accessibilityLabel: t('map.position.marker'),
