@@ -86,7 +86,7 @@ export function useDeletePost(): ApiMutation<'deletePost'> {
 }
 
 /** Likes a post when `isLiked` is true, otherwise removes the like. */
-export function useLikeMutation(isLiked: boolean): ApiMutation<'likePost' | 'unlikePost'> {
+export function useSetPostLike(isLiked: boolean): ApiMutation<'likePost' | 'unlikePost'> {
   return useEndpointMutation(isLiked ? endpoints.likePost : endpoints.unlikePost, {
     updateOptimistically: ({ id }) =>
       patchEntity(POST_ENDPOINTS, id, post => ({
@@ -127,7 +127,7 @@ export function useCreateStory(): ApiMutation<'createStory'> {
 }
 
 /** Pins a story when `isPinned` is true, otherwise unpins it. */
-export function usePinMutation(isPinned: boolean): ApiMutation<'pinStory' | 'unpinStory'> {
+export function useSetStoryPin(isPinned: boolean): ApiMutation<'pinStory' | 'unpinStory'> {
   return useEndpointMutation(isPinned ? endpoints.pinStory : endpoints.unpinStory, {
     invalidates: STORY_DEPENDENT_ENDPOINTS,
   });

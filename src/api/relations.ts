@@ -37,7 +37,7 @@ function patchFollowState(memberId: string, isFollowing: boolean): Rollback {
 }
 
 /** Follows a member when `isFollowing` is true, otherwise unfollows. */
-export function useMemberFollowMutation(
+export function useSetMemberFollow(
   isFollowing: boolean,
 ): ApiMutation<'followTarget' | 'unfollowTarget'> {
   return useEndpointMutation(isFollowing ? endpoints.followTarget : endpoints.unfollowTarget, {

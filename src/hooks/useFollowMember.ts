@@ -1,7 +1,7 @@
 import type { MemberSummary } from '@carnation/contract';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
-import { useMemberFollowMutation } from '@/api/relations';
+import { useSetMemberFollow } from '@/api/relations';
 import { confirmAction } from '@/components/confirmAction';
 import { isolateBidiText } from '@/utils/formatUserText';
 import { useRequireApproval } from './useRequireApproval';
@@ -13,8 +13,8 @@ export function useFollowMember(): (member: FollowableMember) => Promise<void> {
   const { t } = useTranslation();
   const { blurPhotos } = useMe();
   const requireApproval = useRequireApproval();
-  const follow = useMemberFollowMutation(true);
-  const unfollow = useMemberFollowMutation(false);
+  const follow = useSetMemberFollow(true);
+  const unfollow = useSetMemberFollow(false);
 
   function confirmPhotoReveal(displayName: string): Promise<boolean> {
     const name = isolateBidiText(displayName);

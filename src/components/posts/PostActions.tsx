@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useLikeMutation } from '@/api/posts';
+import { useSetPostLike } from '@/api/posts';
 import { useFormat } from '@/hooks/useFormat';
 import { useRequireApproval } from '@/hooks/useRequireApproval';
 import { useScaleAnimation } from '@/hooks/useScaleAnimation';
@@ -25,8 +25,8 @@ export function PostActions({ post, onComment }: PostActionsProps): ReactElement
   const styles = useStyles();
   const { formatCount } = useFormat();
   const requireApproval = useRequireApproval();
-  const like = useLikeMutation(true);
-  const unlike = useLikeMutation(false);
+  const like = useSetPostLike(true);
+  const unlike = useSetPostLike(false);
   const { id, isLiked, likeCount, commentCount } = post;
   const { scaleStyle, playPulse } = useScaleAnimation();
 

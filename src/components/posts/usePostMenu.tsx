@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { storePostDetail, useDeletePost, usePinMutation } from '@/api/posts';
+import { storePostDetail, useDeletePost, useSetStoryPin } from '@/api/posts';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ActionMenu } from '../ActionMenu';
 import { confirmAction } from '../confirmAction';
@@ -28,7 +28,7 @@ export function usePostMenu(onRemoved?: () => void): PostMenu {
   const [isOpen, setIsOpen] = useState(false);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const deletePost = useDeletePost();
-  const togglePin = usePinMutation(!post?.isPinned);
+  const togglePin = useSetStoryPin(!post?.isPinned);
   const pinAction = post?.isPinned ? 'unpin' : 'pin';
 
   const openMenu = useCallback((selectedPost: Post) => {
