@@ -1,5 +1,6 @@
-import { endpoints, HOUR_MS, type EndpointInput } from '@carnation/contract';
+import { endpoints, HOUR_MS, type City, type EndpointInput } from '@carnation/contract';
 import { useLanguage } from '@/i18n/useLanguage';
+import { setEndpointData } from './cache';
 import {
   useEndpointPagedQuery,
   useEndpointQuery,
@@ -32,4 +33,9 @@ export function useCity(cityId: string | null | undefined): ApiQuery<'getCity'> 
     { id: cityId ?? '' },
     { enabled: !!cityId, staleTime: HOUR_MS },
   );
+}
+
+/** Makes `city` available to `useCity` at once, and offline. */
+export function storeCity(city: City): void {
+  setEndpointData(endpoints.getCity, { id: city.id }, city);
 }

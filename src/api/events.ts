@@ -1,7 +1,7 @@
 import { endpoints, type CommunityEvent, type EndpointInput } from '@carnation/contract';
 import { withSystemDialog } from '@/services/appLock/backgroundLock';
 import { useServices } from '@/services/ServicesContext';
-import { patchEntity, setEndpointData } from './cache';
+import { invalidateEndpoints, patchEntity, setEndpointData } from './cache';
 import {
   useEndpointMutation,
   useEndpointPagedQuery,
@@ -86,4 +86,8 @@ export function useShareEventCalendar(): ApiMutation<'exportEventCalendar'> {
         files.shareTextFile({ content, fileName: 'event.ics', mimeType: endpoint.downloadType }),
       ),
   });
+}
+
+export function refreshEvents(): Promise<void> {
+  return invalidateEndpoints(endpoints.listEvents);
 }

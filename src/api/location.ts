@@ -1,5 +1,6 @@
-import { endpoints, type Me } from '@carnation/contract';
+import { endpoints, type Coordinates, type Me } from '@carnation/contract';
 import { invalidateEndpoints } from './cache';
+import { callEndpoint } from './client';
 import { queryClient } from './queryClient';
 import { getQueryKey } from './queryKeys';
 
@@ -22,4 +23,12 @@ export function invalidateLocationQueries(me: Me): Promise<void> {
   return cachedMe && getRegionKey(cachedMe) === getRegionKey(me)
     ? invalidateEndpoints(...DISTANCE_ENDPOINTS)
     : queryClient.invalidateQueries();
+}
+
+/** Stores the member's grid `cell` on the server. Null deletes the stored one. */
+export async function reportLocation(cell: Coordinates | null): Promise<void> {
+  const me = await (cell
+    ? callEndpoint(endpoints.setLocation, cell)
+    : callEndpoint(endpoints.clearLocation, {}));
+  void invalidateLocationQueries(me);
 }

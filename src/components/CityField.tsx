@@ -1,9 +1,8 @@
-import { endpoints, type City } from '@carnation/contract';
+import type { City } from '@carnation/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { setEndpointData } from '@/api/cache';
-import { useCity, useGetCountryName } from '@/api/cities';
+import { storeCity, useCity, useGetCountryName } from '@/api/cities';
 import { CityPickerSheet } from './CityPickerSheet';
 import type { FieldProps } from './FormField';
 import { SelectField } from './SelectField';
@@ -20,7 +19,7 @@ export function CityField({ cityId, onChange, ...fieldProps }: CityFieldProps): 
   const getCountryName = useGetCountryName();
 
   const selectCity = (selectedCity: City): void => {
-    setEndpointData(endpoints.getCity, { id: selectedCity.id }, selectedCity);
+    storeCity(selectedCity);
     onChange(selectedCity);
   };
 

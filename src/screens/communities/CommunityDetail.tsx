@@ -1,16 +1,11 @@
-import {
-  COMING_OUT_GROUP_ID,
-  endpoints,
-  type Community,
-  type CommunityKind,
-} from '@carnation/contract';
+import { COMING_OUT_GROUP_ID, type Community, type CommunityKind } from '@carnation/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { invalidateEndpoints } from '@/api/cache';
+import { refreshEvents } from '@/api/events';
 import type { PostListQuery } from '@/api/posts';
 import type { MenuAction } from '@/components/ActionMenu';
 import { Banner } from '@/components/Banner';
@@ -74,7 +69,7 @@ export function CommunityDetail({
     <Screen header={<ScreenHeader title={t(`${kind}s.detailTitle`)} actions={menu} />}>
       <PostList
         query={posts}
-        onRefresh={() => Promise.all([onRefresh(), invalidateEndpoints(endpoints.listEvents)])}
+        onRefresh={() => Promise.all([onRefresh(), refreshEvents()])}
         hasFloatingButton={canPost}
         header={
           <View style={styles.sections}>

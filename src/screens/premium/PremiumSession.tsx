@@ -1,6 +1,5 @@
-import { endpoints } from '@carnation/contract';
 import { useCallback, useEffect } from 'react';
-import { invalidateEndpoints } from '@/api/cache';
+import { refreshBillingStatus } from '@/api/billing';
 import { useMe } from '@/api/me';
 import { showNotice } from '@/components/notices';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
@@ -10,10 +9,6 @@ import { i18n } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
 import { applyPremiumChange, resumePurchases } from './purchaseFlow';
 import { usePremiumExpiry } from './usePremiumExpiry';
-
-function refreshBillingStatus(): Promise<void> {
-  return invalidateEndpoints(endpoints.getBillingStatus);
-}
 
 /** Confirms interrupted purchases and ends premium on time, whichever screen is open. */
 export function PremiumSession(): null {

@@ -1,8 +1,6 @@
-import { endpoints } from '@carnation/contract';
 import { useCallback, useEffect } from 'react';
-import { patchEntity } from '@/api/cache';
-import { callEndpoint } from '@/api/client';
-import { storeMe, useMe } from '@/api/me';
+import { expirePremium } from '@/api/billing';
+import { useMe } from '@/api/me';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 
 /** A longer delay overflows and fires at once. */
@@ -17,14 +15,7 @@ export function usePremiumExpiry(): void {
 
   const checkExpiry = useCallback(() => {
     if (Date.now() >= expiresAtMs) {
-      callEndpoint(endpoints.getMe, {}).then(storeMe, () =>
-        patchEntity([endpoints.getMe], id, me => ({
-          isPremium: false,
-          invisible: false,
-          cityOverride: null,
-          currentCity: me.deviceCity ?? me.homeCity,
-        })),
-      );
+      void expirePremium(id);
     }
   }, [id, expiresAtMs]);
 

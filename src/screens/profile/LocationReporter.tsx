@@ -1,7 +1,6 @@
-import { endpoints, snapToGrid } from '@carnation/contract';
+import { snapToGrid } from '@carnation/contract';
 import { useCallback, useRef } from 'react';
-import { callEndpoint } from '@/api/client';
-import { invalidateLocationQueries } from '@/api/location';
+import { reportLocation } from '@/api/location';
 import { useMe } from '@/api/me';
 import { useDeviceLocation } from '@/hooks/useDeviceLocation';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
@@ -30,12 +29,11 @@ export function LocationReporter(): null {
       if (cellKey === reportedCellKey.current || token !== useSession.getState().token) {
         return;
       }
-      const me = await callEndpoint(endpoints.setLocation, cell);
+      await reportLocation(cell);
       reportedCellKey.current = cellKey;
-      await invalidateLocationQueries(me);
     } else {
       reportedCellKey.current = null;
-      await invalidateLocationQueries(await callEndpoint(endpoints.clearLocation, {}));
+      await reportLocation(null);
     }
   }, [isGranted, location]);
 
