@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { View, type NativeSyntheticEvent } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useIsRtl } from '@/hooks/useIsRtl';
 import { createStyles, useTheme } from '@/theme';
 import { AppText } from './AppText';
@@ -30,8 +31,7 @@ export function SliderField({
   const styles = useStyles();
   const { colors } = useTheme();
   const rightwardStep = useIsRtl() ? -step : step;
-  const changeValue = (offset: number): void =>
-    onChange(Math.min(max, Math.max(min, value + offset)));
+  const changeValue = (offset: number): void => onChange(clamp(value + offset, min, max));
   const offsetsByKey: Partial<Record<string, number>> = {
     ArrowUp: step,
     ArrowDown: -step,

@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { clamp } from 'react-native-reanimated';
 import { storePostDetail } from '@/api/posts';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createStyles } from '@/theme';
@@ -80,9 +81,10 @@ export const PostCard = memo(({ post, onOpenMenu, detailActions }: PostCardProps
             style={[
               styles.photo,
               {
-                aspectRatio: Math.min(
+                aspectRatio: clamp(
+                  photo.width / photo.height,
+                  MIN_PHOTO_ASPECT_RATIO,
                   MAX_PHOTO_ASPECT_RATIO,
-                  Math.max(MIN_PHOTO_ASPECT_RATIO, photo.width / photo.height),
                 ),
               },
             ]}

@@ -2,6 +2,7 @@ import type { Photo } from '@carnation/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { clamp } from 'react-native-reanimated';
 import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -16,9 +17,7 @@ const MIN_ASPECT_RATIO = 0.7;
 const MAX_ASPECT_RATIO = 1.8;
 
 function getHeight({ width, height }: Photo | LocalPhoto): number {
-  return Math.round(
-    PHOTO_WIDTH / Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, width / height)),
-  );
+  return Math.round(PHOTO_WIDTH / clamp(width / height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO));
 }
 
 interface MessagePhotoProps {

@@ -16,7 +16,7 @@ interface FeedIntroductionProps {
 
 /**
  * Appears when `feed` is empty. The suggestions stay after a follow has filled the feed, so that
- * several members can be followed, and make way for the viewer's own first post.
+ * several members can be followed, and are hidden once the feed has a post of the viewer.
  */
 export function FeedIntroduction({
   feed,

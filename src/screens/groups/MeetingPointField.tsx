@@ -19,7 +19,7 @@ export function MeetingPointField({
 }: MeetingPointFieldProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'groups.meetingPoint' });
   const city = useCity(cityId).data;
-  const isHighRisk = !!useHighRiskCountry(city?.countryCode ?? '');
+  const isHighRisk = !!useHighRiskCountry(city?.countryCode);
   return (
     <>
       {city && (

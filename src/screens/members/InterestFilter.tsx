@@ -55,7 +55,7 @@ export function InterestFilter({
             label={t('members.filters.otherInterest')}
             placeholder={t('members.filters.otherInterest')}
             isLabelHidden
-            returnKeyType="done"
+            enterKeyHint="done"
             onSubmitEditing={() => addInterest()}
             style={styles.input}
           />

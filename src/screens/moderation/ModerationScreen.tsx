@@ -1,5 +1,4 @@
 import { QUEUE_NAMES, type QueueName } from '@carnation/contract';
-import { CommonActions } from '@react-navigation/native';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,23 +55,18 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
           </>
         )}
       </QueryView>
-      {CONSOLE_GROUPS.map(group => {
-        const sections = CONSOLE_SECTIONS.filter(section => section.group === group);
-        return (
-          sections.length > 0 && (
-            <SettingsGroup key={group} title={t(`moderation.groups.${group}`)}>
-              {sections.map(({ route, titleKey, icon }) => (
-                <SettingsRow
-                  key={route}
-                  title={t(titleKey)}
-                  icon={icon}
-                  onPress={() => navigation.dispatch(CommonActions.navigate(route))}
-                />
-              ))}
-            </SettingsGroup>
-          )
-        );
-      })}
+      {CONSOLE_GROUPS.map(group => (
+        <SettingsGroup key={group} title={t(`moderation.groups.${group}`)}>
+          {CONSOLE_SECTIONS[group].map(({ route, titleKey, icon }) => (
+            <SettingsRow
+              key={route}
+              title={t(titleKey)}
+              icon={icon}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </SettingsGroup>
+      ))}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { clearPurchaseResult, type PurchaseResult } from './purchaseFlow';
 
 type DisplayedPhase = PurchaseResult | 'checking';
 
-/** The `warning` phases are those that still wait for a verdict. */
+/** The `warning` phases await confirmation by the store or the server. */
 const VARIANTS: Record<DisplayedPhase, BannerVariant> = {
   checking: 'warning',
   unconfirmed: 'warning',

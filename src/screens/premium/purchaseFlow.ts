@@ -6,7 +6,7 @@ import { BillingError, type BillingErrorCode, type BillingService } from '@/serv
 import { registerSignOutCleanup, useSession } from '@/stores/session';
 import { ApiError, type ApiErrorCode } from '@/utils/apiError';
 
-/** In order of precedence. `unconfirmed`: the store has charged, and the server gave no verdict. */
+/** In order of precedence. `unconfirmed`: the store has charged, and the server has not answered. */
 const RECEIPT_RESULTS = [
   'confirmed',
   'unconfirmed',

@@ -63,27 +63,27 @@ export function DraggableTile({
     .enabled(!isDisabled && tileCount > 1)
     .activateAfterLongPress(DRAG_DELAY_MS)
     .onStart(() => {
-      dragOffset.value = origin;
-      targetIndex.value = index;
+      dragOffset.set(origin);
+      targetIndex.set(index);
       scheduleOnRN(startDrag);
     })
     .onUpdate(({ translationX, translationY }) => {
       const offset = { x: origin.x + direction * translationX, y: origin.y + translationY };
       const nearestIndex = getNearestIndex(offset, size, tileCount);
-      dragOffset.value = offset;
-      if (nearestIndex !== targetIndex.value) {
-        targetIndex.value = nearestIndex;
+      dragOffset.set(offset);
+      if (nearestIndex !== targetIndex.get()) {
+        targetIndex.set(nearestIndex);
         scheduleOnRN(onDrag, nearestIndex);
       }
     })
     .onEnd((_event, isCompleted) => {
-      dragOffset.value = null;
-      scheduleOnRN(onDrop, isCompleted ? targetIndex.value : index);
+      dragOffset.set(null);
+      scheduleOnRN(onDrop, isCompleted ? targetIndex.get() : index);
     });
 
   const animatedStyle = useAnimatedStyle(() => {
-    const isDragged = dragOffset.value !== null;
-    const { x, y } = dragOffset.value ?? getTileOffset(displayIndex, size);
+    const isDragged = dragOffset.get() !== null;
+    const { x, y } = dragOffset.get() ?? getTileOffset(displayIndex, size);
     return {
       zIndex: isDragged ? 2 : 1,
       transform: [

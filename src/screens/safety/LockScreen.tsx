@@ -9,7 +9,8 @@ import { PinPrompt } from '@/components/pin/PinPrompt';
 import { Screen } from '@/components/Screen';
 import { useTheme } from '@/theme';
 import { getPinDelayMessage } from '@/utils/errorMessage';
-import { useRemainingDelaySeconds, useUnlock } from './useUnlock';
+import { useRemainingDelaySeconds } from './useRemainingDelaySeconds';
+import { useUnlock } from './useUnlock';
 
 /** Keeps the keyboard and Android's back button from reaching the hidden screens. */
 function captureInput(): (() => void) | undefined {

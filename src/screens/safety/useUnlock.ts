@@ -1,4 +1,3 @@
-import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { cancelPinReset } from '@/api/safety';
@@ -9,19 +8,6 @@ import { openRoute } from '@/navigation/navigationRef';
 import { checkDevicePin } from '@/services/appLock/devicePin';
 import { useServices } from '@/services/ServicesContext';
 import { useAppLock } from '@/stores/appLock';
-
-/** Returns the whole seconds until the next PIN attempt, and renders again as they change. */
-export function useRemainingDelaySeconds(): number {
-  const nextAttemptTime = useAppLock(state => state.nextAttemptTime);
-  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  const remainingSeconds = Math.max(0, Math.ceil((nextAttemptTime - performance.now()) / 1000));
-  const isDelayed = remainingSeconds > 0;
-  useEffect(() => {
-    const timer = isDelayed ? setInterval(forceRender, 1000) : undefined;
-    return () => clearInterval(timer);
-  }, [isDelayed]);
-  return remainingSeconds;
-}
 
 export function useUnlock(): PinHandler {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { createStyles } from '@/theme';
 import { hasErrorCode } from '@/utils/apiError';
 import { ReasonSheet, type ReasonPrompt } from './ReasonSheet';
 
-/** The next item opens under the same finger, so a double tap must not decide it unseen. */
+/** The next item's button mounts at the same position, and must ignore the rest of a double tap. */
 const ACTIVATION_DELAY_MS = 400;
 
 interface DecisionButtonProps extends Pick<
