@@ -1,10 +1,10 @@
 import { endpoints } from '@carnation/contract';
-import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { setEndpointData } from '@/api/cache';
 import { queryClient } from '@/api/queryClient';
-import { ServicesProvider } from '@/services/ServicesContext';
+import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { createSessionServices } from '../../../dev/testing/sessionServices';
 import { MarkdownView } from '../MarkdownView';
 import { HighRiskWarning } from './HighRiskWarning';
@@ -30,11 +30,7 @@ async function renderOffline(element, services = createSessionServices()) {
     warning: null,
   };
   setEndpointData(endpoints.listHighRiskCountries, { language: 'en' }, { items: [country] });
-  render(
-    <ServicesProvider services={services}>
-      <QueryClientProvider client={queryClient}>{element}</QueryClientProvider>
-    </ServicesProvider>,
-  );
+  renderWithProviders(element, { services });
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 

@@ -1,12 +1,8 @@
 import { endpoints } from '@carnation/contract';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { callEndpoint } from '@/api/client';
-import { MeContext } from '@/api/me';
-import { queryClient } from '@/api/queryClient';
-import { ServicesProvider } from '@/services/ServicesContext';
-import { createSessionServices } from '../../../dev/testing/sessionServices';
+import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { CrashBoundary } from './CrashBoundary';
 
 jest.mock('@/api/client', () => ({ callEndpoint: jest.fn() }));
@@ -24,16 +20,11 @@ function FailingScreen() {
 function renderCrash(me) {
   shouldThrow = true;
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  render(
-    <ServicesProvider services={createSessionServices()}>
-      <QueryClientProvider client={queryClient}>
-        <MeContext value={me}>
-          <CrashBoundary>
-            <FailingScreen />
-          </CrashBoundary>
-        </MeContext>
-      </QueryClientProvider>
-    </ServicesProvider>,
+  renderWithProviders(
+    <CrashBoundary>
+      <FailingScreen />
+    </CrashBoundary>,
+    { me },
   );
   consoleError.mockRestore();
 }

@@ -1,10 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { MeContext } from '@/api/me';
-import { queryClient } from '@/api/queryClient';
-import { ServicesProvider } from '@/services/ServicesContext';
+import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { OnboardingScreen } from './OnboardingScreen';
 
 jest.useFakeTimers();
@@ -18,16 +15,11 @@ test('the Android back button opens the previous step and keeps its input', asyn
   });
   const pressBack = () => act(async () => [...listeners].reverse().some(listener => listener()));
   const user = userEvent.setup();
-  render(
-    <ServicesProvider services={{ DateTimePicker: () => null }}>
-      <QueryClientProvider client={queryClient}>
-        <MeContext value={{ status: 'new' }}>
-          <NavigationContainer>
-            <OnboardingScreen />
-          </NavigationContainer>
-        </MeContext>
-      </QueryClientProvider>
-    </ServicesProvider>,
+  renderWithProviders(
+    <NavigationContainer>
+      <OnboardingScreen />
+    </NavigationContainer>,
+    { me: { status: 'new' }, services: { DateTimePicker: () => null } },
   );
 
   await user.paste(screen.getByLabelText('Display name'), 'Robin');
