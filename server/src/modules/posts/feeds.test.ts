@@ -9,7 +9,7 @@ import { createPostFixtures } from '../../../../dev/testing/postFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { publishEvent } from '../../core/context';
 import { events, follows, groups, members, pages, posts } from '../../db/schema';
-import { MIN_SCAN_FOLLOW_COUNT } from './feedRepository';
+import { MIN_PROBE_FOLLOW_COUNT, MIN_SCAN_FOLLOW_COUNT } from './feedRepository';
 
 const server = await setUpTestServer();
 const { db } = server.context;
@@ -155,12 +155,17 @@ test.each(['group', 'page'])(
   },
 );
 
-test.each([0, MIN_SCAN_FOLLOW_COUNT])(
-  'paging neither skips nor repeats a post while others write, with %i dormant follows',
-  async dormantCount => {
+test.each([
+  [0, 2],
+  [MIN_SCAN_FOLLOW_COUNT, 2],
+  [0, MIN_PROBE_FOLLOW_COUNT + 1],
+])(
+  'paging neither skips nor repeats a post while others write, with %i dormant follows and followingCount %i',
+  async (dormantCount, followingCount) => {
     const [viewer, ...authors] = await createMembers(4);
     const group = await createGroup(authors);
     await Promise.all([authors[0], authors[1], group].map(source => followSource(viewer, source)));
+    await db.update(members).set({ followingCount }).where(eq(members.id, viewer.id));
     if (dormantCount > 0) {
       const [page] = await db
         .select()

@@ -9,6 +9,7 @@ import { viewerId } from '../../access/viewer';
 import type { RequestContext } from '../../core/context';
 import { prepareQuery } from '../../db/database';
 import { prepareListQuery } from '../../db/listQuery';
+import type { ListQuery } from '../../db/listQuery';
 import { createKeyset } from '../../db/paging';
 import { events, groupMembers, groups, members, pages, postLikes, posts } from '../../db/schema';
 import { nestSql } from '../../db/sqlFragments';
@@ -61,17 +62,23 @@ const postColumns = {
 
 export type PostRow = SelectResultFields<typeof postColumns>;
 
-const postsByIdQuery = prepareListQuery('find_posts_by_id', db =>
-  db
-    .select(postColumns)
-    .from(posts)
-    .innerJoin(members, eq(members.id, posts.authorId))
-    .leftJoin(groups, eq(groups.id, posts.groupId))
-    .leftJoin(pages, eq(pages.id, posts.pageId))
-    .where(
-      sql`${posts.id} = any((select ${sql.placeholder('postIds')}::uuid[])::uuid[]) and ${isPostVisible}`,
-    )
-    .orderBy(...postKeyset.order),
+/** Prepares a query for the visible posts, newest first, among the uuid[] expression `postIds`. */
+export function prepareVisiblePostQuery(name: string, postIds: SQL): ListQuery<PostRow[]> {
+  return prepareListQuery(name, db =>
+    db
+      .select(postColumns)
+      .from(posts)
+      .innerJoin(members, eq(members.id, posts.authorId))
+      .leftJoin(groups, eq(groups.id, posts.groupId))
+      .leftJoin(pages, eq(pages.id, posts.pageId))
+      .where(sql`${posts.id} = any(${postIds}) and ${isPostVisible}`)
+      .orderBy(...postKeyset.order),
+  );
+}
+
+const postsByIdQuery = prepareVisiblePostQuery(
+  'find_posts_by_id',
+  sql`(select ${sql.placeholder('postIds')}::uuid[])::uuid[]`,
 );
 
 /** Returns those of `postIds` that the viewer may see, newest first. */
