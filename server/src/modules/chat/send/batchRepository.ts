@@ -54,17 +54,20 @@ export type BatchRow = {
 
 const now = sql`${sql.placeholder('now')}::timestamptz`;
 
-/** Everything that decides a request, read from the statement's snapshot. */
+/**
+ * Everything that decides a request, read from the statement's snapshot. Each `is true` rules out an
+ * index that would read all rows of the sender.
+ */
 const facts = sql`select request.*, gen_random_uuid() as id,
     (select true from sessions where id = request.session_id) as has_session,
     coalesce(sender.status::text, 'new') as sender_status, sender.is_hidden as is_sender_hidden,
     (select json_build_object('id', id, 'sequence', sequence, 'sentAt', sent_at, 'expiresAt', expires_at)
-      from messages where client_id = request.client_id and sender_id = request.sender_id) as duplicate,
+      from messages where client_id = request.client_id and (sender_id = request.sender_id) is true) as duplicate,
     case when ${isKnownToParticipant}
       and ${selectConversationState(isBlockBetween(sql`request.sender_id`, sql`members.id`))} = 'active'
       then members.id end as recipient_id,
     case when request.photo_id is not null then (select ${selectPhoto(sql`own.id`)}
-      from uploads own where own.id = request.photo_id and own.owner_id = request.sender_id) end as photo,
+      from uploads own where own.id = request.photo_id and (own.owner_id = request.sender_id) is true) end as photo,
     conversations.xmin as row_version, conversations.last_sequence + 1 as sequence,
     ${now} + conversations.lifetime_hours * interval '1 hour' as expires_at,
     coalesce(latest.sender_sequence, 0) + 1 as sender_sequence,
@@ -77,10 +80,10 @@ const facts = sql`select request.*, gen_random_uuid() as id,
     session_id uuid, conversation_id uuid, client_id uuid, text text, text_hash text, photo_id uuid)
   left join members sender on sender.id = request.sender_id
   left join participants
-    on participants.conversation_id = request.conversation_id and participants.member_id = request.sender_id
+    on participants.conversation_id = request.conversation_id and (participants.member_id = request.sender_id) is true
   left join conversations on conversations.id = participants.conversation_id
   left join members on members.id = ${partnerId}
-  left join participants recipient on recipient.conversation_id = conversations.id and recipient.member_id = members.id
+  left join participants recipient on recipient.conversation_id = conversations.id and recipient.member_id <> request.sender_id
   left join lateral (select sender_sequence from messages where sender_id = request.sender_id
     order by sender_sequence desc limit 1) latest on true`;
 
