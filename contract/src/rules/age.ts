@@ -4,23 +4,25 @@ export const MIN_AGE = 18;
 export const MAX_AGE = 120;
 
 /**
- * Returns the calendar date (YYYY-MM-DD) against which ages are counted: the date at UTC-12, the
+ * Returns a time whose UTC date is the one against which ages are counted: the date at UTC-12, the
  * last zone to reach a day, so that nobody comes of age early.
  */
-export function getAgeReferenceDate(now: Date): string {
-  return new Date(now.getTime() - 12 * HOUR_MS).toISOString().slice(0, 10);
+function getAgeReferenceDate(now: Date): Date {
+  return new Date(now.getTime() - 12 * HOUR_MS);
 }
 
 /** Returns the completed years since `birthDate` (YYYY-MM-DD). 29 February counts from 1 March. */
 export function getAge(birthDate: string, now: Date): number {
   const today = getAgeReferenceDate(now);
-  const yearCount = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
-  return today.slice(5) < birthDate.slice(5) ? yearCount - 1 : yearCount;
+  const yearCount = today.getUTCFullYear() - Number(birthDate.slice(0, 4));
+  const monthCount = today.getUTCMonth() + 1 - Number(birthDate.slice(5, 7));
+  const dayCount = today.getUTCDate() - Number(birthDate.slice(8));
+  return (monthCount || dayCount) < 0 ? yearCount - 1 : yearCount;
 }
 
 /** Returns the latest birth date (YYYY-MM-DD) for which `getAge` is at least `age`. */
 export function getLatestBirthDate(age: number, now: Date): string {
-  const date = new Date(getAgeReferenceDate(now));
+  const date = getAgeReferenceDate(now);
   const month = date.getUTCMonth();
   date.setUTCFullYear(date.getUTCFullYear() - age);
   // In a common year, 29 February has overflowed into March.

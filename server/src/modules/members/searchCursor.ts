@@ -12,14 +12,15 @@ export interface SearchCursor extends Coordinates {
 }
 
 // A cursor holds another member's grid cell, so it is encrypted. AES key wrap (RFC 3394) is
-// authenticated and deterministic, and the fixed length hides the number of digits.
+// authenticated and deterministic. The plaintext is five doubles and a UUID, so its length is fixed.
 const ALGORITHM = 'id-aes256-wrap';
 const INITIAL_VALUE = Buffer.alloc(8, 0xa6);
-const PLAINTEXT_LENGTH = 224;
+const ID_OFFSET = 5 * Float64Array.BYTES_PER_ELEMENT;
+const PLAINTEXT_LENGTH = ID_OFFSET + 16;
 
 function deriveKey({ config, viewer }: RequestContext): Buffer {
   const scope = `${viewer.id}:${viewer.cityOverrideId}`;
-  return hash('sha256', signValue(config, 'member-search-cursor', scope), 'buffer');
+  return Buffer.from(signValue(config, 'member-search-cursor', scope), 'base64url');
 }
 
 export function encryptCursor(
@@ -27,9 +28,12 @@ export function encryptCursor(
   origin: Coordinates,
   { chord, lat, lng, id }: Omit<SearchCursor, 'origin'>,
 ): string {
-  const cursor = { origin: { lat: origin.lat, lng: origin.lng }, chord, lat, lng, id };
+  const plaintext = Buffer.alloc(PLAINTEXT_LENGTH);
+  [origin.lat, origin.lng, chord, lat, lng].forEach((value, index) =>
+    plaintext.writeDoubleBE(value, index * Float64Array.BYTES_PER_ELEMENT),
+  );
+  plaintext.write(id.replaceAll('-', ''), ID_OFFSET, 'hex');
   const cipher = createCipheriv(ALGORITHM, deriveKey(context), INITIAL_VALUE);
-  const plaintext = JSON.stringify(cursor).padEnd(PLAINTEXT_LENGTH);
   return Buffer.concat([cipher.update(plaintext), cipher.final()]).toString('base64url');
 }
 
@@ -37,7 +41,16 @@ export function decryptCursor(context: RequestContext, cursor: string): SearchCu
   const decipher = createDecipheriv(ALGORITHM, deriveKey(context), INITIAL_VALUE);
   try {
     const plaintext = Buffer.concat([decipher.update(cursor, 'base64url'), decipher.final()]);
-    return JSON.parse(plaintext.toString()) as SearchCursor;
+    const readValue = (index: number): number =>
+      plaintext.readDoubleBE(index * Float64Array.BYTES_PER_ELEMENT);
+    return {
+      origin: { lat: readValue(0), lng: readValue(1) },
+      chord: readValue(2),
+      lat: readValue(3),
+      lng: readValue(4),
+      // PostgreSQL accepts a UUID without hyphens.
+      id: plaintext.toString('hex', ID_OFFSET),
+    };
   } catch {
     throw new InvalidCursorError();
   }
