@@ -18,3 +18,8 @@ export function isAnyId(column: SQLWrapper, ids: readonly string[]): SQL<boolean
 export function createContainsPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
+
+/** Formats a time as `Date.toISOString` does. */
+export function formatIsoTime(time: SQLWrapper): SQL<string | null> {
+  return sql<string | null>`to_char((${time}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

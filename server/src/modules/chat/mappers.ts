@@ -22,9 +22,8 @@ export function getMessageViewer(
 
 export function toMessage(context: ServerContext, row: MessageRow, viewer: MessageViewer): Message {
   const isOwn = row.senderId === viewer.id;
-  const expiresAt = row.expiresAt === null ? null : new Date(row.expiresAt);
   // The expiry job runs once a minute. Until it does, the content is withheld here.
-  const isExpired = expiresAt !== null && expiresAt <= context.clock.now();
+  const isExpired = row.expiresAt !== null && new Date(row.expiresAt) <= context.clock.now();
   const photo = row.photo && !isExpired ? toPhoto(context, row.photo) : null;
   const isReadVisible = !isOwn || (viewer.canSeeReceipts && row.isReadShared);
   return {
@@ -37,9 +36,9 @@ export function toMessage(context: ServerContext, row: MessageRow, viewer: Messa
     text: isExpired ? '' : row.text,
     photoUrl: photo && photo.url,
     photo,
-    sentAt: new Date(row.sentAt).toISOString(),
-    readAt: isReadVisible && row.readAt ? new Date(row.readAt).toISOString() : null,
-    expiresAt: expiresAt && expiresAt.toISOString(),
+    sentAt: row.sentAt,
+    readAt: isReadVisible ? row.readAt : null,
+    expiresAt: row.expiresAt,
   };
 }
 

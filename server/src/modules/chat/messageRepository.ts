@@ -3,11 +3,10 @@ import { and, asc, between, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { accounts, messages, participants } from '../../db/schema';
-import { nestSql } from '../../db/sqlFragments';
+import { formatIsoTime, nestSql } from '../../db/sqlFragments';
 import { selectPhoto } from '../../storage/photoUrls';
 import type { StoredPhoto } from '../../storage/photoUrls';
 
-/** Times are ISO 8601 strings with an offset, as PostgreSQL writes them in JSON. */
 export interface MessageRow extends Omit<Message, 'photo' | 'photoUrl'> {
   photo: StoredPhoto | null;
   isReadShared: boolean;
@@ -23,8 +22,8 @@ interface ConversationLog {
 const messageJson = nestSql(sql<MessageRow>`json_build_object(
   'id', ${messages.id}, 'conversationId', ${messages.conversationId}, 'sequence', ${messages.sequence},
   'senderId', ${messages.senderId}, 'clientId', ${messages.clientId}, 'state', ${messages.state},
-  'text', ${messages.text}, 'photo', ${selectPhoto(messages.photoId)}, 'sentAt', ${messages.sentAt},
-  'readAt', ${messages.readAt}, 'isReadShared', ${messages.isReadShared}, 'expiresAt', ${messages.expiresAt})`);
+  'text', ${messages.text}, 'photo', ${selectPhoto(messages.photoId)}, 'sentAt', ${formatIsoTime(messages.sentAt)},
+  'readAt', ${formatIsoTime(messages.readAt)}, 'isReadShared', ${messages.isReadShared}, 'expiresAt', ${formatIsoTime(messages.expiresAt)})`);
 
 /** The latest message that the member in the row of `participants` has not cleared. */
 export const lastMessageJson = nestSql(sql<MessageRow | null>`select ${messageJson} from ${messages}

@@ -10,6 +10,7 @@ import { isBlockBetween } from '../../../access/memberVisibility';
 import type { ServerContext } from '../../../core/context';
 import { signValue } from '../../../core/secrets';
 import { prepareStatement } from '../../../db/database';
+import { formatIsoTime } from '../../../db/sqlFragments';
 import { selectPhoto } from '../../../storage/photoUrls';
 import type { StoredPhoto } from '../../../storage/photoUrls';
 import { getNotificationParams } from '../../notifications/delivery';
@@ -61,7 +62,8 @@ const now = sql`${sql.placeholder('now')}::timestamptz`;
 const facts = sql`select request.*, gen_random_uuid() as id,
     (select true from sessions where id = request.session_id) as has_session,
     coalesce(sender.status::text, 'new') as sender_status, sender.is_hidden as is_sender_hidden,
-    (select json_build_object('id', id, 'sequence', sequence, 'sentAt', sent_at, 'expiresAt', expires_at)
+    (select json_build_object('id', id, 'sequence', sequence,
+        'sentAt', ${formatIsoTime(sql`sent_at`)}, 'expiresAt', ${formatIsoTime(sql`expires_at`)})
       from messages where client_id = request.client_id and (sender_id = request.sender_id) is true) as duplicate,
     case when ${isKnownToParticipant}
       and ${selectConversationState(isBlockBetween(sql`request.sender_id`, sql`members.id`))} = 'active'
@@ -138,7 +140,7 @@ const batchStatement = prepareStatement<BatchRow & { notified: ChangedRecipient[
         from decided where verdict = 'created' and is_first_unread)`)}
     )
     select verdict, sender_status as "senderStatus", duplicate, limiting_sent_at as "limitingSentAt",
-      recipient_id as "recipientId", id, sequence, photo, expires_at as "expiresAt",
+      recipient_id as "recipientId", id, sequence, photo, ${formatIsoTime(sql`expires_at`)} as "expiresAt",
       case when index = 0 then (select json_agg(notified) from notified) end as notified
     from decided order by index`,
 );

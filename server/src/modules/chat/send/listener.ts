@@ -93,13 +93,7 @@ function deliverOutcome(context: ServerContext, outcome: FinalOutcome): void {
     announceResend(context, outcome);
   }
   const { id, sequence, sentAt, expiresAt } = outcome.message;
-  socket.emit('message.ack', {
-    clientId,
-    id,
-    sequence,
-    sentAt: new Date(sentAt).toISOString(),
-    expiresAt: expiresAt && new Date(expiresAt).toISOString(),
-  });
+  socket.emit('message.ack', { clientId, id, sequence, sentAt, expiresAt });
 }
 
 export function listenForMessages(context: ServerContext): StopCallback {
