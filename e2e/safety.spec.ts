@@ -32,7 +32,7 @@ async function submitAddressAndCode(page: Page, server: TestServer, email: strin
   if (pin) {
     await enterPin(page, 'Enter your PIN', pin);
   }
-  const code = /\d{6}/.exec((await server.inbox.waitForMail(email)).text)![0];
+  const code = await server.inbox.waitForCode(email);
   await page.getByRole('textbox', { name: 'code' }).fill(code);
 }
 
@@ -162,7 +162,7 @@ test('unlocking cancels a reset, then the e-mail and PIN change and the PIN is r
   const page = await openApp(member);
   await enablePin(page);
   await server.api.call(endpoints.requestCode, { email: member.email });
-  const code = /\d{6}/.exec((await server.inbox.waitForMail(member.email)).text)![0];
+  const code = await server.inbox.waitForCode(member.email);
   await server.api.call(endpoints.requestPinReset, { email: member.email, code });
   await page.reload();
   await enterPin(page, 'Enter your PIN', PIN);

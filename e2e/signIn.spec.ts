@@ -21,7 +21,7 @@ test('signs in with a pasted code after an invalid address and a wrong code', as
 
   await submitEmail(page, ` ${member.email.toUpperCase()} `);
   await expect(page.getByText(/Send a new code in 0:\d\d/)).toBeVisible();
-  const code = /\d{6}/.exec((await server.inbox.waitForMail(member.email)).text)![0];
+  const code = await server.inbox.waitForCode(member.email);
   await page.getByLabel('Sign-in code').pressSequentially(code === '000000' ? '111111' : '000000');
   await expect(page.getByText(/Code not valid/)).toBeVisible();
 

@@ -82,7 +82,7 @@ export async function setUpInstallation(): Promise<Installation> {
     },
     async signIn({ api }, email) {
       await api.call(endpoints.requestCode, { email });
-      const code = /\b\d{6}\b/.exec((await inbox.waitForMail(email)).text)?.[0] ?? '';
+      const code = await inbox.waitForCode(email);
       return String((await api.call(endpoints.verifyCode, { email, code })).token);
     },
   };

@@ -68,7 +68,11 @@ export async function ensureDatabase(name: string): Promise<LocalDatabase> {
   return {
     url: url.href,
     async drop() {
-      await runStatement(maintenanceUrl, `drop database if exists ${identifier} with (force)`);
+      const statement = `drop database if exists ${identifier}`;
+      // `pool.end()` resolves before its connections close. Without `force`, PostgreSQL waits 5 s for them.
+      await runStatement(maintenanceUrl, statement).catch(() =>
+        runStatement(maintenanceUrl, `${statement} with (force)`),
+      );
     },
   };
 }

@@ -20,6 +20,8 @@ export interface MailInbox {
   isAvailable: boolean;
   /** Resolves to the oldest e-mail for `address` that an earlier call has not returned. */
   waitForMail(address: string): Promise<ReceivedMail>;
+  /** Resolves to the 6-digit code in the e-mail that `waitForMail` returns. */
+  waitForCode(address: string): Promise<string>;
   close(): Promise<void>;
 }
 
@@ -64,6 +66,14 @@ export async function startMailInbox(): Promise<MailInbox> {
       );
       returnedMessages.add(mail);
       return mail;
+    },
+    async waitForCode(address) {
+      const { subject, text } = await inbox.waitForMail(address);
+      const code = /\b\d{6}\b/.exec(text)?.[0];
+      if (!code) {
+        throw new Error(`the e-mail "${subject}" to ${address} has no 6-digit code`);
+      }
+      return code;
     },
     close: () => new Promise(resolve => server.close(resolve)),
   };

@@ -5,7 +5,7 @@ import { CITY_IDS } from '../seed/cityIds';
 import type { TestMember } from './memberFactory';
 import type { TestServer } from './testServer';
 
-export const CHICAGO_SPOT = { lat: 41.921, lng: -87.651 };
+export const CHICAGO_POSITION = { lat: 41.921, lng: -87.651 };
 
 /** Resource ids, by the path segment that precedes them in a route. */
 export type ResourceIds = Record<
@@ -32,18 +32,22 @@ export async function createMemberContent(
   const community = { name: 'Lavender', cityId: CITY_IDS.chicago };
   const getTime = (offsetMs: number): string =>
     getTimeFromNow(server.clock, 300 * DAY_MS + offsetMs).toISOString();
-  const post = await api.call(endpoints.createPost, { scope: 'profile', text, ...CHICAGO_SPOT });
+  const post = await api.call(endpoints.createPost, {
+    scope: 'profile',
+    text,
+    ...CHICAGO_POSITION,
+  });
   const [comment, story, group, page, event, me, challenge] = await Promise.all([
     api.call(endpoints.createComment, { id: post.id, text }),
     api.call(endpoints.createStory, { text }),
-    api.call(endpoints.createGroup, { ...community, category: 'interest', ...CHICAGO_SPOT }),
+    api.call(endpoints.createGroup, { ...community, category: 'interest', ...CHICAGO_POSITION }),
     api.call(endpoints.createPage, { ...community, type: 'bar' }),
     api.call(endpoints.createEvent, {
       title: text,
       venue: 'Park',
       startAt: getTime(0),
       endAt: getTime(HOUR_MS),
-      ...CHICAGO_SPOT,
+      ...CHICAGO_POSITION,
     }),
     api.call(endpoints.getMe),
     api.call(endpoints.getTodayChallenge),

@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { endpoints } from '@carnation/contract';
-import type { EndpointInput, FollowTarget, Post } from '@carnation/contract';
-import { groupMembers, groups, pages } from '@carnation/server/db/schema/index';
-import { CITY_IDS } from '../seed/cityIds';
+import type { EndpointInput, FollowTarget, GroupCategory, Post } from '@carnation/contract';
+import { createGroup, createPage } from './communityActions';
 import type { TestMember } from './memberFactory';
 import type { TestServer } from './testServer';
 
@@ -10,8 +8,11 @@ type Destination = { scope: 'group' | 'page'; scopeId: string };
 
 export interface PostFixtures {
   createMembers(memberCount: number): Promise<TestMember[]>;
-  /** The first of `members` owns the group. */
-  createGroup(members: TestMember[], category?: 'interest' | 'support'): Promise<Destination>;
+  /** The first of `members` owns the group, and the others join it in order. */
+  createGroup(
+    members: [TestMember, ...TestMember[]],
+    category?: GroupCategory,
+  ): Promise<Destination>;
   createPage(owner: TestMember): Promise<Destination>;
   createPost(
     author: TestMember,
@@ -21,32 +22,16 @@ export interface PostFixtures {
 }
 
 export function createPostFixtures(server: TestServer): PostFixtures {
-  const sharedValues = {
-    name: 'Lavender',
-    searchName: 'lavender',
-    cityId: CITY_IDS.chicago,
-    createdAt: server.clock.now(),
-  };
   return {
     createMembers: length => Promise.all(Array.from({ length }, () => server.createMember())),
-    async createGroup(members, category = 'interest') {
-      const { db, clock } = server.context;
-      const id = randomUUID();
-      await db.insert(groups).values({ ...sharedValues, id, category, ownerId: members[0]?.id });
-      await db
-        .insert(groupMembers)
-        .values(
-          members.map(member => ({ groupId: id, memberId: member.id, joinedAt: clock.now() })),
-        );
+    async createGroup([owner, ...members], category = 'interest') {
+      const { id } = await createGroup(owner, { category });
+      for (const { api } of members) {
+        await api.call(endpoints.joinGroup, { id });
+      }
       return { scope: 'group', scopeId: id };
     },
-    async createPage(owner) {
-      const id = randomUUID();
-      await server.context.db
-        .insert(pages)
-        .values({ ...sharedValues, id, type: 'bar', ownerId: owner.id });
-      return { scope: 'page', scopeId: id };
-    },
+    createPage: async owner => ({ scope: 'page', scopeId: (await createPage(owner)).id }),
     createPost: (author, input) =>
       author.api.call(endpoints.createPost, { scope: 'profile', text: 'Hello', ...input }),
     followSource(follower, source) {

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { trySendMessage } from '../../../dev/testing/chatActions';
 import {
-  CHICAGO_SPOT,
+  CHICAGO_POSITION,
   createMemberContent,
   getPathParams,
 } from '../../../dev/testing/memberContent';
@@ -74,7 +74,7 @@ async function createModelMember(index) {
     displayName: `Name${token}`,
     birthDate,
     isPremium: true,
-    position: CHICAGO_SPOT,
+    position: CHICAGO_POSITION,
   });
   const extraPhoto = await member.createUpload();
   await member.api.call(endpoints.addProfilePhoto, { photoUrl: extraPhoto.url });
@@ -99,7 +99,11 @@ async function createModelMember(index) {
 /** `actor` tries everything that could reach another member. Refusals are expected. */
 async function contactEveryone(actor, members) {
   const { api, text } = actor;
-  await api.send(endpoints.setPresence, { activity: 'coffee', durationHours: 1, ...CHICAGO_SPOT });
+  await api.send(endpoints.setPresence, {
+    activity: 'coffee',
+    durationHours: 1,
+    ...CHICAGO_POSITION,
+  });
   await api.send(endpoints.createChallengeEntry, { id: actor.ids.challenges, answer: text });
   for (const target of members.filter(member => member !== actor)) {
     const { id, ids } = target;

@@ -16,7 +16,7 @@ test('the logs of a whole journey, with database and mail failures, hold no priv
   const [member, partner] = await createChatPair(server, { displayName: 'Secretname' });
   const { id, email, api } = member;
   await server.api.call(endpoints.requestCode, { email });
-  const [code] = (await server.inbox.waitForMail(email)).text.match(/\d{6}/);
+  const code = await server.inbox.waitForCode(email);
   const { token } = await server.api.call(endpoints.verifyCode, { email, code });
   await api.call(endpoints.setLocation, { lat: 41.912345, lng: -87.654321 });
   await api.call(endpoints.searchMembers, { query: 'secretsearch' });

@@ -8,7 +8,7 @@ import {
 import { describe, expect, test } from 'vitest';
 import { createChatPair } from '../../../dev/testing/chatActions';
 import {
-  CHICAGO_SPOT,
+  CHICAGO_POSITION,
   createMemberContent,
   getPathParams,
 } from '../../../dev/testing/memberContent';
@@ -62,7 +62,7 @@ const CURSOR_PAYLOADS = [
 ];
 
 const SAMPLES_BY_NAME = {
-  ...CHICAGO_SPOT,
+  ...CHICAGO_POSITION,
   startAt: '2100-01-01T10:00:00Z',
   endAt: '2100-01-01T11:00:00Z',
   email: 'sample@example.com',

@@ -9,7 +9,7 @@ const server = await setUpTestServer({ dependencies: { logger: createLogger('sil
 
 async function requestCode(email, typedEmail = email) {
   await server.api.call(endpoints.requestCode, { email: typedEmail });
-  return (await server.inbox.waitForMail(email)).text.match(/\d{6}/)[0];
+  return server.inbox.waitForCode(email);
 }
 
 const sendCode = (email, code) => server.api.send(endpoints.verifyCode, { email, code });

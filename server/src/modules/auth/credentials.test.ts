@@ -9,16 +9,15 @@ const server = await setUpTestServer();
 const PIN = '042917';
 const OTHER_PIN = '555555';
 
-const readCode = async email => (await server.inbox.waitForMail(email)).text.match(/\d{6}/)[0];
 const getOutcome = ({ status, body }) => body?.code ?? status;
-const send = (member, endpoint, input) => member.api.send(endpoint, input).then(getOutcome);
+const sendRequest = (member, endpoint, input) => member.api.send(endpoint, input).then(getOutcome);
 
 async function startSignIn({ email }) {
   await server.api.call(endpoints.requestCode, { email });
-  const input = { email, code: await readCode(email) };
+  const input = { email, code: await server.inbox.waitForCode(email) };
   return {
     input,
-    verify: pin => send(server, endpoints.verifyCode, { ...input, pin }),
+    verify: pin => sendRequest(server, endpoints.verifyCode, { ...input, pin }),
     requestReset: () => server.api.call(endpoints.requestPinReset, input),
   };
 }
@@ -45,8 +44,8 @@ async function createMemberWithPin() {
 test('requires the PIN after a correct code, and does not reveal it to a wrong code', async () => {
   const { input, verify } = await startSignIn(await createMemberWithPin());
   const wrongInput = { ...input, code: input.code === PIN ? OTHER_PIN : PIN };
-  expect(await send(server, endpoints.verifyCode, wrongInput)).toBe('invalid_code');
-  expect(await send(server, endpoints.requestPinReset, wrongInput)).toBe('invalid_code');
+  expect(await sendRequest(server, endpoints.verifyCode, wrongInput)).toBe('invalid_code');
+  expect(await sendRequest(server, endpoints.requestPinReset, wrongInput)).toBe('invalid_code');
   expect(await verify()).toBe('pin_required');
   expect(await verify(OTHER_PIN)).toBe('invalid_pin');
   expect(await verify(' 042 917\n')).toBe(200);
@@ -56,7 +55,7 @@ test('requires the PIN after a correct code, and does not reveal it to a wrong c
 test('checks 5 of 20 concurrent PINs', async () => {
   const member = await createMemberWithPin();
   const outcomes = await Promise.all(
-    Array.from({ length: 20 }, () => send(member, endpoints.verifyPin, { pin: OTHER_PIN })),
+    Array.from({ length: 20 }, () => sendRequest(member, endpoints.verifyPin, { pin: OTHER_PIN })),
   );
   expect(outcomes.sort()).toEqual([
     ...Array(5).fill('invalid_pin'),
@@ -71,7 +70,7 @@ test('the sign-in delay grows, outlasts a new code and does not affect a session
     expect(await firstSignIn.verify(OTHER_PIN)).toBe('invalid_pin');
   }
   const { verify } = await startSignIn(member);
-  expect(await send(member, endpoints.verifyPin, { pin: PIN })).toBe(204);
+  expect(await sendRequest(member, endpoints.verifyPin, { pin: PIN })).toBe(204);
   expect(await verify(PIN)).toBe('pin_locked');
   server.clock.advance(30_000);
   expect(await verify(OTHER_PIN)).toBe('invalid_pin');
@@ -85,13 +84,15 @@ test('setting a PIN ends other sessions, and changing or removing it needs the c
   const member = await server.createMember();
   const otherDevice = await addDevice(member, 'Tablet');
   await member.api.call(endpoints.setPin, { pin: PIN });
-  expect(await send(otherDevice, endpoints.getMe)).toBe('unauthenticated');
+  expect(await sendRequest(otherDevice, endpoints.getMe)).toBe('unauthenticated');
 
-  expect(await send(member, endpoints.setPin, { pin: PIN })).toBe(204);
-  expect(await send(member, endpoints.setPin, { pin: OTHER_PIN })).toBe('invalid_pin');
-  expect(await send(member, endpoints.setPin, { pin: OTHER_PIN, currentPin: PIN })).toBe(204);
-  expect(await send(member, endpoints.removePin, { pin: PIN })).toBe('invalid_pin');
-  expect(await send(member, endpoints.removePin, { pin: OTHER_PIN })).toBe(204);
+  expect(await sendRequest(member, endpoints.setPin, { pin: PIN })).toBe(204);
+  expect(await sendRequest(member, endpoints.setPin, { pin: OTHER_PIN })).toBe('invalid_pin');
+  expect(await sendRequest(member, endpoints.setPin, { pin: OTHER_PIN, currentPin: PIN })).toBe(
+    204,
+  );
+  expect(await sendRequest(member, endpoints.removePin, { pin: PIN })).toBe('invalid_pin');
+  expect(await sendRequest(member, endpoints.removePin, { pin: OTHER_PIN })).toBe(204);
   expect(await (await startSignIn(member)).verify()).toBe(200);
 });
 
@@ -109,7 +110,7 @@ test('a reset takes 7 days, keeps its time when repeated, and ends the earlier s
     hasPin: false,
     resetAt: null,
   });
-  expect(await send(member, endpoints.getMe)).toBe('unauthenticated');
+  expect(await sendRequest(member, endpoints.getMe)).toBe('unauthenticated');
 });
 
 test('the correct PIN at sign-in cancels a reset', async () => {
@@ -130,23 +131,25 @@ test('only its account revokes a session, which closes its socket', async () => 
   expect(sessions).toMatchObject([{ deviceName: 'Tablet', isCurrent: true }, { isCurrent: false }]);
 
   await otherMember.api.call(endpoints.revokeSession, { id: sessions[1].id });
-  expect(await send(member, endpoints.getMe)).toBe(200);
+  expect(await sendRequest(member, endpoints.getMe)).toBe(200);
   await tablet.api.call(endpoints.revokeSession, { id: sessions[1].id });
   await connection.waitForEvent('session.ended');
   await expect.poll(() => connection.socket.connected).toBe(false);
-  expect(await send(member, endpoints.getMe)).toBe('unauthenticated');
+  expect(await sendRequest(member, endpoints.getMe)).toBe('unauthenticated');
 });
 
 test('changes the e-mail address with the PIN and a code that is valid for nothing else', async () => {
   const member = await createMemberWithPin();
   const email = 'changed@example.com';
-  expect(await send(member, endpoints.requestEmailChange, { email })).toBe('pin_required');
+  expect(await sendRequest(member, endpoints.requestEmailChange, { email })).toBe('pin_required');
   const signIn = await startSignIn({ email });
-  expect(await send(member, endpoints.confirmEmailChange, signIn.input)).toBe('invalid_code');
+  expect(await sendRequest(member, endpoints.confirmEmailChange, signIn.input)).toBe(
+    'invalid_code',
+  );
 
   await member.api.call(endpoints.requestEmailChange, { email: ' Changed@Example.com ', pin: PIN });
-  const input = { email, code: await readCode(email) };
-  expect(await send(await server.createMember(), endpoints.confirmEmailChange, input)).toBe(
+  const input = { email, code: await server.inbox.waitForCode(email) };
+  expect(await sendRequest(await server.createMember(), endpoints.confirmEmailChange, input)).toBe(
     'invalid_code',
   );
   expect(await member.api.call(endpoints.confirmEmailChange, input)).toMatchObject({
@@ -160,9 +163,9 @@ test('refuses a used or banned address only after its code', async () => {
   const [member, owner] = [await server.createMember(), await server.createMember()];
   await banAddress('banned@example.com');
   for (const email of [owner.email, 'banned@example.com']) {
-    expect(await send(member, endpoints.requestEmailChange, { email })).toBe(204);
-    const code = await readCode(email);
-    expect(await send(member, endpoints.confirmEmailChange, { email, code })).toBe(
+    expect(await sendRequest(member, endpoints.requestEmailChange, { email })).toBe(204);
+    const code = await server.inbox.waitForCode(email);
+    expect(await sendRequest(member, endpoints.confirmEmailChange, { email, code })).toBe(
       'email_unavailable',
     );
   }
@@ -180,8 +183,8 @@ test('a PIN and a ban outlast a change of SECRET_KEY, and the PIN moves to the n
   expect(await (await startSignIn({ email: 'rotated@example.com' })).verify()).toBe(
     'account_banned',
   );
-  expect(await send(member, endpoints.verifyPin, { pin: PIN })).toBe(204);
+  expect(await sendRequest(member, endpoints.verifyPin, { pin: PIN })).toBe(204);
   config.previousSecretKeys = [];
-  expect(await send(member, endpoints.verifyPin, { pin: PIN })).toBe(204);
+  expect(await sendRequest(member, endpoints.verifyPin, { pin: PIN })).toBe(204);
   expect(await (await startSignIn({ email: 'rotated@example.com' })).verify()).toBe(200);
 });

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CITY_IDS } from '../../../../dev/seed/cityIds';
+import { createPostFixtures } from '../../../../dev/testing/postFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { createBankChallenge } from './bank';
 import { toChallenge } from './mapper';
@@ -12,8 +13,7 @@ const server = await setUpTestServer();
 server.clock.set('2040-01-01T12:00:00Z');
 const moderator = await server.createMember({ role: 'moderator' });
 
-const createMembers = count =>
-  Promise.all(Array.from({ length: count }, () => server.createMember()));
+const { createMembers } = createPostFixtures(server);
 const getToday = member => member.api.call(endpoints.getTodayChallenge);
 const sendAnswer = (member, { id }, answer) =>
   member.api.send(endpoints.createChallengeEntry, { id, answer });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints, MINUTE_MS } from '@carnation/contract';
-import { pino } from 'pino';
 import { expect, test } from 'vitest';
 import { CITY_IDS } from '../../../../dev/seed/cityIds';
 import { createChatPair } from '../../../../dev/testing/chatActions';
@@ -10,8 +9,9 @@ import {
   registerDevice,
 } from '../../../../dev/testing/notificationActions';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
+import { createLogger } from '../../core/logger';
 
-const server = await setUpTestServer({ dependencies: { logger: pino({ level: 'silent' }) } });
+const server = await setUpTestServer({ dependencies: { logger: createLogger('silent') } });
 
 async function listEnabledTypes(member, channel) {
   const { items } = await member.api.call(endpoints.listNotificationPreferences);

@@ -46,7 +46,7 @@ async function findIncorrectCounters() {
 
 async function signIn(email) {
   await server.api.call(endpoints.requestCode, { email });
-  const [code] = /\d{6}/.exec((await server.inbox.waitForMail(email)).text);
+  const code = await server.inbox.waitForCode(email);
   return server.api.send(endpoints.verifyCode, { email, code });
 }
 

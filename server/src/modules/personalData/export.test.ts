@@ -37,7 +37,7 @@ test('contains own content and photos, and no secret or data of other members', 
   );
   const text = 'مرحبا "Zoë" \\ 🏳️‍🌈\n</script>';
   await createPost(member, { text, photoUrl: postPhoto.url });
-  await createGroup([partner, member]);
+  const group = await createGroup([partner, member]);
   await member.sendText('Sent text', { photoUrl: sentPhoto.url });
   await partner.sendText('Received text', { photoUrl: receivedPhoto.url });
   await partner.markRead();
@@ -51,7 +51,7 @@ test('contains own content and photos, and no secret or data of other members', 
   expect(records).toMatchObject({
     posts: [{ text, photoId: postPhoto.id }],
     messages: [{ text: 'Sent text' }],
-    follows: [{ targetId: partner.id }],
+    follows: [{ targetId: group.scopeId }, { targetId: partner.id }],
     'joined-groups': [{ name: 'Lavender' }],
   });
   const expectedPhotoIds = [records['profile-photos'][0].id, postPhoto.id, sentPhoto.id];

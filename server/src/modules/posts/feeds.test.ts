@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, endpoints, HOUR_MS } from '@carnation/contract';
+import { DAY_MS, endpoints } from '@carnation/contract';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import pg from 'pg';
 import { expect, test, vi } from 'vitest';
 import { CITY_IDS } from '../../../../dev/seed/cityIds';
+import { createEventFixtures } from '../../../../dev/testing/eventFixtures';
 import { createPostFixtures } from '../../../../dev/testing/postFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
-import { publishEvent } from '../../core/context';
-import { events, follows, groups, members, pages, posts } from '../../db/schema';
+import { follows, groups, members, pages, posts } from '../../db/schema';
 import { MIN_PROBE_FOLLOW_COUNT, MIN_SCAN_FOLLOW_COUNT } from './feedRepository';
 
 const server = await setUpTestServer();
@@ -123,33 +123,20 @@ test.each(['group', 'page'])(
     const [viewer, host] = await createMembers(2);
     const source = await (hostType === 'group' ? createGroup([host]) : createPage(host));
     await followSource(viewer, source);
-    const now = server.clock.now();
-    const eventIds = [randomUUID(), randomUUID()];
-    await db.insert(events).values(
-      eventIds.map(id => ({
-        id,
-        hostType,
-        hostId: source.scopeId,
-        creatorId: host.id,
-        title: 'Quiz',
-        venue: 'Bar',
-        lat: 41.9,
-        lng: -87.6,
-        cityId: CITY_IDS.chicago,
-        startAt: now,
-        endAt: new Date(now.getTime() + HOUR_MS),
-        createdAt: now,
-      })),
-    );
-    for (const change of ['created', 'updated', 'updated']) {
+    const { id, startAt } = await createEventFixtures(server).createEvent(host, {
+      hostType,
+      hostId: source.scopeId,
+      dateCount: 2,
+    });
+    for (const venue of ['Park', 'Roof']) {
       server.clock.advance(1000);
-      await publishEvent(server.context, 'event.changed', { eventIds, change, actorId: host.id });
+      await host.api.call(endpoints.updateEvent, { id, venue, includesLaterDates: true });
     }
 
     expect(await viewer.api.listAll(endpoints.getFeed)).toMatchObject(
       ['updated', 'created'].map(change => ({
         authorId: null,
-        event: { id: eventIds[0], change, startAt: now.toISOString(), timeZone: 'America/Chicago' },
+        event: { id, change, startAt, timeZone: 'America/Chicago' },
       })),
     );
   },
@@ -160,18 +147,18 @@ test.each([
   [MIN_SCAN_FOLLOW_COUNT, 2],
   [0, MIN_PROBE_FOLLOW_COUNT + 1],
 ])(
-  'paging neither skips nor repeats a post while others write, with %i dormant follows and followingCount %i',
-  async (dormantCount, followingCount) => {
+  'paging neither skips nor repeats a post while others write, with %i followed pages without posts and followingCount %i',
+  async (emptyPageCount, followingCount) => {
     const [viewer, ...authors] = await createMembers(4);
     const group = await createGroup(authors);
     await Promise.all([authors[0], authors[1], group].map(source => followSource(viewer, source)));
     await db.update(members).set({ followingCount }).where(eq(members.id, viewer.id));
-    if (dormantCount > 0) {
+    if (emptyPageCount > 0) {
       const [page] = await db
         .select()
         .from(pages)
         .where(eq(pages.id, (await createPage(authors[0])).scopeId));
-      const copies = Array.from({ length: dormantCount }, () => ({ ...page, id: randomUUID() }));
+      const copies = Array.from({ length: emptyPageCount }, () => ({ ...page, id: randomUUID() }));
       await db.insert(pages).values(copies);
       await db.insert(follows).values(
         copies.map(({ id, createdAt }) => ({

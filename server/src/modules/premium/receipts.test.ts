@@ -1,12 +1,12 @@
 import { APPLICATION_ID, DAY_MS, endpoints, HOUR_MS, STORES } from '@carnation/contract';
 import fc from 'fast-check';
-import { pino } from 'pino';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { createFakeToken } from '../../../../dev/billing/fakeReceipt';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { startAppleMock } from '../../../../dev/testing/stores/appleMock';
 import { createAppleSigner } from '../../../../dev/testing/stores/appleSigner';
 import { startGoogleMock } from '../../../../dev/testing/stores/googleMock';
+import { createLogger } from '../../core/logger';
 import { storeSubscriptions } from '../../db/schema';
 import { MAX_CHECK_INTERVAL_MS } from './checkSchedule';
 import { grantPremium } from './entitlement';
@@ -16,7 +16,7 @@ afterAll(() => STORES.forEach(store => mocks[store].close()));
 const server = await setUpTestServer({
   environment: { SANDBOX_PURCHASE_EMAILS: 'Apple@review.test, google@review.test' },
   dependencies: {
-    logger: pino({ level: 'silent' }),
+    logger: createLogger('silent'),
     receiptVerifiers: { apple: mocks.apple.verifier, google: mocks.google.verifier },
   },
 });

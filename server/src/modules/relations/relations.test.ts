@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@carnation/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { createPostFixtures } from '../../../../dev/testing/postFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 
 const server = await setUpTestServer();
 
-const createMembers = count =>
-  Promise.all(Array.from({ length: count }, () => server.createMember()));
+const { createMembers } = createPostFixtures(server);
 const sendFollow = (actor, target) =>
   actor.api.send(endpoints.followTarget, { targetType: 'user', targetId: target.id });
 const sendUnfollow = (actor, target) =>

@@ -1,16 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { COMING_OUT_GROUP_ID, endpoints } from '@carnation/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { CITY_IDS } from '../../../../dev/seed/cityIds';
 import { openChat } from '../../../../dev/testing/chatActions';
+import { createEventFixtures } from '../../../../dev/testing/eventFixtures';
 import {
   createModerationFixtures,
   sendReport,
   sendReports,
 } from '../../../../dev/testing/moderationFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
-import { events } from '../../db/schema';
 
 const server = await setUpTestServer({ environment: { RATE_LIMIT_REPORTS: '1000' } });
 const { moderator, createMembers, createPost, createGroup, createPage, findCase } =
@@ -26,24 +24,7 @@ const TARGET_FACTORIES = {
     owner.api.call(endpoints.createComment, { id: (await createPost(owner)).id, text: 'Hi' }),
   group: async owner => ({ id: (await createGroup([owner])).scopeId }),
   page: async owner => ({ id: (await createPage(owner)).scopeId }),
-  async event({ id: creatorId }) {
-    const id = randomUUID();
-    await server.context.db.insert(events).values({
-      id,
-      creatorId,
-      hostType: 'user',
-      hostId: creatorId,
-      title: 'Picnic',
-      venue: 'Park',
-      startAt: new Date('2099-01-01'),
-      endAt: new Date('2099-01-02'),
-      lat: 41.9,
-      lng: -87.6,
-      cityId: CITY_IDS.chicago,
-      createdAt: server.clock.now(),
-    });
-    return { id };
-  },
+  event: owner => createEventFixtures(server).createEvent(owner),
 };
 
 describe.each(Object.entries(TARGET_FACTORIES))('targetType %s', (targetType, createTarget) => {
