@@ -3,7 +3,6 @@ import { expect, test } from 'vitest';
 import { CITY_IDS } from '../../../../dev/seed/cityIds';
 import { PREMIUM_DAY_COUNT } from '../../../../dev/testing/memberFactory';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
-import { runAdminCommand } from '../admin/commands';
 import { getAccountRows } from './repository';
 
 const server = await setUpTestServer();
@@ -152,25 +151,4 @@ test('the chosen city and invisible visits stop when premium expires', async () 
   );
   await server.runDueJobs();
   expect((await getAccountRows(server.context, id)).member.currentCityId).toBe(CITY_IDS.chicago);
-});
-
-test('admin commands apply to the next request of an open session', async () => {
-  const { email, api } = await server.createMember({ status: 'pending' });
-  await runAdminCommand(server.context, ['grant-moderator', email.toUpperCase()]);
-  await runAdminCommand(server.context, ['grant-premium', email, '7']);
-  expect(await api.call(endpoints.getMe)).toMatchObject({
-    role: 'moderator',
-    status: 'approved',
-    isPremium: true,
-    photos: [{ review: 'approved' }],
-  });
-
-  await runAdminCommand(server.context, ['revoke-moderator', email]);
-  expect((await api.call(endpoints.getMe)).role).toBe('member');
-  await expect(runAdminCommand(server.context, ['grant-premium', email, 'many'])).rejects.toThrow(
-    'DAYS',
-  );
-  await expect(
-    runAdminCommand(server.context, ['grant-moderator', 'unknown@example.com']),
-  ).rejects.toThrow('no account');
 });

@@ -1,11 +1,12 @@
 import { emailSchema } from '@carnation/contract';
-import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../core/context';
 import { parseInput } from '../../core/errors';
-import { accounts, profilePhotos } from '../../db/schema';
 import { withTransaction } from '../../db/transaction';
-import { updateAccount, updateMember } from '../account/repository';
+import { lockMemberStatus } from '../account/photoRepository';
+import { getAccountRows, updateAccount } from '../account/repository';
+import { findAccountId } from '../auth/repository';
+import { applyProfileDecision } from '../moderation/reviews';
 import { deleteAccount } from '../personalData/deletion';
 import { grantPremium } from '../premium/entitlement';
 
@@ -17,27 +18,27 @@ interface Command {
 
 const dayCountSchema = z.object({ DAYS: z.coerce.number().positive().max(36_500) });
 
+/** Approves a pending profile, because the first moderator has nobody to review it. */
+function grantModerator(context: ServerContext, accountId: string): Promise<void> {
+  return withTransaction(context, async transaction => {
+    const { member } = await getAccountRows(transaction, accountId);
+    const status = member && (await lockMemberStatus(transaction, accountId));
+    if (status === 'banned' || status === 'rejected') {
+      throw new Error(`the account of EMAIL has status "${status}" and cannot become a moderator`);
+    }
+    await updateAccount(transaction, accountId, { role: 'moderator' });
+    if (status === 'pending') {
+      await applyProfileDecision(transaction, { memberId: accountId });
+    }
+  });
+}
+
 const COMMANDS = new Map<string, Command>(
   Object.entries({
     'grant-moderator': {
       parameterNames: ['EMAIL'],
       async run(context, accountId) {
-        await updateAccount(context, accountId, { role: 'moderator' });
-        await updateMember(context, accountId, {
-          status: 'approved',
-          statusReason: null,
-          statusChangedAt: context.clock.now(),
-        });
-        await context.db
-          .update(profilePhotos)
-          .set({ review: 'approved' })
-          .where(
-            and(
-              eq(profilePhotos.memberId, accountId),
-              eq(profilePhotos.review, 'pending'),
-              isNull(profilePhotos.replacesPhotoId),
-            ),
-          );
+        await grantModerator(context, accountId);
         return 'The account is a moderator.';
       },
     },
@@ -81,14 +82,9 @@ export async function runAdminCommand(
     throw new Error(['Usage:', ...lines].join('\n'));
   }
   const { EMAIL: email } = parseInput(z.object({ EMAIL: emailSchema }), { EMAIL: values[0] });
-  const [account] = await context.db
-    .select({ id: accounts.id })
-    .from(accounts)
-    .where(eq(accounts.email, email));
-  if (!account) {
+  const accountId = await findAccountId(context, email);
+  if (!accountId) {
     throw new Error(`no account has the EMAIL "${email}"; sign in with it first`);
   }
-  return withTransaction(context, transaction =>
-    command.run(transaction, account.id, values.slice(1)),
-  );
+  return command.run(context, accountId, values.slice(1));
 }

@@ -68,6 +68,17 @@ export async function isAddressBanned(
   return (await db.$count(bannedAddresses, inArray(bannedAddresses.emailHash, emailHashes))) > 0;
 }
 
+export async function findAccountId(
+  { db }: ServerContext,
+  email: string,
+): Promise<string | undefined> {
+  const [account] = await db
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(eq(accounts.email, email));
+  return account?.id;
+}
+
 /** Returns the id of the account with the address `email`, and creates the account if there is none. */
 export async function upsertAccount(
   { db, clock }: ServerContext,

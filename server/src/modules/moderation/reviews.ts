@@ -76,40 +76,45 @@ async function applyPhotoDecision(
   }
 }
 
-export function decideProfile(
-  context: RequestContext,
+/** Decides a pending profile and its photo. The caller checks access. */
+export async function applyProfileDecision(
+  transaction: ServerContext,
   { memberId, photoId, reason }: Input<'approveProfile'> & Decision,
 ): Promise<void> {
+  const status = await lockMemberStatus(transaction, memberId);
+  if (status !== 'pending') {
+    throw new ApiError('already_decided', `memberId ${memberId} has status "${status}"`);
+  }
+  const photo = (await findProfilePhotos(transaction, memberId)).find(
+    rows => rows.photo.review === 'pending',
+  )?.photo;
+  if (photoId !== undefined && photoId !== photo?.id) {
+    throw new ApiError('review_outdated', `photoId ${photoId} is not the photo under review`);
+  }
+  if (photo) {
+    await applyPhotoDecision(transaction, photo, reason);
+  }
   const isApproved = reason === undefined;
+  await setMemberStatus(
+    transaction,
+    memberId,
+    isApproved ? 'approved' : 'rejected',
+    reason ?? null,
+  );
+  await publishEvent(transaction, 'member.reviewed', { memberId, subject: 'profile', isApproved });
+}
+
+export function decideProfile(
+  context: RequestContext,
+  decision: Input<'approveProfile'> & Decision,
+): Promise<void> {
+  const { memberId, reason } = decision;
   return withTransaction(context, async transaction => {
-    const status = await lockMemberStatus(transaction, memberId);
-    if (status !== 'pending') {
-      throw new ApiError('already_decided', `memberId ${memberId} has status "${status}"`);
-    }
-    const photo = (await findProfilePhotos(transaction, memberId)).find(
-      rows => rows.photo.review === 'pending',
-    )?.photo;
-    if (photoId !== undefined && photoId !== photo?.id) {
-      throw new ApiError('review_outdated', `photoId ${photoId} is not the photo under review`);
-    }
-    if (photo) {
-      await applyPhotoDecision(transaction, photo, reason);
-    }
-    await setMemberStatus(
-      transaction,
-      memberId,
-      isApproved ? 'approved' : 'rejected',
-      reason ?? null,
-    );
+    await applyProfileDecision(transaction, decision);
     await recordAuditEntry(transaction, {
-      action: isApproved ? 'profile_approved' : 'profile_rejected',
+      action: reason === undefined ? 'profile_approved' : 'profile_rejected',
       memberId,
       details: reason,
-    });
-    await publishEvent(transaction, 'member.reviewed', {
-      memberId,
-      subject: 'profile',
-      isApproved,
     });
   });
 }
