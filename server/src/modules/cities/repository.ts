@@ -26,7 +26,7 @@ export function findCountries({
     .from(cities);
 }
 
-/** Makes `countryCodes` the complete set of high-risk countries, and returns the updated members' ids. */
+/** Makes `countryCodes` the set of high-risk countries and returns the updated members' ids. Requires a transaction. */
 export async function setHighRiskCountries(
   { db }: ServerContext,
   countryCodes: string[],
@@ -40,6 +40,8 @@ export async function setHighRiskCountries(
   if (changedCities.length === 0) {
     return [];
   }
+  // Without the lock, a concurrent sign-up or move would read the old flag and be missed below.
+  await db.execute(sql`lock table ${members} in share row exclusive mode`);
   const changedIds = sql.param(changedCities.map(city => city.id));
   // Assigning the column fires the trigger derive_member_location.
   const changedMembers = await db

@@ -2,8 +2,11 @@ import { endpoints } from '@carnation/contract';
 import { eq } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { CITY_IDS } from '../../../../dev/seed/cityIds';
+import { waitUntil } from '../../../../dev/server/waitUntil';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { auditEntries } from '../../db/schema';
+import { withTransaction } from '../../db/transaction';
+import { relocateMember } from '../account/location';
 import { CITY_RECORDS } from '../cities/directory';
 import { RIGHTS_REFERENCES } from './referenceData';
 import { getSources } from './sources';
@@ -104,6 +107,33 @@ test('an edit protects members at once and is audited, and a revert undoes it', 
   await updateRights('UY', { revertedFields: ['warning'] });
   expect((await member.api.call(endpoints.getMe)).isProtected).toBe(false);
   expect(await getRights('UY')).toEqual(originalRights);
+});
+
+test('an edit protects a member whose move to the country commits after the edit began', async () => {
+  const member = await server.createMember();
+  const { pool } = server.context;
+  let isEditFinished = false;
+  const isEditWaiting = async () =>
+    (
+      await pool.query(
+        `select from pg_stat_activity where datname = current_database() and wait_event = 'relation'`,
+      )
+    ).rowCount > 0;
+
+  const { edit } = await withTransaction(server.context, async transaction => {
+    await relocateMember(transaction, member.id, { homeCityId: CITY_IDS.bangkok });
+    const response = updateRights('TH', { warning: 'persecution_reported' }).finally(() => {
+      isEditFinished = true;
+    });
+    await waitUntil(
+      'the edit to finish or to wait for a lock',
+      async () => isEditFinished || isEditWaiting(),
+    );
+    return { edit: response };
+  });
+  await edit;
+
+  expect((await member.api.call(endpoints.getMe)).isProtected).toBe(true);
 });
 
 test('overrides survive a restart with updated data, and other fields follow the update', async () => {
