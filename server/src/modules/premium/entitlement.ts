@@ -1,5 +1,6 @@
-import { DAY_MS } from '@carnation/contract';
+import { DAY_MS, MINUTE_MS } from '@carnation/contract';
 import { isPremiumActive } from '../../access/premium';
+import { getTimeFromNow, systemClock } from '../../core/clock';
 import type { ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
 import { withTransaction } from '../../db/transaction';
@@ -25,13 +26,25 @@ export const endExpiredPremiumJob: Job<{ accountId: string }> = {
     }
     await withTransaction(context, async transaction => {
       const account = await lockAccount(transaction, accountId);
-      if (account && !isPremiumActive(account.premiumUntil, context.clock.now())) {
+      if (account?.premiumUntil && isPremiumActive(account.premiumUntil, context.clock.now())) {
+        // The queue follows the database's clock, which can be ahead of this instance's.
+        const retryAt = getTimeFromNow(systemClock, MINUTE_MS);
+        await scheduleExpiry(
+          transaction,
+          accountId,
+          account.premiumUntil > retryAt ? account.premiumUntil : retryAt,
+        );
+      } else if (account) {
         await relocateMember(transaction, accountId, { cityOverrideId: null, invisible: false });
         emitToAccount(transaction, accountId, 'account.changed');
       }
     });
   },
 };
+
+function scheduleExpiry(context: ServerContext, accountId: string, runAt: Date): Promise<void> {
+  return enqueueJob(context, endExpiredPremiumJob, { accountId }, { runAt, key: accountId });
+}
 
 /** Sets `premiumUntil` to the later of the complimentary period's and the subscriptions' ends. */
 export async function recalculatePremium(
@@ -47,12 +60,7 @@ export async function recalculatePremium(
     endTimes.length > 0 ? new Date(Math.max(...endTimes)) : transaction.clock.now();
   if (premiumUntil.getTime() !== account.premiumUntil?.getTime()) {
     await updateAccount(transaction, accountId, { premiumUntil });
-    await enqueueJob(
-      transaction,
-      endExpiredPremiumJob,
-      { accountId },
-      { runAt: premiumUntil, key: accountId },
-    );
+    await scheduleExpiry(transaction, accountId, premiumUntil);
     emitToAccount(transaction, accountId, 'account.changed');
   }
   return premiumUntil;

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { createFakeToken } from '../../../../dev/billing/fakeReceipt';
 import { CITY_IDS } from '../../../../dev/seed/cityIds';
 import { createChatPair } from '../../../../dev/testing/chatActions';
+import { PREMIUM_DAY_COUNT } from '../../../../dev/testing/memberFactory';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { profilePhotos } from '../../db/schema';
 import { getNextCheckTime, MAX_CHECK_INTERVAL_MS, RECOVERY_PERIOD_MS } from './checkSchedule';
@@ -71,6 +72,25 @@ test('all six extras stop at premiumUntil, and a new purchase restores the hidde
     cityId: CITY_IDS.chicago,
     isInvisible: false,
   });
+});
+
+test('the chosen city is reset although the expiry job first ran before premiumUntil', async () => {
+  const member = await server.createMember({ isPremium: true, cityOverrideId: CITY_IDS.berlin });
+  const viewer = await server.createMember();
+  await server.context.pool.query(
+    `select from graphile_worker.reschedule_jobs(
+    array(select id from graphile_worker.jobs where key = $1), run_at := now())`,
+    [`end_expired_premium:${member.id}`],
+  );
+  await server.waitForJobs();
+  const getCityId = async () =>
+    (await viewer.api.call(endpoints.getMember, { id: member.id })).cityId;
+  expect(await getCityId()).toBe(CITY_IDS.berlin);
+
+  server.clock.advance(PREMIUM_DAY_COUNT * DAY_MS);
+  await server.runDueJobs();
+
+  expect(await getCityId()).toBe(CITY_IDS.chicago);
 });
 
 test('getNextCheckTime is in the future, within MAX_CHECK_INTERVAL_MS, until the recovery period ends', () => {
