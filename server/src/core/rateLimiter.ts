@@ -53,3 +53,19 @@ export function createRateLimiter(
 
   return { consume, refund };
 }
+
+/** Counts one use by `key` for `operation`, unless it fails. */
+export async function withRateLimit<Result>(
+  rateLimiter: RateLimiter,
+  name: RateLimitName,
+  key: string,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  await rateLimiter.consume(name, key);
+  try {
+    return await operation();
+  } catch (error) {
+    await rateLimiter.refund(name, key);
+    throw error;
+  }
+}

@@ -4,11 +4,13 @@ import type { Language } from '@carnation/contract';
 import { getTimeFromNow } from '../../core/clock';
 import type { ServerContext } from '../../core/context';
 import { ApiError } from '../../core/errors';
+import { withRateLimit } from '../../core/rateLimiter';
 import { isSignatureValid, signValue } from '../../core/secrets';
 import { getMailTexts } from '../../mail/mailTexts';
 import {
   claimSignInAttempt,
   deleteSignInCode,
+  EMAIL_PURPOSE,
   refundSignInAttempt,
   upsertSignInCode,
 } from './repository';
@@ -20,7 +22,6 @@ interface CodeRequest {
   email: string;
   /** The key under which the code is stored. */
   emailHash: string;
-  rateLimitKey: string;
   language: Language;
 }
 
@@ -30,12 +31,15 @@ class InvalidCodeError extends ApiError {
   }
 }
 
+export function hashEmail({ config }: ServerContext, email: string): string {
+  return signValue(config, EMAIL_PURPOSE, email);
+}
+
 /** The code is mailed directly and not through the job queue, so that it is never stored in clear. */
-export async function sendCode(
+async function deliverCode(
   context: ServerContext,
-  { email, emailHash, rateLimitKey, language }: CodeRequest,
+  { email, emailHash, language }: CodeRequest,
 ): Promise<void> {
-  await context.rateLimiter.consume('codesPerAddress', rateLimitKey);
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   await upsertSignInCode(context, {
     emailHash,
@@ -48,9 +52,17 @@ export async function sendCode(
     await context.mailer.send({ to: email, ...getMailTexts(language).formatCode(code) });
   } catch (error) {
     context.logger.error({ error }, 'sign-in code was not sent');
-    await context.rateLimiter.refund('codesPerAddress', rateLimitKey);
     throw new ApiError('service_unavailable', 'the mail server did not accept the message');
   }
+}
+
+export function sendCode(context: ServerContext, request: CodeRequest): Promise<void> {
+  return withRateLimit(
+    context.rateLimiter,
+    'codesPerAddress',
+    hashEmail(context, request.email),
+    () => deliverCode(context, request),
+  );
 }
 
 /** Only a wrong `code` uses up an attempt. A right one stays valid until `consumeCode`. */

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createApiClient } from '../../../../dev/testing/apiClient';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { bannedAddresses } from '../../db/schema';
-import { hashEmail } from './service';
+import { hashEmail } from './codes';
 
 const server = await setUpTestServer();
 const PIN = '042917';
@@ -157,6 +157,17 @@ test('changes the e-mail address with the PIN and a code that is valid for nothi
     email,
   });
   expect(await signIn.verify()).toBe('pin_required');
+});
+
+test('the codes of sign-ins and of e-mail changes by any account share the limit of their address', async () => {
+  const email = 'target@example.com';
+  await Promise.all([1, 2, 3, 4].map(() => server.api.call(endpoints.requestCode, { email })));
+
+  for (const expectedOutcome of [204, 'rate_limited']) {
+    expect(
+      await sendRequest(await server.createMember(), endpoints.requestEmailChange, { email }),
+    ).toBe(expectedOutcome);
+  }
 });
 
 test('refuses a used or banned address only after its code', async () => {

@@ -1,6 +1,7 @@
 import type { Input, Me } from '@carnation/contract';
 import type { AccountContext } from '../../core/context';
 import { ApiError } from '../../core/errors';
+import { withRateLimit } from '../../core/rateLimiter';
 import { signValue } from '../../core/secrets';
 import { emitToAccount } from '../../realtime/emit';
 import { getMe } from '../account/me';
@@ -21,12 +22,10 @@ export async function requestEmailChange(
 ): Promise<void> {
   await requireViewerPin(context, pin);
   const { id, language } = (await getAccountRows(context, context.viewer.id)).account;
-  await sendCode(context, {
-    email,
-    emailHash: getCodeKey(context, email),
-    rateLimitKey: id,
-    language,
-  });
+  // The same limit also applies per account, which could otherwise mail any number of addresses.
+  await withRateLimit(context.rateLimiter, 'codesPerAddress', id, () =>
+    sendCode(context, { email, emailHash: getCodeKey(context, email), language }),
+  );
 }
 
 /** Only the holder of the mailbox learns that `email` is unavailable, as signing in would show. */

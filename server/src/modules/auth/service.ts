@@ -8,16 +8,12 @@ import { ApiError, requireFound } from '../../core/errors';
 import { signValue } from '../../core/secrets';
 import { withTransaction } from '../../db/transaction';
 import type { PublicContext } from '../../http/route';
-import { consumeCode, requireCorrectCode, sendCode } from './codes';
+import { consumeCode, hashEmail, requireCorrectCode, sendCode } from './codes';
 import { requireCorrectPin, requireUnchangedPin } from './pinCheck';
 import { deletePin, findPinByEmail, schedulePinReset } from './pinRepository';
-import { EMAIL_PURPOSE, isAddressBanned, upsertAccount } from './repository';
+import { isAddressBanned, upsertAccount } from './repository';
 import { insertSession } from './sessionRepository';
 import { revokeAllSessions } from './sessions';
-
-export function hashEmail({ config }: ServerContext, email: string): string {
-  return signValue(config, EMAIL_PURPOSE, email);
-}
 
 export async function requestCode(
   context: PublicContext,
@@ -28,7 +24,7 @@ export async function requestCode(
     'codesPerIp',
     signValue(context.config, 'ip-address', context.ipAddress),
   );
-  await sendCode(context, { email, emailHash, rateLimitKey: emailHash, language });
+  await sendCode(context, { email, emailHash, language });
   return { expiresInSeconds: SIGN_IN_CODE_LIFETIME_MINUTES * 60 };
 }
 

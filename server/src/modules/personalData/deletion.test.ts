@@ -11,7 +11,8 @@ import { connectSocket } from '../../../../dev/testing/socketClient';
 import { accounts, ads, follows, reportEvidence } from '../../db/schema';
 import { getPhotoKey, PHOTO_VARIANTS } from '../../storage/photoUrls';
 import { runAdminCommand } from '../admin/commands';
-import { createSession, hashEmail } from '../auth/service';
+import { hashEmail } from '../auth/codes';
+import { createSession } from '../auth/service';
 import { deleteFollowBatch, findUploadIds, FOLLOW_BATCH_SIZE } from './deletionRepository';
 
 const server = await setUpTestServer({ isSeeded: true });

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../core/context';
 import { follows } from '../../db/schema';
 import { withTransaction } from '../../db/transaction';
 import { disconnectAccount, disconnectSession } from '../../realtime/emit';
-import { hashEmail } from '../auth/service';
+import { hashEmail } from '../auth/codes';
 import { deleteUnusedUploads } from '../uploads/cleanup';
 import {
   deleteAccountRows,
