@@ -53,8 +53,8 @@ Außerdem zählen wir Tagessummen, etwa wie viele Nachrichten gesendet wurden. S
 
 ## Wer es sieht
 
-- **Andere Mitglieder** sehen dein Profil, dein Alter, deine ungefähre Entfernung, ob du online bist, deine Besuche auf ihrem Profil, deinen Challenge-Platz, was du postest und wo du mitmachst. Deine E-Mail-Adresse, dein Geburtsdatum und dein gespeichertes Gebiet sehen sie nie. Unter „Privatsphäre & Schutz“ kannst du mehr verbergen. Wo wir wissen, dass ein Land gefährlich ist, sind deine Fotos unscharf und deine Entfernung ist verborgen, solange du nichts anderes wählst.
-- **Die Moderation** sieht Profile, Meldungen und Feedback. Wird eine Nachricht gemeldet, sieht sie diese und einige vorherige Nachrichten derselben Person. E-Mail-Adressen, Positionen und andere Chats sieht sie nicht.
+- **Andere Mitglieder** sehen dein Profil, dein Alter, deine aktuelle Stadt, deine ungefähre Entfernung, ob du online bist, deine Besuche auf ihrem Profil, deinen Challenge-Platz, was du postest und wo du mitmachst. Deine E-Mail-Adresse, dein Geburtsdatum und dein gespeichertes Gebiet sehen sie nie. Unter „Privatsphäre & Schutz“ kannst du mehr verbergen. Wo wir wissen, dass ein Land gefährlich ist, sind deine Profilfotos für Mitglieder, denen du nicht folgst, unscharf und deine Entfernung ist verborgen, solange du nichts anderes wählst.
+- **Die Moderation** sieht Profile, Meldungen und Feedback. Wird eine Nachricht gemeldet, sieht sie diese. Ist der Chat nicht mehr verfügbar, etwa nach einer Blockierung, sieht sie auch bis zu 10 vorherige Nachrichten derselben Person. E-Mail-Adressen, Positionen und andere Chats sieht sie nicht.
 - **Die Menschen, die unsere Server betreiben,** können auf die Datenbank zugreifen. **Chats sind nicht Ende-zu-Ende-verschlüsselt.**
 - **Unsere Hosting- und E-Mail-Anbieter** verarbeiten Daten in unserem Auftrag. Unsere E-Mails enthalten keinen Nachrichtentext, keine Namen anderer Mitglieder und nichts über Sexualität. Apple oder Google weiß, dass du die App geladen hast und was du gekauft hast.
 - **Werbetreibende** erhalten nichts von uns. Anzeigen werden nur nach Land ausgewählt. Tippst du auf eine, öffnet sich die Website der Werbetreibenden.
@@ -108,7 +108,7 @@ Bitte Mitglieder nicht um Geld, schick nicht vielen Leuten dieselbe Nachricht un
 
 ## Wenn etwas nicht stimmt
 
-Tippe beim Profil, Foto, Beitrag oder bei der Nachricht auf „Melden“. Wir sagen der anderen Person nicht, wer sie gemeldet hat. Du kannst sie auch blockieren, dann seht ihr euch gegenseitig nicht mehr. Die Moderation kann Inhalte entfernen und Konten sperren. Gegen eine Sperre ist Einspruch möglich.
+Tippe beim Profil, Foto, Beitrag oder bei der Nachricht auf „Melden“. Wir sagen der anderen Person nicht, wer sie gemeldet hat. Du kannst sie auch blockieren, dann seht ihr euch gegenseitig nicht mehr. Während einer Blockierung ist das, was eine Person unter den Beiträgen der anderen oder in deren Gruppe schreibt, auch für alle übrigen verborgen. Die Moderation kann Inhalte entfernen und Konten sperren. Gegen eine Sperre ist Einspruch möglich.
 `;
 
 const childSafety = `
@@ -159,6 +159,7 @@ Deine E-Mail-Adresse, dein Profil, deine Fotos, dein Gebiet, deine Beiträge, Ko
 ## Was bleibt
 
 - Was andere geschrieben haben, auch ihre Nachrichten an dich.
+- Events, die du für eine Gruppe erstellt hast, ohne deinen Namen. Titel, Zeit und Ort deiner anderen abgesagten Events bleiben bis zu ihrem geplanten Ende.
 - Eine Kopie gemeldeter Inhalte, bis die Moderation über die Meldung entscheidet.
 - Bei einem gesperrten Konto ein nicht umkehrbarer Code aus seiner E-Mail-Adresse, damit sie sich nicht wieder registrieren kann.
 - Server-Backups, bis sie ersetzt werden.

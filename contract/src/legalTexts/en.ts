@@ -51,8 +51,8 @@ We also count daily totals, such as how many messages were sent. They name nobod
 
 ## Who sees it
 
-- **Other members** see your profile, age, rough distance, whether you’re online, your visits to their profile, your challenge rank and what you post or join. They never see your e-mail address, birth date or stored area. You can hide more under Privacy and safety. Where we know that a country is dangerous, your photos are blurred and your distance is hidden unless you choose otherwise.
-- **Moderators** see profiles, reports and feedback. When a message is reported, they see it and the sender’s few messages before it. They don’t see e-mail addresses, positions or other chats.
+- **Other members** see your profile, age, current city, rough distance, whether you’re online, your visits to their profile, your challenge rank and what you post or join. They never see your e-mail address, birth date or stored area. You can hide more under Privacy and safety. Where we know that a country is dangerous, your profile photos are blurred for members you don’t follow and your distance is hidden unless you choose otherwise.
+- **Moderators** see profiles, reports and feedback. When a message is reported, they see it. If the chat is no longer available, for example after a block, they also see up to 10 earlier messages from its sender. They don’t see e-mail addresses, positions or other chats.
 - **The people who run our servers** can reach the database. **Chats are not end-to-end encrypted.**
 - **Our hosting and e-mail providers** handle data for us. Our e-mails carry no message text, no other member’s name and nothing about sexuality. Apple or Google knows that you downloaded the app and what you bought.
 - **Advertisers** get nothing from us. Ads are chosen by country only. Tapping one opens the advertiser’s own site.
@@ -106,7 +106,7 @@ Don’t ask members for money, send the same message to many people, or sell sex
 
 ## If something is wrong
 
-Tap Report on the profile, photo, post or message. We don’t tell the other person who reported them. You can also block them, which hides each of you from the other. Moderators can remove content and ban accounts, and a ban can be appealed.
+Tap Report on the profile, photo, post or message. We don’t tell the other person who reported them. You can also block them, which hides each of you from the other. During a block, what one of you writes under the other’s posts, or in a group that the other owns, is hidden from everyone else too. Moderators can remove content and ban accounts, and a ban can be appealed.
 `;
 
 const childSafety = `
@@ -157,6 +157,7 @@ Your e-mail address, profile, photos, area, posts, comments, likes, follows, fee
 ## What stays
 
 - What other people wrote, including their messages to you.
+- Events that you created for a group, without your name. The title, time and place of your other cancelled events stay until they would have ended.
 - A copy of reported content, until a moderator decides on the report.
 - If the account was banned, a one-way code made from its e-mail address, so that it can’t join again.
 - Server backups, until they are replaced.

@@ -53,8 +53,8 @@ También calculamos totales diarios, como cuántos mensajes se enviaron. No iden
 
 ## Quién lo ve
 
-- **Otros miembros** ven tu perfil, tu edad, tu distancia aproximada, si estás en línea, tus visitas a su perfil, tu puesto en el reto y lo que publicas o a qué te unes. Nunca ven tu correo, tu fecha de nacimiento ni tu zona guardada. Puedes ocultar más en Privacidad y seguridad. Donde sabemos que un país es peligroso, tus fotos se difuminan y tu distancia se oculta, a menos que elijas otra cosa.
-- **El equipo de moderación** ve perfiles, reportes y sugerencias. Cuando se reporta un mensaje, ve ese mensaje y unos pocos anteriores de quien lo envió. No ve direcciones de correo, posiciones ni otros chats.
+- **Otros miembros** ven tu perfil, tu edad, tu ciudad actual, tu distancia aproximada, si estás en línea, tus visitas a su perfil, tu puesto en el reto y lo que publicas o a qué te unes. Nunca ven tu correo, tu fecha de nacimiento ni tu zona guardada. Puedes ocultar más en Privacidad y seguridad. Donde sabemos que un país es peligroso, tus fotos de perfil se difuminan para los miembros que no sigues y tu distancia se oculta, a menos que elijas otra cosa.
+- **El equipo de moderación** ve perfiles, reportes y sugerencias. Cuando se reporta un mensaje, ve ese mensaje. Si el chat ya no está disponible, por ejemplo tras un bloqueo, ve también hasta 10 mensajes anteriores de quien lo envió. No ve direcciones de correo, posiciones ni otros chats.
 - **Quienes operan nuestros servidores** pueden acceder a la base de datos. **Los chats no tienen cifrado de extremo a extremo.**
 - **Nuestros proveedores de alojamiento y de correo** tratan datos por encargo nuestro. Nuestros correos no incluyen el texto de los mensajes, el nombre de otro miembro ni nada sobre sexualidad. Apple o Google sabe que descargaste la app y qué compraste.
 - **Los anunciantes** no reciben nada de nosotros. Los anuncios se eligen solo por país. Al tocar uno, se abre el sitio del anunciante.
@@ -108,7 +108,7 @@ No pidas dinero a los miembros, no envíes el mismo mensaje a mucha gente ni ven
 
 ## Si algo anda mal
 
-Toca Reportar en el perfil, la foto, la publicación o el mensaje. No le decimos a la otra persona quién la reportó. También puedes bloquearla, y así dejarán de verse mutuamente. El equipo de moderación puede quitar contenido e inhabilitar cuentas, y la inhabilitación se puede apelar.
+Toca Reportar en el perfil, la foto, la publicación o el mensaje. No le decimos a la otra persona quién la reportó. También puedes bloquearla, y así dejarán de verse mutuamente. Durante un bloqueo, lo que una persona escribe en las publicaciones de la otra, o en un grupo que la otra administra, también se oculta a los demás. El equipo de moderación puede quitar contenido e inhabilitar cuentas, y la inhabilitación se puede apelar.
 `;
 
 const childSafety = `
@@ -159,6 +159,7 @@ Tu correo, perfil, fotos, zona, publicaciones, comentarios, me gusta, seguidores
 ## Qué se conserva
 
 - Lo que escribieron otras personas, incluidos los mensajes que te enviaron.
+- Los eventos que creaste para un grupo, sin tu nombre. El título, la hora y el lugar de tus otros eventos cancelados se conservan hasta cuando habrían terminado.
 - Una copia del contenido reportado, hasta que moderación decida sobre el reporte.
 - Si la cuenta estaba inhabilitada, un código irreversible generado a partir de su correo, para que no pueda registrarse de nuevo.
 - Las copias de seguridad del servidor, hasta que se reemplacen.

@@ -53,8 +53,8 @@ Nous calculons aussi des totaux quotidiens, comme le nombre de messages envoyés
 
 ## Qui les voit
 
-- **Les autres membres** voient ton profil, ton âge, ta distance approximative, si tu es en ligne, tes visites sur leur profil, ton rang au défi et ce que tu publies ou rejoins. Ils ne voient jamais ton adresse e-mail, ta date de naissance ni ta zone enregistrée. Tu peux en masquer davantage dans Vie privée et sécurité. Quand nous savons qu’un pays est dangereux, tes photos y sont floutées et ta distance masquée, sauf choix contraire de ta part.
-- **La modération** voit les profils, les signalements et les avis. Quand un message est signalé, elle le voit, avec les quelques messages précédents de la même personne. Elle ne voit ni les adresses e-mail, ni les positions, ni les autres chats.
+- **Les autres membres** voient ton profil, ton âge, ta ville actuelle, ta distance approximative, si tu es en ligne, tes visites sur leur profil, ton rang au défi et ce que tu publies ou rejoins. Ils ne voient jamais ton adresse e-mail, ta date de naissance ni ta zone enregistrée. Tu peux en masquer davantage dans Vie privée et sécurité. Quand nous savons qu’un pays est dangereux, tes photos de profil y sont floutées pour les membres que tu ne suis pas et ta distance masquée, sauf choix contraire de ta part.
+- **La modération** voit les profils, les signalements et les avis. Quand un message est signalé, elle le voit. Si le chat n’est plus disponible, par exemple après un blocage, elle voit aussi jusqu’à 10 messages précédents de la même personne. Elle ne voit ni les adresses e-mail, ni les positions, ni les autres chats.
 - **Les personnes qui gèrent nos serveurs** peuvent accéder à la base de données. **Les chats ne sont pas chiffrés de bout en bout.**
 - **Nos prestataires d’hébergement et d’e-mail** traitent des données pour notre compte. Nos e-mails ne contiennent ni texte de message, ni nom d’un autre membre, ni rien sur la sexualité. Apple ou Google sait que tu as téléchargé l’app et ce que tu as acheté.
 - **Les annonceurs** ne reçoivent rien de nous. Les publicités sont choisies uniquement selon le pays. Appuyer sur l’une d’elles ouvre le site de l’annonceur.
@@ -108,7 +108,7 @@ Ne demande pas d’argent aux membres, n’envoie pas le même message à de nom
 
 ## En cas de problème
 
-Appuie sur Signaler sur le profil, la photo, la publication ou le message. Nous ne disons pas à l’autre personne qui l’a signalée. Tu peux aussi la bloquer : vous ne vous verrez plus. La modération peut retirer des contenus et bannir des comptes, et un bannissement peut faire l’objet d’un recours.
+Appuie sur Signaler sur le profil, la photo, la publication ou le message. Nous ne disons pas à l’autre personne qui l’a signalée. Tu peux aussi la bloquer : vous ne vous verrez plus. Pendant un blocage, ce qu’une personne écrit sous les publications de l’autre, ou dans un groupe que l’autre administre, est aussi masqué pour les autres membres. La modération peut retirer des contenus et bannir des comptes, et un bannissement peut faire l’objet d’un recours.
 `;
 
 const childSafety = `
@@ -159,6 +159,7 @@ Ton adresse e-mail, ton profil, tes photos, ta zone, tes publications, commentai
 ## Ce qui reste
 
 - Ce que d’autres personnes ont écrit, y compris les messages qu’elles t’ont envoyés.
+- Les événements que tu as créés pour un groupe, sans ton nom. Le titre, l’heure et le lieu de tes autres événements annulés restent jusqu’à leur fin prévue.
 - Une copie du contenu signalé, jusqu’à la décision de la modération.
 - Si le compte était banni, un code irréversible tiré de son adresse e-mail, pour l’empêcher de se réinscrire.
 - Les sauvegardes du serveur, jusqu’à leur remplacement.

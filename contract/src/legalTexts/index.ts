@@ -11,7 +11,7 @@ export type LegalTexts = typeof en;
 export type LegalDocumentId = keyof LegalTexts['documents'];
 
 export const LEGAL_DOCUMENT_IDS = Object.keys(en.documents) as LegalDocumentId[];
-export const LEGAL_REVISION_DATE = '2027-01-07';
+export const LEGAL_REVISION_DATE = '2027-01-08';
 
 export const LEGAL_TEXTS: Record<Language, LegalTexts> = { en, es, pt, fr, de, ar };
 

@@ -53,8 +53,8 @@ Também calculamos totais diários, como quantas mensagens foram enviadas. Eles 
 
 ## Quem vê
 
-- **Outros membros** veem seu perfil, sua idade, sua distância aproximada, se você está online, suas visitas ao perfil deles, sua posição no desafio, o que você publica e do que participa. Nunca veem seu e-mail, sua data de nascimento nem sua área armazenada. Você pode ocultar mais em Privacidade e segurança. Onde sabemos que um país é perigoso, suas fotos ficam desfocadas e sua distância fica oculta, a menos que você mude isso.
-- **A moderação** vê perfis, denúncias e feedback. Quando uma mensagem é denunciada, vê essa mensagem e algumas anteriores de quem a enviou. Não vê endereços de e-mail, posições nem outros chats.
+- **Outros membros** veem seu perfil, sua idade, sua cidade atual, sua distância aproximada, se você está online, suas visitas ao perfil deles, sua posição no desafio, o que você publica e do que participa. Nunca veem seu e-mail, sua data de nascimento nem sua área armazenada. Você pode ocultar mais em Privacidade e segurança. Onde sabemos que um país é perigoso, suas fotos de perfil ficam desfocadas para os membros que você não segue e sua distância fica oculta, a menos que você mude isso.
+- **A moderação** vê perfis, denúncias e feedback. Quando uma mensagem é denunciada, vê essa mensagem. Se o chat não estiver mais disponível, por exemplo após um bloqueio, vê também até 10 mensagens anteriores de quem a enviou. Não vê endereços de e-mail, posições nem outros chats.
 - **As pessoas que operam nossos servidores** podem acessar o banco de dados. **Os chats não têm criptografia de ponta a ponta.**
 - **Nossos provedores de hospedagem e de e-mail** tratam dados em nosso nome. Nossos e-mails não trazem texto de mensagens, nome de outro membro nem nada sobre sexualidade. A Apple ou o Google sabe que você baixou o app e o que comprou.
 - **Anunciantes** não recebem nada de nós. Os anúncios são escolhidos só por país. Tocar em um abre o site do próprio anunciante.
@@ -108,7 +108,7 @@ Não peça dinheiro aos membros, não envie a mesma mensagem para muita gente ne
 
 ## Se algo estiver errado
 
-Toque em Denunciar no perfil, na foto, na publicação ou na mensagem. Não contamos à outra pessoa quem a denunciou. Você também pode bloqueá-la, e vocês deixam de se ver. A moderação pode remover conteúdo e banir contas, e é possível recorrer de um banimento.
+Toque em Denunciar no perfil, na foto, na publicação ou na mensagem. Não contamos à outra pessoa quem a denunciou. Você também pode bloqueá-la, e vocês deixam de se ver. Durante um bloqueio, o que uma pessoa escreve nas publicações da outra, ou em um grupo que a outra administra, também fica oculto para os demais. A moderação pode remover conteúdo e banir contas, e é possível recorrer de um banimento.
 `;
 
 const childSafety = `
@@ -159,6 +159,7 @@ Seu e-mail, perfil, fotos, área, publicações, comentários, curtidas, listas 
 ## O que fica
 
 - O que outras pessoas escreveram, incluindo as mensagens que enviaram a você.
+- Os eventos que você criou para um grupo, sem o seu nome. O título, o horário e o local dos seus outros eventos cancelados ficam até quando teriam terminado.
 - Uma cópia do conteúdo denunciado, até a moderação decidir sobre a denúncia.
 - Se a conta foi banida, um código irreversível gerado a partir do e-mail dela, para que não possa se cadastrar de novo.
 - Os backups do servidor, até serem substituídos.

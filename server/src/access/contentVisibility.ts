@@ -1,10 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { not, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { AccountContext } from '../core/context';
 import { requireFound } from '../core/errors';
 import { comments, events, groups, pages, posts } from '../db/schema';
 import { nestSql } from '../db/sqlFragments';
-import { isMemberActive, isMemberListed, matchesMember } from './memberVisibility';
+import { isBlockBetween, isMemberActive, isMemberListed, matchesMember } from './memberVisibility';
 import { isViewerApproved, viewerId } from './viewer';
 
 type ContentTable = typeof groups | typeof pages | typeof events | typeof posts | typeof comments;
@@ -41,29 +41,47 @@ function isAuthorAdmitted(authorId: SQLWrapper, isAuthorWithheld: SQL): SQL<bool
   );
 }
 
-const isSupportEvent = sql`exists (select from groups host
-  where host.id = ${events.hostGroupId} and host.category = 'support')`;
+/**
+ * A block keeps `ownerId` from deleting what `authorId` wrote, so that content is hidden from every
+ * other member too. It must not apply to a page, where the effect would reveal the owner.
+ */
+function canOwnerModerate(ownerId: SQLWrapper, authorId: SQLWrapper): SQL {
+  return not(isBlockBetween(ownerId, authorId));
+}
+
+/** A deleted host may have been a support group. */
+const isEventCreatorWithheld = sql`(${events.hostId} is null or exists (select from groups host
+  where host.id = ${events.hostGroupId} and host.category = 'support'))`;
 const isSupportAnnouncement = sql`${posts.isSupportPost} and ${posts.eventId} is not null`;
+
+const isGroupEventVisible = sql`${isGroupVisible}
+  and (${groups.category} = 'support' or ${canOwnerModerate(groups.ownerId, events.creatorId)})`;
 
 export const isEventVisible =
   nestSql(sql<boolean>`${events.creatorId} is not distinct from ${viewerId} or (
   not ${events.isHidden} and ${isCityVisible(events.cityId)}
-  and (${events.hostType} = 'page' or ${events.creatorId} is null or ${isAuthorAdmitted(events.creatorId, isSupportEvent)})
-  and ${matchesParent(groups, events.hostGroupId, isGroupVisible)}
+  and (${events.hostType} = 'page' or ${events.creatorId} is null or ${isAuthorAdmitted(events.creatorId, isEventCreatorWithheld)})
+  and ${matchesParent(groups, events.hostGroupId, isGroupEventVisible)}
   and ${matchesParent(pages, events.hostPageId, isPageVisible)})`);
 
-const areGroupPostsVisible = sql`${isGroupVisible} and (${isViewerApproved} or ${groups.category} <> 'support')`;
+const isGroupPostVisible = sql`${isGroupVisible} and (${isViewerApproved} or ${groups.category} <> 'support')
+  and (${isSupportAnnouncement} or ${canOwnerModerate(groups.ownerId, posts.authorId)})`;
 
 export const isPostVisible = nestSql(sql<boolean>`${posts.authorId} = ${viewerId} or (
   not ${posts.isHidden} and ${isCityVisible(posts.cityId)}
   and (${posts.scope} = 'page' or ${isAuthorAdmitted(posts.authorId, isSupportAnnouncement)})
-  and ${matchesParent(groups, posts.groupId, areGroupPostsVisible)}
+  and ${matchesParent(groups, posts.groupId, isGroupPostVisible)}
   and ${matchesParent(pages, posts.pageId, isPageVisible)}
   and ${matchesParent(events, posts.eventId, sql`not ${events.isHidden} and ${isCityVisible(events.cityId)}`)})`);
 
+const canOwnersModerateComment = sql`(${posts.scope} = 'page' or ${posts.eventId} is not null
+    or ${canOwnerModerate(posts.authorId, comments.authorId)})
+  and ${matchesParent(groups, posts.groupId, canOwnerModerate(groups.ownerId, comments.authorId))}`;
+
 /** For the comments of a post that the viewer is known to see. */
 export const isCommentListed = nestSql(sql<boolean>`${comments.authorId} = ${viewerId}
-  or (not ${comments.isHidden} and ${matchesMember(comments.authorId, isMemberListed)})`);
+  or (not ${comments.isHidden} and ${matchesMember(comments.authorId, isMemberListed)}
+    and ${matchesParent(posts, comments.postId, canOwnersModerateComment)})`);
 
 export const isCommentVisible = nestSql(
   sql<boolean>`${isCommentListed} and ${matchesParent(posts, comments.postId, isPostVisible)}`,

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { AccountContext } from '../core/context';
 import { ApiError } from '../core/errors';
-import { groupMembers } from '../db/schema';
+import { groupMembers, groupRemovals } from '../db/schema';
 import { requireVisibleGroup, requireVisiblePage } from './contentVisibility';
 
 /** Returns the group or page `id` if the viewer may publish its posts and events. */
@@ -24,4 +24,18 @@ export async function requirePublishingRight(
     throw new ApiError('membership_required', `the viewer is not a member of group ${id}`);
   }
   return group;
+}
+
+/** A member whom the owner removed from the post's group can neither comment on it nor edit it. */
+export async function requireNotRemoved(
+  { db, viewer }: AccountContext,
+  { groupId }: { groupId: string | null },
+): Promise<void> {
+  if (groupId === null) {
+    return;
+  }
+  const isRemoval = and(eq(groupRemovals.groupId, groupId), eq(groupRemovals.memberId, viewer.id));
+  if ((await db.$count(groupRemovals, isRemoval)) > 0) {
+    throw new ApiError('removed_from_group', `the viewer was removed from group ${groupId}`);
+  }
 }

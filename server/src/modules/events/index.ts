@@ -7,6 +7,7 @@ import { exportEventCalendar } from './calendar';
 import { cancelEvent, cancelEventsOfAccount, cancelEventsOfCommunity } from './cancellation';
 import { createEvent, updateEvent } from './editing';
 import { getEvent, listEvents } from './events';
+import { deleteEndedDetachedEvents } from './writeRepository';
 
 export const eventsModule: ServerModule = {
   routes: [
@@ -20,6 +21,9 @@ export const eventsModule: ServerModule = {
     defineRoute(endpoints.listInvitees, listInvitees),
     defineRoute(endpoints.inviteToEvent, inviteToEvent),
     defineRoute(endpoints.exportEventCalendar, exportEventCalendar),
+  ],
+  jobs: [
+    { name: 'delete_detached_events', schedule: '37 * * * *', run: deleteEndedDetachedEvents },
   ],
   subscriptions: {
     'account.deleting': (context, { accountId }) => cancelEventsOfAccount(context, accountId),

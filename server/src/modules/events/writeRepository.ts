@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, lte, ne, not, or, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lte, ne, not, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { isMemberActive, matchesMember } from '../../access/memberVisibility';
 import type { ServerContext } from '../../core/context';
@@ -78,6 +78,11 @@ export async function deleteObsoleteEvents(
     not(matchesMember(creatorId, isMemberActive)),
   );
   await db.delete(events).where(and(eq(events.creatorId, creatorId), isObsolete));
+}
+
+/** A cancelled date outlasts its deleted host only so that attendees see the cancellation. */
+export async function deleteEndedDetachedEvents({ db, clock }: ServerContext): Promise<void> {
+  await db.delete(events).where(and(isNull(events.hostId), lte(events.endAt, clock.now())));
 }
 
 /** Cancels the open dates whose `column` is `id`. */

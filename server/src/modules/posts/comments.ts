@@ -1,12 +1,12 @@
 import type { Input, Paged, PostComment } from '@carnation/contract';
 import { requireVisibleComment, requireVisiblePost } from '../../access/contentVisibility';
 import { toMemberSummary } from '../../access/memberSummary';
+import { requireNotRemoved } from '../../access/publishingRights';
 import { publishEvent } from '../../core/context';
 import type { RequestContext } from '../../core/context';
 import { ApiError } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
-import { findGroup } from '../groups/repository';
 import { findComments, insertComment } from './commentRepository';
 import type { CommentRow } from './commentRepository';
 import { getPost } from './posts';
@@ -42,12 +42,7 @@ export function createComment(
 ): Promise<PostComment> {
   return withTransaction(context, async transaction => {
     const post = await requireVisiblePost(transaction, postId);
-    if (post.groupId && (await findGroup(transaction, post.groupId))?.isRemoved) {
-      throw new ApiError(
-        'membership_required',
-        `the viewer was removed from group ${post.groupId}`,
-      );
-    }
+    await requireNotRemoved(transaction, post);
     const row = await insertComment(transaction, postId, text);
     await publishEvent(transaction, 'comment.created', {
       commentId: row.comment.id,

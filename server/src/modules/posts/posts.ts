@@ -1,7 +1,7 @@
 import { COMING_OUT_GROUP_ID } from '@carnation/contract';
 import type { Input, Paged, Post, PostDestination } from '@carnation/contract';
 import { requireVisiblePost } from '../../access/contentVisibility';
-import { requirePublishingRight } from '../../access/publishingRights';
+import { requireNotRemoved, requirePublishingRight } from '../../access/publishingRights';
 import type { RequestContext } from '../../core/context';
 import { ApiError, InvalidFieldError, requireFound } from '../../core/errors';
 import { withTransaction } from '../../db/transaction';
@@ -72,6 +72,7 @@ export async function updatePost(
   await withTransaction(context, async transaction => {
     await lockPost(transaction, id);
     const post = await requireOwnPost(transaction, id);
+    await requireNotRemoved(transaction, post);
     await updatePostRow(transaction, id, await toContentColumns(transaction, content, post));
     await deleteUnusedUploads(transaction, [post.photoId]);
   });

@@ -33,7 +33,7 @@ export const errors = {
     premium_required: 'هذه من مزايا Premium.',
     owner_required: 'هذا متاح للمالك فقط.',
     membership_required: 'انضم إلى المجموعة أولًا.',
-    removed_from_group: 'تمت إزالتك من هذه المجموعة، فلا يمكنك الانضمام إليها.',
+    removed_from_group: 'تمت إزالتك من هذه المجموعة، فلا يمكنك الانضمام إليها أو الكتابة فيها.',
     owner_cannot_leave: 'انقل الملكية إلى عضو آخر قبل المغادرة، أو احذف المجموعة.',
     support_category_locked: 'لا تتغير فئة مجموعة الدعم، حفاظًا على خصوصية أعضائها.',
     birth_date_locked: 'لا يمكن تغيير تاريخ ميلادك بعد قبول ملفك.',

@@ -39,7 +39,8 @@ export const errors = {
     premium_required: 'Das gehört zu Premium.',
     owner_required: 'Das kann nur die Leitung.',
     membership_required: 'Tritt zuerst der Gruppe bei.',
-    removed_from_group: 'Du wurdest aus dieser Gruppe entfernt und kannst ihr nicht beitreten.',
+    removed_from_group:
+      'Du wurdest aus dieser Gruppe entfernt und kannst ihr weder beitreten noch darin schreiben.',
     owner_cannot_leave:
       'Übergib die Leitung an ein anderes Mitglied, bevor du gehst, oder lösche die Gruppe.',
     support_category_locked:

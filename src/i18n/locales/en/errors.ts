@@ -37,7 +37,7 @@ export const errors = {
     premium_required: 'This is part of Premium.',
     owner_required: 'Only the owner can do that.',
     membership_required: 'Join the group first.',
-    removed_from_group: 'You were removed from this group, so you can’t join it.',
+    removed_from_group: 'You were removed from this group, so you can’t join it or write in it.',
     owner_cannot_leave: 'Make another member the owner before you leave, or delete the group.',
     support_category_locked: 'A support group stays one, so that its members stay private.',
     birth_date_locked: 'Your birth date can’t be changed once your profile is approved.',

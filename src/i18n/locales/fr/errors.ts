@@ -38,7 +38,7 @@ export const errors = {
     owner_required: 'Cette action est réservée à l’admin.',
     membership_required: 'Rejoins d’abord le groupe.',
     removed_from_group:
-      'L’admin a décidé de t’exclure de ce groupe, tu ne peux donc pas le rejoindre.',
+      'L’admin a décidé de t’exclure de ce groupe, tu ne peux donc ni le rejoindre ni y écrire.',
     owner_cannot_leave: 'Avant de partir, transfère le groupe à un autre membre ou supprime-le.',
     support_category_locked:
       'Un groupe de soutien le reste, pour protéger la vie privée de ses membres.',

@@ -38,7 +38,8 @@ export const errors = {
     premium_required: 'Isso faz parte do Premium.',
     owner_required: 'Só quem administra pode fazer isso.',
     membership_required: 'Entre no grupo primeiro.',
-    removed_from_group: 'Removeram você deste grupo, então não é possível entrar.',
+    removed_from_group:
+      'Removeram você deste grupo, então não é possível entrar nem escrever nele.',
     owner_cannot_leave: 'Antes de sair, transfira o grupo para outro membro ou exclua-o.',
     support_category_locked:
       'Um grupo de apoio não muda de categoria, para proteger a privacidade dos membros.',
