@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, hash } from 'node:crypto';
+import { createCipheriv, createDecipheriv } from 'node:crypto';
 import type { Coordinates } from '@carnation/contract';
 import type { RequestContext } from '../../core/context';
 import { signValue } from '../../core/secrets';
