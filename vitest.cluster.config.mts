@@ -1,8 +1,8 @@
 import { defineConfig } from 'vitest/config';
-import baseConfig from './vitest.config.mts';
+import { resolve } from './vitest.config.mts';
 
 export default defineConfig({
-  resolve: baseConfig.resolve,
+  resolve,
   test: {
     include: ['cluster-tests/*.test.ts'],
     globalSetup: ['dev/production/buildServer.ts'],
