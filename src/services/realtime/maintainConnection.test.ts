@@ -7,13 +7,13 @@ import { maintainConnection } from './maintainConnection';
 import { getSocket, initializeSocket } from './socket';
 
 /** Connects to a server that refuses its first handshakes with the messages in `refusals`. */
-async function startConnection(refusals: string[] = []) {
+async function startConnection(refusals: string[] = [], basePath = '') {
   const httpServer = createServer().listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
-  const server = new Server(httpServer).use((_socket, next) =>
+  const server = new Server(httpServer, { path: `${basePath}/socket.io` }).use((_socket, next) =>
     next(refusals.length > 0 ? new Error(refusals.shift()) : undefined),
   );
-  initializeSocket(`http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`);
+  initializeSocket(`http://127.0.0.1:${(httpServer.address() as AddressInfo).port}${basePath}`);
   const subscribe = vi.fn().mockReturnValue(vi.fn());
   const onRefused = vi.fn();
   const stopConnection = maintainConnection(getSocket(), {
@@ -38,6 +38,12 @@ test('sends the token as a Bearer header and never in the URL', async () => {
   const [socket] = await server.fetchSockets();
   expect(socket?.handshake.headers.authorization).toBe('Bearer secret');
   expect(socket?.handshake.url).not.toContain('secret');
+});
+
+test('connects to the main namespace when apiUrl has a path', async () => {
+  const { server } = await startConnection([], '/api');
+  await waitForConnection();
+  expect(await server.fetchSockets()).toHaveLength(1);
 });
 
 test('reconnects after a transient refusal, a server-side disconnect and going offline', async () => {

@@ -1,5 +1,6 @@
 import type { ClientToServerEvents, ServerToClientEvents } from '@carnation/contract';
 import { io, type Socket } from 'socket.io-client';
+import { MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS } from './retryDelay';
 
 export type AppSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
@@ -7,13 +8,16 @@ let socket: AppSocket | null = null;
 
 /** Creates the app's one socket, disconnected. `maintainConnection` connects it. */
 export function initializeSocket(apiUrl: string): void {
-  socket = io(apiUrl, {
+  // Socket.IO would read a path in its URL as a namespace.
+  const { origin, pathname } = new URL(`${apiUrl}/socket.io`);
+  socket = io(origin, {
+    path: pathname,
     autoConnect: false,
     forceNew: true,
     transports: ['websocket'],
     reconnectionAttempts: Infinity,
-    reconnectionDelay: 500,
-    reconnectionDelayMax: 15_000,
+    reconnectionDelay: MIN_RETRY_DELAY_MS,
+    reconnectionDelayMax: MAX_RETRY_DELAY_MS,
     randomizationFactor: 0.5,
   });
 }
