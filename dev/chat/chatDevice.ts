@@ -36,6 +36,7 @@ export async function startChatDevice(
   const services = createSessionServices(serverUrl);
   const options: ChatOptions = {
     memberId: id,
+    appVersion: services.device.appVersion,
     socket: io(serverUrl, {
       autoConnect: false,
       forceNew: true,
@@ -43,6 +44,7 @@ export async function startChatDevice(
       reconnectionDelay: 50,
     }),
     storage: services.storage,
+    photoPicker: services.photoPicker,
     callEndpoint: (endpoint, input) => readBody(api.send(endpoint, input)),
     uploadPhoto: async ({ uri }) => readBody(api.sendUpload(await readFile(uri))),
     createUuid: randomUUID,

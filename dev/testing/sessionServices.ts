@@ -38,7 +38,11 @@ export function createSessionServices(apiUrl: string): AppServices {
       getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
     },
     appIcon: { getCurrentIcon: () => 'default' },
-    photoPicker: { clearTemporaryFiles: async () => undefined },
+    photoPicker: {
+      deletePhoto: async () => undefined,
+      deleteOrphanedPhotos: async () => undefined,
+      clearTemporaryFiles: async () => undefined,
+    },
     files: { clearTemporaryFiles: async () => undefined },
   };
   return services as AppServices;

@@ -1,4 +1,5 @@
 import { endpoints } from '@carnation/contract';
+import { createSerialQueue } from '@/services/serialQueue';
 import type { SecureStorage } from '@/services/storage';
 import { hasErrorCode } from '@/utils/apiError';
 import { callEndpoint } from './client';
@@ -6,7 +7,7 @@ import { callEndpoint } from './client';
 const REVOCATIONS_KEY = 'session.pendingRevocations';
 const MAX_PENDING_TOKEN_COUNT = 20;
 
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const enqueueUpdate = createSerialQueue();
 
 async function readPendingTokens(secureStorage: SecureStorage): Promise<string[]> {
   return (await secureStorage.getItem(REVOCATIONS_KEY))?.split(' ') ?? [];
@@ -17,14 +18,12 @@ function updatePendingTokens(
   secureStorage: SecureStorage,
   update: (tokens: string[]) => string[],
 ): Promise<void> {
-  const result = lastUpdate.then(async () => {
+  return enqueueUpdate(async () => {
     const tokens = update(await readPendingTokens(secureStorage)).slice(-MAX_PENDING_TOKEN_COUNT);
     await (tokens.length === 0
       ? secureStorage.removeItem(REVOCATIONS_KEY)
       : secureStorage.setItem(REVOCATIONS_KEY, tokens.join(' ')));
   });
-  lastUpdate = Promise.allSettled([result]);
-  return result;
 }
 
 /** Keeps `token` in the keychain until `sendRevocations` has ended its session on the server. */

@@ -34,6 +34,9 @@ export interface PhotoPicker {
   downloadPhoto(photo: Photo): Promise<LocalPhoto>;
   /** Returns the value to pass to `FormData.append` in order to upload `photo`. */
   createFormDataPart(photo: LocalPhoto): Promise<Blob>;
+  deletePhoto(photo: LocalPhoto): Promise<void>;
+  /** Deletes the files that earlier launches created, except those of `retainedPhotos`. */
+  deleteOrphanedPhotos(retainedPhotos: LocalPhoto[]): Promise<void>;
   /** Deletes the file of every `LocalPhoto`, including those that are not uploaded yet. */
   clearTemporaryFiles(): Promise<void>;
 }

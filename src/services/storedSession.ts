@@ -4,8 +4,8 @@ import type { AppServices } from './appServices';
 export const SESSION_TOKEN_KEY = 'session.token';
 
 /**
- * Key in `storage` that is set while a member is signed in. The iOS keychain outlives an uninstall
- * and `storage` does not, so a token without this marker belongs to a previous install.
+ * Key in `storage` that is set while a member is signed in. A token without this marker, or the
+ * reverse, is left by an interrupted sign-in or sign-out.
  */
 export const SESSION_MARKER_KEY = 'session.isActive';
 

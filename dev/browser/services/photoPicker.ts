@@ -53,6 +53,9 @@ export const photoPicker: PhotoPicker = {
   // The cache entry of an <img> request has no CORS headers.
   downloadPhoto: async photo => convertToJpeg(await fetchBlob(photo.url, { cache: 'no-store' })),
   createFormDataPart: photo => fetchBlob(photo.uri),
+  // A photo is a blob in memory, which does not outlive the page.
+  deletePhoto: () => Promise.resolve(),
+  deleteOrphanedPhotos: () => Promise.resolve(),
   async clearTemporaryFiles() {
     objectUrls.splice(0).forEach(url => URL.revokeObjectURL(url));
   },

@@ -28,7 +28,9 @@ export function ChatSession(): null {
     const controller = new AbortController();
     const options: ChatOptions = {
       memberId,
+      appVersion: device.appVersion,
       storage,
+      photoPicker,
       callEndpoint,
       socket: getSocket(),
       uploadPhoto: photo => uploadPhoto(photoPicker, photo),

@@ -114,6 +114,29 @@ test('marks refused messages as failed, continues with the next, and retries on 
   await expect.poll(device.getTexts).toEqual(['text']);
 });
 
+test('deletes the local photo of a sent or discarded message, and retains a queued one', async () => {
+  const [sam] = await createChatPair(server);
+  const photoPicker = {
+    deletePhoto: vi.fn().mockResolvedValue(undefined),
+    deleteOrphanedPhotos: vi.fn().mockResolvedValue(undefined),
+  };
+  const queuedPhoto = { uri: 'dev/fixtures/faces/one-face.jpg', width: 1, height: 1 };
+  const discardedPhoto = { ...queuedPhoto, uri: 'discarded.jpg' };
+  const { storage, client, ...firstRun } = await startDevice(sam, { photoPicker });
+  const sendPhoto = localPhoto =>
+    client.sendMessage({ conversationId: sam.conversationId, text: '', localPhoto });
+  firstRun.socket.disconnect();
+  await sendPhoto(queuedPhoto);
+  client.discardMessage(await sendPhoto(discardedPhoto));
+  await expect.poll(firstRun.readStorage).not.toContain(discardedPhoto.uri);
+  firstRun.stop();
+
+  const secondRun = await startDevice(sam, { storage, photoPicker });
+  expect(photoPicker.deleteOrphanedPhotos).toHaveBeenLastCalledWith([queuedPhoto]);
+  await expect.poll(secondRun.getOutbox).toEqual([]);
+  expect(photoPicker.deletePhoto.mock.calls).toEqual([[discardedPhoto], [queuedPhoto]]);
+});
+
 test('shows 250 messages that arrived while the socket was down, in order', async () => {
   const [sam, malik] = await createChatPair(server);
   const device = await startDevice(sam);

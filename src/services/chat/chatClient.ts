@@ -2,10 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import { sortEntries, startOutbox } from './outbox';
 import type { Outbox } from './outbox';
 import { createRecordStorage } from './recordStorage';
+import { draftSchema, outboxEntrySchema } from './recordSchemas';
 import { startSynchronizer } from './synchronizer';
 import type { Synchronizer } from './synchronizer';
 import { createThreadCache } from './threadCache';
-import type { ChatContext, ChatOptions, ChatState, OutboxEntry } from './types';
+import type { ChatContext, ChatOptions, ChatState } from './types';
 
 export interface ChatClient extends Outbox, Omit<Synchronizer, 'receiveMessage'> {
   store: ChatContext['store'];
@@ -31,15 +32,20 @@ export async function startChatClient(
   }));
   const context = { ...options, store, signal };
   const cache = createThreadCache(context);
-  const outboxRecords = createRecordStorage<OutboxEntry>(context, 'outbox');
-  const draftRecords = createRecordStorage<string>(context, 'draft');
+  const outboxRecords = createRecordStorage(context, 'outbox', outboxEntrySchema);
+  const draftRecords = createRecordStorage(context, 'draft', draftSchema);
 
   const [entries, drafts] = await Promise.all([
     outboxRecords.readAll(),
     draftRecords.readAll(),
     cache.restoreThreads(),
   ]);
-  store.setState({ outbox: sortEntries(entries.values()) });
+  const outbox = sortEntries(entries.values());
+  store.setState({ outbox });
+  // Only the outbox refers to a picked photo across launches.
+  options.photoPicker
+    .deleteOrphanedPhotos(outbox.flatMap(entry => entry.localPhoto ?? []))
+    .catch(() => undefined);
 
   const { receiveMessage, ...synchronizer } = startSynchronizer(context, cache);
   return {

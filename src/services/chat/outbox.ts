@@ -87,6 +87,15 @@ export function startOutbox(
     releaseEntry(clientId);
   }
 
+  function removeEntryAndPhoto(clientId: string): void {
+    const localPhoto = findEntry(clientId)?.localPhoto;
+    removeEntry(clientId);
+    if (localPhoto) {
+      // After a failure, the next launch deletes the file.
+      context.photoPicker.deletePhoto(localPhoto).catch(() => undefined);
+    }
+  }
+
   function releaseEntry(clientId: string): void {
     timers.cancel(clientId);
     busyIds.delete(clientId);
@@ -146,7 +155,7 @@ export function startOutbox(
     const entry = findEntry(ack.clientId);
     if (entry) {
       onSent(toMessage(entry, ack, context.memberId));
-      removeEntry(ack.clientId);
+      removeEntryAndPhoto(ack.clientId);
     }
   }
 
@@ -190,7 +199,7 @@ export function startOutbox(
     },
     retryMessage: clientId =>
       updateEntry(clientId, { failureCode: undefined, order: getNextOrder() }),
-    discardMessage: removeEntry,
+    discardMessage: removeEntryAndPhoto,
   };
 }
 

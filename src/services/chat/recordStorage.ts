@@ -1,6 +1,9 @@
+import type { ZodType } from 'zod';
+import { createSerialQueue } from '../serialQueue';
 import type { ChatContext } from './types';
 
 export interface RecordStorage<Value> {
+  /** Skips a record that cannot be read, and removes one that does not match the schema. */
   readAll(): Promise<Map<string, Value>>;
   /** Stores `value`, or removes the record if it is undefined. Resolves to whether that succeeded. */
   write(id: string, value: Value | undefined): Promise<boolean>;
@@ -10,12 +13,18 @@ export interface RecordStorage<Value> {
 export function createRecordStorage<Value>(
   { storage, memberId, signal }: ChatContext,
   name: string,
+  schema: ZodType<Value>,
 ): RecordStorage<Value> {
   const prefix = `chat.${memberId}.${name}.`;
-  let lastWrite = Promise.resolve(true);
+  const enqueueWrite = createSerialQueue();
 
   async function readEntry(key: string): Promise<[string, Value]> {
-    return [key.slice(prefix.length), JSON.parse((await storage.getItem(key)) ?? '')];
+    const result = schema.safeParse(JSON.parse((await storage.getItem(key)) ?? ''));
+    if (!result.success) {
+      await storage.removeItem(key);
+      throw result.error;
+    }
+    return [key.slice(prefix.length), result.data];
   }
 
   async function writeValue(key: string, value: Value | undefined): Promise<boolean> {
@@ -38,9 +47,6 @@ export function createRecordStorage<Value>(
         results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : [])),
       );
     },
-    write(id, value) {
-      lastWrite = lastWrite.then(() => writeValue(prefix + id, value)).catch(() => false);
-      return lastWrite;
-    },
+    write: (id, value) => enqueueWrite(() => writeValue(prefix + id, value)).catch(() => false),
   };
 }

@@ -1,5 +1,6 @@
 import { createTimers } from './lifecycle';
 import { createRecordStorage } from './recordStorage';
+import { createStoredThreadSchema } from './recordSchemas';
 import { removeExpiredMessages, trimThread } from './thread';
 import type { ChatContext, Thread } from './types';
 
@@ -8,11 +9,6 @@ export const MAX_CACHED_MESSAGE_COUNT = 50;
 const MAX_CACHED_TEXT_LENGTH = 100_000;
 const WRITE_DELAY_MS = 200;
 export const EXPIRY_INTERVAL_MS = 15_000;
-
-interface StoredThread {
-  thread: Thread;
-  usedAtMs: number;
-}
 
 export interface ThreadCache {
   restoreThreads(): Promise<void>;
@@ -27,8 +23,8 @@ export interface ThreadCache {
 
 /** Keeps the most recently used threads in the store and on the device. */
 export function createThreadCache(context: ChatContext): ThreadCache {
-  const { store } = context;
-  const records = createRecordStorage<StoredThread>(context, 'thread');
+  const { store, appVersion } = context;
+  const records = createRecordStorage(context, 'thread', createStoredThreadSchema(appVersion));
   const timers = createTimers(context);
   const usedAtMsById = new Map<string, number>();
   const openIds: string[] = [];
@@ -44,6 +40,7 @@ export function createThreadCache(context: ChatContext): ThreadCache {
     void records.write(
       id,
       thread && {
+        appVersion,
         // `lastMessage` is a second copy of a text, which expiry would miss.
         thread: {
           ...boundThread(thread),

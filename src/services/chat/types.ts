@@ -8,7 +8,7 @@ import type {
   Photo,
 } from '@carnation/contract';
 import type { StoreApi } from 'zustand/vanilla';
-import type { LocalPhoto } from '../photoPicker';
+import type { LocalPhoto, PhotoPicker } from '../photoPicker';
 import type { AppSocket } from '../realtime/socket';
 import type { AppStorage } from '../storage';
 
@@ -52,9 +52,11 @@ export interface ChatState {
 
 export interface ChatOptions {
   memberId: string;
+  appVersion: string;
   /** The caller connects and reconnects it. */
   socket: AppSocket;
   storage: AppStorage;
+  photoPicker: Pick<PhotoPicker, 'deletePhoto' | 'deleteOrphanedPhotos'>;
   callEndpoint<E extends Endpoint>(
     endpoint: E,
     input: EndpointInput<E>,

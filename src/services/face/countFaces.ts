@@ -1,6 +1,7 @@
 import type { FaceModel, PixelImage } from '../faceModel';
 import type { LocalPhoto } from '../photoPicker';
 import { scaleToFit } from '../scaleToFit';
+import { createSerialQueue } from '../serialQueue';
 import { isSameFace, suppressDuplicates, type Detection } from './boxes';
 import { decodeDetections } from './decodeDetections';
 import { createInputTensor, type Crop } from './inputTensor';
@@ -14,15 +15,13 @@ const MIN_CONFIDENCE = 0.5;
 const MIN_WIDTH_TO_IMAGE_RATIO = 0.03;
 const MIN_WIDTH_TO_LARGEST_FACE_RATIO = 0.33;
 
-/** Settles when the latest inference has ended. `FaceModel.runModel` is not reentrant. */
-let inferenceQueue: Promise<unknown> = Promise.resolve();
+/** `FaceModel.runModel` is not reentrant, and the next run overwrites its output buffers. */
+const enqueueInference = createSerialQueue();
 
 function detectInCrop(model: FaceModel, image: PixelImage, crop: Crop): Promise<Detection[]> {
-  const detections = inferenceQueue.then(async () =>
+  return enqueueInference(async () =>
     decodeDetections(await model.runModel(createInputTensor(image, crop)), crop),
   );
-  inferenceQueue = Promise.allSettled([detections]);
-  return detections;
 }
 
 /** The first pass proposes candidates in the whole image; the second confirms each in a crop. */

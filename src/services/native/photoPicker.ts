@@ -7,6 +7,7 @@ import {
   type ErrorCode,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import {
   MAX_PHOTO_DIMENSION,
   PHOTO_QUALITY,
@@ -16,7 +17,8 @@ import {
   type PhotoPickerErrorCode,
   type PhotoSource,
 } from '../photoPicker';
-import { createTemporaryDirectory, deleteIfExists } from './temporaryDirectory';
+import { clearPhotoFiles, createPhotoFile, deleteOrphanedPhotos, getPhotoFile } from './photoFiles';
+import { deleteIfExists } from './temporaryDirectory';
 
 const ERROR_CODES: Record<ErrorCode, PhotoPickerErrorCode> = {
   permission: 'permission_denied',
@@ -24,13 +26,26 @@ const ERROR_CODES: Record<ErrorCode, PhotoPickerErrorCode> = {
   others: 'unreadable_photo',
 };
 
-const photoDirectory = createTemporaryDirectory('pickedPhotos');
+/** `launchCamera` does not report a denial on iOS. */
+async function requireCameraPermission(): Promise<void> {
+  const status = await request(PERMISSIONS.IOS.CAMERA);
+  if (status !== RESULTS.GRANTED) {
+    throw new PhotoPickerError(
+      status === RESULTS.UNAVAILABLE ? 'camera_unavailable' : 'permission_denied',
+    );
+  }
+}
 
 /** Passes no size limit: the picker would decode at full size, whereas the resizer subsamples. */
-function launchPicker(source: PhotoSource): Promise<ImagePickerResponse> {
-  return source === 'camera'
-    ? launchCamera({ mediaType: 'photo', cameraType: 'front', saveToPhotos: false })
-    : launchImageLibrary({ mediaType: 'photo', assetRepresentationMode: 'compatible' });
+async function launchPicker(source: PhotoSource): Promise<ImagePickerResponse> {
+  if (source === 'gallery') {
+    return launchImageLibrary({ mediaType: 'photo', assetRepresentationMode: 'compatible' });
+  }
+  // Android's camera app needs no permission.
+  if (Platform.OS === 'ios') {
+    await requireCameraPermission();
+  }
+  return launchCamera({ mediaType: 'photo', cameraType: 'front', saveToPhotos: false });
 }
 
 /** The resizer decodes HEIC, applies the EXIF orientation and writes no metadata. */
@@ -46,7 +61,7 @@ async function convertToJpeg(uri: string): Promise<LocalPhoto> {
     false, // keepMeta
     { mode: 'contain', onlyScaleDown: true },
   );
-  const file = photoDirectory.prepareFile(resizedImage.name);
+  const file = createPhotoFile(resizedImage.name);
   await new File(resizedImage.uri).move(file);
   return { uri: file.uri, width: resizedImage.width, height: resizedImage.height };
 }
@@ -80,13 +95,15 @@ export const photoPicker: PhotoPicker = {
     }
   },
   async downloadPhoto({ id, url, width, height }) {
-    const file = await File.downloadFileAsync(url, photoDirectory.prepareFile(`${id}.jpg`), {
+    const file = await File.downloadFileAsync(url, createPhotoFile(`${id}.jpg`), {
       idempotent: true,
     });
     return { uri: file.uri, width, height };
   },
   // React Native's FormData takes a file descriptor where the DOM's takes a Blob.
-  createFormDataPart: async ({ uri }) =>
-    ({ uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob,
-  clearTemporaryFiles: photoDirectory.clear,
+  createFormDataPart: async photo =>
+    ({ uri: getPhotoFile(photo).uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob,
+  deletePhoto: async photo => deleteIfExists(getPhotoFile(photo)),
+  deleteOrphanedPhotos,
+  clearTemporaryFiles: clearPhotoFiles,
 };

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 interface TemporaryDirectory {
   /** Creates the directory if it is missing and returns a reference to `fileName` inside it. */
   prepareFile(fileName: string): File;
+  listEntries(): (File | Directory)[];
   clear(): Promise<void>;
 }
 
@@ -20,6 +21,7 @@ export function createTemporaryDirectory(name: string): TemporaryDirectory {
       directory.create({ idempotent: true });
       return new File(directory, fileName);
     },
+    listEntries: () => (directory.exists ? directory.list() : []),
     clear: async () => deleteIfExists(directory),
   };
 }

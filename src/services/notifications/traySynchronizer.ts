@@ -1,6 +1,7 @@
 import type { PushNotification } from '@carnation/contract';
 import type { NotificationTray, TrayNotification } from '../notificationTray';
 import type { PushListener } from '../push';
+import { createSerialQueue } from '../serialQueue';
 import type { AppStorage } from '../storage';
 
 const HANDLED_IDS_KEY = 'notifications.handledIds';
@@ -22,7 +23,7 @@ export function createTraySynchronizer({
   storage,
   prepareNotification,
 }: TrayOptions): PushListener {
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+  const enqueueUpdate = createSerialQueue();
 
   async function updateTray(notifications: PushNotification[]): Promise<void> {
     const currentIds = notifications.map(({ id }) => id);
@@ -44,9 +45,5 @@ export function createTraySynchronizer({
     }
   }
 
-  return ({ notifications }) => {
-    const update = lastUpdate.then(() => updateTray(notifications));
-    lastUpdate = update.catch(() => undefined);
-    return update;
-  };
+  return ({ notifications }) => enqueueUpdate(() => updateTray(notifications));
 }
