@@ -25,6 +25,15 @@ export function LicensesScreen(): ReactElement {
     setSheet({ isOpen: true, title, text });
   }
 
+  function openPackageNotice({
+    name,
+    copyright,
+    textIndex,
+  }: (typeof licenses.packages)[number]): void {
+    const text = licenses.texts[textIndex] || t('settings.licenses.noText');
+    openNotice(name, copyright ? `${copyright}\n\n${text}` : text);
+  }
+
   const header = (
     <View style={styles.header}>
       <AppText tone="secondary">{t('settings.licenses.introduction')}</AppText>
@@ -59,9 +68,7 @@ export function LicensesScreen(): ReactElement {
             title={item.name}
             subtitle={item.license}
             hasChevron
-            onPress={() =>
-              openNotice(item.name, licenses.texts[item.textIndex] || t('settings.licenses.noText'))
-            }
+            onPress={() => openPackageNotice(item)}
           />
         )}
       />
