@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { spawnExpoCli } from './expoCli';
 import { startDevServer } from './server/startDevServer';
+import { TEST_LOGINS } from './server/testLogins';
 import { waitUntil } from './server/waitUntil';
 
 const METRO_START_TIMEOUT_MS = 300_000;
@@ -24,9 +25,7 @@ function waitForMetro(): Promise<Response> {
   return waitUntil(`Metro on port ${metroPort}`, fetchStatus, METRO_START_TIMEOUT_MS);
 }
 
-async function printAddresses(apiUrl: string): Promise<void> {
-  const response = await fetch(`${apiUrl}/dev/logins`);
-  const logins: { items: { label: string; email: string }[] } = await response.json();
+function printAddresses(apiUrl: string): void {
   console.log(
     [
       '',
@@ -36,7 +35,7 @@ async function printAddresses(apiUrl: string): Promise<void> {
       `Mail inbox       ${apiUrl}/dev/mail (also in the preview)`,
       '',
       'Test logins (one tap in the preview, or sign in with the code from the inbox):',
-      ...logins.items.map(({ label, email }) => `  ${label.padEnd(14)} ${email}`),
+      ...TEST_LOGINS.map(({ label, email }) => `  ${label.padEnd(14)} ${email}`),
       '',
       'Press Ctrl-C to stop.',
       '',

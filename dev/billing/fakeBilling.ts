@@ -1,7 +1,7 @@
 import { PLAN_IDS, type PlanId, type Receipt, type Store } from '@carnation/contract';
 import { showNotice } from '@/components/notices';
 import { BillingError, type BillingService } from '@/services/billing';
-import type { SecureStorage } from '@/services/storage';
+import type { KeyValueStorage } from '@/services/storage';
 import { createFakeToken, type BillingOutcome } from './fakeReceipt';
 
 const STORAGE_KEY = 'fakeStorePurchase';
@@ -15,7 +15,7 @@ interface FakePurchase {
 /** `storage` holds the store account's latest purchase, which survives a restart and a sign-out. */
 export function createFakeBilling(
   store: Store,
-  storage: SecureStorage,
+  storage: KeyValueStorage,
   getOutcome: () => BillingOutcome,
 ): BillingService {
   const readPurchase = async (): Promise<FakePurchase | null> =>

@@ -9,7 +9,7 @@ import yesevaOneRegular from '@/assets/fonts/YesevaOne-Regular.ttf';
 import { openLink } from '@/navigation/navigationRef';
 import App from '../../App';
 import { BrowserLayoutDirection } from './BrowserLayoutDirection';
-import { browserServices } from './browserServices';
+import { browserServices } from './services';
 import { launchParameters } from './launchParameters';
 import './coveredScreens.css';
 

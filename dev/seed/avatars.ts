@@ -1,13 +1,8 @@
 import { createAvatar } from '@dicebear/core';
 import * as openPeeps from '@dicebear/open-peeps';
-import { renderAsync } from '@resvg/resvg-js';
+import { renderSvg } from './renderSvg';
 
 const AVATAR_SIZE = 800;
-
-/** The server blocks sharp's SVG loader for the whole process, so illustrations are rendered with resvg. */
-export async function renderSvg(svg: string): Promise<Buffer> {
-  return (await renderAsync(svg, { font: { loadSystemFonts: false } })).asPng();
-}
 
 /** Returns an Open Peeps portrait (Pablo Stanley, CC0) as PNG. The same `seed` gives the same portrait. */
 export function renderAvatar(seed: string): Promise<Buffer> {

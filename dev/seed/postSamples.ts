@@ -1,4 +1,4 @@
-import type { SceneName } from './postIllustrations';
+import type { SceneName } from './illustrations';
 
 export interface PostSample {
   authorName: string;

@@ -1,7 +1,7 @@
 import { endpoints } from '@carnation/contract';
 import { openChat } from '../testing/chatActions';
-import { renderSvg } from './avatars';
-import type { SeedContext } from './seedContext';
+import { renderScene } from './illustrations';
+import type { SeedContext, Seeder } from './seedContext';
 
 interface SeedChat {
   names: [string, string];
@@ -13,14 +13,6 @@ interface SeedChat {
   photoIndex?: number;
   isDisappearing?: boolean;
 }
-
-const SUNRISE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900" viewBox="0 0 120 90">
-  <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#8d86d9"/><stop offset=".6" stop-color="#ffab9c"/><stop offset="1" stop-color="#ffe0a3"/></linearGradient>
-  <rect width="120" height="60" fill="url(#sky)"/><circle cx="86" cy="57" r="11" fill="#fff6d8"/>
-  <rect y="60" width="120" height="30" fill="#4f74b3"/>
-  <path d="M75 64h22M78 69h16M81 74h10M84 79h4" stroke="#ffe9b8" stroke-width="1.4" stroke-linecap="round"/>
-  <path d="M0 61V40h7v-8h8v14h4V22h2v-7h1v7h3v-7h1v7h2v20h5V33h8v15h7v-5h6v18z" fill="#33345e"/>
-</svg>`;
 
 const CHATS: SeedChat[] = [
   {
@@ -112,7 +104,7 @@ async function seedChat({ getMember, setMinutesAgo }: SeedContext, chat: SeedCha
     const sender = line.startsWith('>') ? second : first;
     setMinutesAgo(chat.minutesAgo - index * MINUTES_PER_LINE);
     const photo =
-      index === chat.photoIndex ? await sender.createUpload(await renderSvg(SUNRISE_SVG)) : null;
+      index === chat.photoIndex ? await sender.createUpload(await renderScene('sunrise')) : null;
     await sender.markRead();
     await sender.sendText(line.replace(/^>/, ''), { photoUrl: photo?.url });
   }
@@ -124,8 +116,8 @@ async function seedChat({ getMember, setMinutesAgo }: SeedContext, chat: SeedCha
   }
 }
 
-export async function seedChats(seed: SeedContext): Promise<void> {
+export const seedChats: Seeder = async seed => {
   for (const chat of CHATS) {
     await seedChat(seed, chat);
   }
-}
+};

@@ -1,25 +1,28 @@
 import { MINUTE_MS } from '@carnation/contract';
 import type { LocalServer } from '../server/localServer';
-import { seedChats } from './seedChats';
+import { seedAds } from './seedAds';
 import { seedChallenges } from './seedChallenges';
-import { seedPresence } from './seedPresence';
+import { seedChats } from './seedChats';
 import type { SeedContext, Seeder } from './seedContext';
 import { seedEvents } from './seedEvents';
-import { seedGroups, seedPages } from './seedGroups';
-import { createSeedMembers, seedFollows } from './seedMembers';
 import { seedFeedback } from './seedFeedback';
+import { seedFollows } from './seedFollows';
+import { seedGroups, seedPages } from './seedGroups';
+import { createSeedMembers } from './seedMembers';
+import { seedModeration } from './seedModeration';
+import { seedPosts } from './seedPosts';
+import { seedPresence } from './seedPresence';
 import { seedUsage } from './seedUsage';
 import { seedVisits } from './seedVisits';
-import { seedPosts } from './seedPosts';
-import { seedModeration } from './seedModeration';
 
+/** In order: a seeder can use what the earlier ones created. */
 const SEEDERS: Seeder[] = [
-  // In order: a seeder can use what the earlier ones created.
   seedFollows,
   seedChallenges,
   seedPresence,
   seedVisits,
   seedPosts,
+  seedAds,
   seedGroups,
   seedPages,
   seedEvents,

@@ -1,4 +1,4 @@
-import { DAY_MS, endpoints, normalizeSearchText } from '@carnation/contract';
+import { DAY_MS, normalizeSearchText } from '@carnation/contract';
 import { grantPremium } from '@carnation/server/modules/premium/entitlement';
 import type { LocalServer } from '../server/localServer';
 import { createMember } from '../testing/memberFactory';
@@ -7,7 +7,6 @@ import { renderAvatar } from './avatars';
 import { CITY_IDS } from './cityIds';
 import { PROFILES_BY_CITY } from './profiles';
 import type { ProfileRow } from './profiles';
-import type { Seeder } from './seedContext';
 
 const OPTIONS_BY_NAME: Record<string, MemberOptions> = {
   Robin: { role: 'moderator' },
@@ -15,22 +14,6 @@ const OPTIONS_BY_NAME: Record<string, MemberOptions> = {
   Luca: { status: 'pending' },
 };
 const PREMIUM_MEMBER_NAMES = ['Malik', 'Arjun', 'Felix'];
-
-const FOLLOWED_NAMES: Record<string, string> = {
-  Sam: 'Malik Noor Jonas Tayo Eli Diego Niran',
-  Malik: 'Sam Tayo Diego Noor Kenji Walt',
-  André: 'Sam Malik Zoë Walt Diego',
-  Robin: 'Noor Walt Eli Malik Kit',
-  Jonas: 'Sam Malik Kenji',
-  Tayo: 'Malik Walt André',
-  Noor: 'Sam Robin Zoë Malik',
-  Diego: 'Malik André Joaquín',
-  Eli: 'Sam Noor Malik',
-  Niran: 'Beam Ton Anan Sam',
-  Beam: 'Niran Kit',
-  Felix: 'Emre Sascha Jonas',
-  Kato: 'Ben Tayo',
-};
 
 async function createSeedMember(
   server: LocalServer,
@@ -70,15 +53,3 @@ export function createSeedMembers(server: LocalServer): Promise<TestMember[]> {
     ),
   );
 }
-
-export const seedFollows: Seeder = async ({ getMember, setMinutesAgo }) => {
-  for (const [index, [followerName, followedNames]] of Object.entries(FOLLOWED_NAMES).entries()) {
-    setMinutesAgo(9000 - index * 600);
-    for (const name of followedNames.split(' ')) {
-      await getMember(followerName).api.call(endpoints.followTarget, {
-        targetType: 'user',
-        targetId: getMember(name).id,
-      });
-    }
-  }
-};

@@ -17,7 +17,7 @@ async function sendReport(
   await reporter.api.call(endpoints.createReport, { targetType, targetId, reason, note });
 }
 
-/** The reported members live far from the test logins, whose feeds and searches they would spoil. */
+/** The reported members are in another city than the test logins, outside their feeds and searches. */
 export const seedModeration: Seeder = async ({ server, getMember, setMinutesAgo }) => {
   async function createReportedMember(displayName: string, bio: string): Promise<TestMember> {
     return createMember(server, {

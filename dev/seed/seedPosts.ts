@@ -1,7 +1,7 @@
 import { endpoints } from '@carnation/contract';
 import type { Post } from '@carnation/contract';
 import type { TestMember } from '../testing/memberFactory';
-import { renderScene, SCENE_DESCRIPTIONS } from './postIllustrations';
+import { renderScene, SCENE_DESCRIPTIONS } from './illustrations';
 import { POST_SAMPLES, STORY_SAMPLES } from './postSamples';
 import type { PostSample } from './postSamples';
 import type { SeedContext, Seeder } from './seedContext';
@@ -49,13 +49,4 @@ export const seedPosts: Seeder = async seed => {
       : publishPost(author, sample));
     await addReactions(seed, id, sample);
   }
-  const moderator = seed.getMember('Robin');
-  await moderator.api.call(endpoints.createAd, {
-    advertiser: 'Green Room Books',
-    title: 'Stories with us in them',
-    text: 'Queer-owned since 1988. Members get a tenth off their first order.',
-    linkUrl: 'https://books.example',
-    photoUrl: (await moderator.createUpload(await renderScene('books'))).url,
-    countryCode: 'US',
-  });
 };

@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
-import type { DevicePosition } from '@/services/location';
-import { usePreviewControls } from '../services/previewControls';
+import { SAMPLE_POSITIONS, usePreviewControls } from '../services/previewControls';
 import { SAMPLE_PHOTOS } from '../services/samplePhotos';
 import { PanelCheckbox, PanelSection, PanelSelect } from './PanelControls';
-
-const POSITIONS: Record<string, DevicePosition> = {
-  Bangkok: { lat: 13.7286, lng: 100.534 },
-  Chicago: { lat: 41.9434, lng: -87.6493 },
-  Berlin: { lat: 52.4986, lng: 13.3527 },
-  Kampala: { lat: 0.3163, lng: 32.5822 },
-};
 
 const AXES = [
   { axis: 'lat', label: 'Latitude', maxDegrees: 90 },
@@ -40,7 +32,7 @@ export function DeviceSection(): ReactElement {
         />
       </PanelSection>
       <PanelSection title="Position">
-        {Object.entries(POSITIONS).map(([cityName, cityPosition]) => (
+        {Object.entries(SAMPLE_POSITIONS).map(([cityName, cityPosition]) => (
           <button key={cityName} onClick={() => setState({ position: cityPosition })}>
             {cityName}
           </button>

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { signOut, startSession } from '@/api/session';
-import { browserServices } from '../browserServices';
+import { browserServices } from '../services';
 import { callDevApi } from './devApi';
 import { PanelSection } from './PanelControls';
 

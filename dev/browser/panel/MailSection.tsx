@@ -1,22 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import type { ReceivedMail } from '../../server/mailInbox';
 import { callDevApi } from './devApi';
 import { PanelSection } from './PanelControls';
 
 const POLL_INTERVAL_MS = 1500;
 const MAX_MAIL_COUNT = 5;
 
-interface Mail {
-  to: string;
-  subject: string;
-  text: string;
-  receivedAt: string;
-}
-
 export function MailSection(): ReactElement {
   const { data, error } = useQuery({
     queryKey: ['mail'],
-    queryFn: () => callDevApi<{ items: Mail[] }>('/mail'),
+    queryFn: () => callDevApi<{ items: ReceivedMail[] }>('/mail'),
     refetchInterval: POLL_INTERVAL_MS,
   });
   return (

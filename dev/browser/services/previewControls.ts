@@ -21,13 +21,18 @@ export interface PreviewControls {
   appIconName: AppIconName;
 }
 
-const CHICAGO_POSITION = { lat: 41.9214, lng: -87.6513 };
+export const SAMPLE_POSITIONS = {
+  Bangkok: { lat: 13.7286, lng: 100.534 },
+  Chicago: { lat: 41.9214, lng: -87.6513 },
+  Berlin: { lat: 52.4986, lng: 13.3527 },
+  Kampala: { lat: 0.3163, lng: 32.5822 },
+};
 
 /** Stored per tab, so that it survives a reload. */
 export const usePreviewControls = create<PreviewControls>()(
   persist(
     (): PreviewControls => ({
-      position: CHICAGO_POSITION,
+      position: SAMPLE_POSITIONS.Chicago,
       isLocationDenied: false,
       hasRequestedLocation: false,
       billingOutcome: 'succeed',

@@ -1,11 +1,11 @@
 import { createFakePushService } from '../../push/fakePushService';
 import { launchParameters } from '../launchParameters';
-import { createTabStorage } from './storage';
+import { secureStorage, storage } from './storage';
 
 export const push = createFakePushService({
   apiUrl: launchParameters.apiUrl,
-  secureStorage: createTabStorage('secureStorage'),
-  storage: createTabStorage('storage'),
+  secureStorage,
+  storage,
 });
 
 // End-to-end tests run without the control panel and dispatch this event instead.

@@ -13,3 +13,6 @@ export function createTabStorage(namespace: string): AppStorage {
     clear: async () => getPrefixedKeys().forEach(key => sessionStorage.removeItem(key)),
   };
 }
+
+export const secureStorage = createTabStorage('secureStorage');
+export const storage = createTabStorage('storage');

@@ -1,4 +1,4 @@
-import { renderSvg } from './avatars';
+import { renderSvg } from './renderSvg';
 
 const RAINBOW_COLORS = ['#E5484D', '#F58B3C', '#F7CE46', '#46A758', '#3E8EDE', '#8E4EC6'];
 

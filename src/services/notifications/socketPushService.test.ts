@@ -1,12 +1,12 @@
 import { endpoints } from '@carnation/contract';
 import { afterEach, expect, test } from 'vitest';
-import { createSocketPushService } from '@/services/notifications/socketPushService';
-import { getSocket, initializeSocket } from '@/services/realtime/socket';
-import { SESSION_MARKER_KEY, SESSION_TOKEN_KEY } from '@/services/storedSession';
-import { registerDevice } from '../testing/notificationActions';
-import { createPostFixtures } from '../testing/postFixtures';
-import { createSessionServices } from '../testing/sessionServices';
-import { setUpTestServer } from '../testing/setUpTestServer';
+import { createSocketPushService } from './socketPushService';
+import { getSocket, initializeSocket } from '../realtime/socket';
+import { SESSION_MARKER_KEY, SESSION_TOKEN_KEY } from '../storedSession';
+import { registerDevice } from '../../../dev/testing/notificationActions';
+import { createPostFixtures } from '../../../dev/testing/postFixtures';
+import { createSessionServices } from '../../../dev/testing/sessionServices';
+import { setUpTestServer } from '../../../dev/testing/setUpTestServer';
 
 const server = await setUpTestServer();
 const { followSource } = createPostFixtures(server);
@@ -39,7 +39,7 @@ test('delivers after a socket signal', async () => {
   await new Promise<void>(resolve => getSocket().once('connect', resolve).connect());
   await push.refresh();
   await followSource(await server.createMember(), member);
-  await expect.poll(() => notificationCounts.at(-1), { timeout: 10_000 }).toBe(2);
+  await expect.poll(() => notificationCounts.at(-1)).toBe(2);
 });
 
 test('a background refresh needs no socket, and delivers an empty message once the session is revoked', async () => {
