@@ -4,41 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { createStyles, type Tone } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { ChoiceSheet, type Choices } from './ChoiceSheet';
 import { Icon } from './Icon';
-import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
-import { Sheet } from './Sheet';
 
-interface ChoicePickerProps<Value extends string> {
-  title: string;
+interface ChoicePickerProps<Value> extends Choices<Value> {
   icon: LucideIcon;
-  footnote?: string;
-  labels: Record<Value, string>;
-  value: Value;
-  onChange: (value: Value) => void;
   /** Replaces the settings row with a compact button. */
   button?: { label: string; tone: Tone };
 }
 
-/** A settings row that shows `value` and opens a sheet with one option per key of `labels`. */
-export function ChoicePicker<Value extends string>({
-  title,
+/** A settings row that shows `value` and opens a sheet of `options`. */
+export function ChoicePicker<Value>({
   icon,
-  footnote,
-  labels,
-  value,
-  onChange,
   button,
+  ...choices
 }: ChoicePickerProps<Value>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = (): void => setIsOpen(true);
-
-  function selectOption(option: Value): void {
-    setIsOpen(false);
-    onChange(option);
-  }
+  const { title, options, value } = choices;
+  const selectedLabel = options.find(option => option.value === value)?.label;
 
   return (
     <>
@@ -54,21 +41,9 @@ export function ChoicePicker<Value extends string>({
           </AppText>
         </AppPressable>
       ) : (
-        <SettingsRow title={title} subtitle={labels[value]} icon={icon} onPress={openSheet} />
+        <SettingsRow title={title} subtitle={selectedLabel} icon={icon} onPress={openSheet} />
       )}
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
-        <SettingsGroup footnote={footnote}>
-          {(Object.keys(labels) as Value[]).map(option => (
-            <SettingsRow
-              key={option}
-              type="radio"
-              title={labels[option]}
-              isSelected={option === value}
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </SettingsGroup>
-      </Sheet>
+      <ChoiceSheet {...choices} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@carnation/contract';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +30,10 @@ export function LanguagePicker({ buttonTone }: LanguagePickerProps): ReactElemen
       icon={Languages}
       title={t('settings.language.title')}
       footnote={`${t('settings.language.footnote')} ${t('settings.language.restartHint')}`}
-      labels={{ system: t('settings.systemDefault'), ...LANGUAGE_NAMES }}
+      options={[
+        { value: 'system', label: t('settings.systemDefault') },
+        ...LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] })),
+      ]}
       value={language}
       onChange={changeLanguage}
       button={buttonTone && { label: LANGUAGE_NAMES[activeLanguage], tone: buttonTone }}

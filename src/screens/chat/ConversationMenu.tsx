@@ -1,9 +1,4 @@
-import {
-  MESSAGE_LIFETIME_HOURS,
-  type Conversation,
-  type MessageLifetimeHours,
-  type ReportTarget,
-} from '@carnation/contract';
+import type { Conversation, MessageLifetimeHours, ReportTarget } from '@carnation/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Flag from 'lucide-react-native/icons/flag';
@@ -13,14 +8,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClearConversation, useSetMessageLifetime } from '@/api/chat';
 import { ActionMenu } from '@/components/ActionMenu';
+import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { confirmAction } from '@/components/confirmAction';
-import { SettingsGroup } from '@/components/SettingsGroup';
-import { SettingsRow } from '@/components/SettingsRow';
-import { Sheet } from '@/components/Sheet';
 import { useBlockMember } from '@/hooks/useBlockMember';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useScreenExit } from '@/navigation/useScreenExit';
 import type { ChatClient } from '@/services/chat/chatClient';
+import { getLifetimeOptions } from '@/utils/getLifetimeOptions';
 
 interface ConversationMenuProps {
   client: ChatClient;
@@ -85,7 +79,6 @@ export function ConversationMenu({
   }
 
   function chooseLifetime(hours: MessageLifetimeHours): void {
-    setIsLifetimeSheetOpen(false);
     setLifetime.mutate(
       { id, lifetimeHours: hours },
       { onSuccess: () => client.synchronizeThread(id) },
@@ -123,23 +116,15 @@ export function ConversationMenu({
             },
         ]}
       />
-      <Sheet
+      <ChoiceSheet
         isOpen={isLifetimeSheetOpen}
         onClose={() => setIsLifetimeSheetOpen(false)}
         title={t('chat.lifetime.title')}
-      >
-        <SettingsGroup footnote={t('chat.lifetime.footnote')}>
-          {[null, ...MESSAGE_LIFETIME_HOURS].map(hours => (
-            <SettingsRow
-              key={hours}
-              type="radio"
-              title={t(`chat.lifetime.options.hours${hours ?? 0}`)}
-              isSelected={hours === lifetimeHours}
-              onPress={() => chooseLifetime(hours)}
-            />
-          ))}
-        </SettingsGroup>
-      </Sheet>
+        footnote={t('chat.lifetime.footnote')}
+        options={getLifetimeOptions(t)}
+        value={lifetimeHours}
+        onChange={chooseLifetime}
+      />
     </>
   );
 }

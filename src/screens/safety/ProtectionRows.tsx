@@ -10,8 +10,7 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { useAppIcon } from '@/hooks/useAppIcon';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppLock } from '@/stores/appLock';
-
-const LIFETIME_OPTIONS = { hours0: null, hours24: 24, hours168: 168 } as const;
+import { getLifetimeOptions } from '@/utils/getLifetimeOptions';
 
 export function PinLockRow(): ReactElement {
   const { t } = useTranslation();
@@ -48,19 +47,13 @@ export function MessageLifetimeRow(): ReactElement {
   const { defaultMessageLifetimeHours } = useMe();
   const updateSettings = useUpdatePrivacySettings();
   return (
-    <ChoicePicker<keyof typeof LIFETIME_OPTIONS>
+    <ChoicePicker
       icon={Timer}
       title={t('chat.lifetime.title')}
       footnote={t('safety.lifetimeFootnote')}
-      labels={{
-        hours0: t('chat.lifetime.options.hours0'),
-        hours24: t('chat.lifetime.options.hours24'),
-        hours168: t('chat.lifetime.options.hours168'),
-      }}
-      value={`hours${defaultMessageLifetimeHours ?? 0}`}
-      onChange={option =>
-        updateSettings.mutate({ defaultMessageLifetimeHours: LIFETIME_OPTIONS[option] })
-      }
+      options={getLifetimeOptions(t)}
+      value={defaultMessageLifetimeHours}
+      onChange={hours => updateSettings.mutate({ defaultMessageLifetimeHours: hours })}
     />
   );
 }

@@ -45,7 +45,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { device } = useServices();
   const { theme, setTheme } = usePreferencesStore();
   const { documents } = getLegalTexts(useLanguage());
-  const system = t('settings.systemDefault');
   return (
     <Screen isScrollable header={<ScreenHeader title={t('settings.title')} />}>
       <SettingsGroup
@@ -66,7 +65,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ChoicePicker
           icon={SunMoon}
           title={t('settings.theme.title')}
-          labels={{ system, light: t('settings.theme.light'), dark: t('settings.theme.dark') }}
+          options={[
+            { value: 'system', label: t('settings.systemDefault') },
+            { value: 'light', label: t('settings.theme.light') },
+            { value: 'dark', label: t('settings.theme.dark') },
+          ]}
           value={theme}
           onChange={setTheme}
         />
