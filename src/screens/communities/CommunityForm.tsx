@@ -1,28 +1,11 @@
-import {
-  MAX_COMMUNITY_DESCRIPTION_LENGTH,
-  MAX_COMMUNITY_NAME_LENGTH,
-  type Community,
-  type CommunityInput,
-  type CommunityKind,
-  type Me,
-} from '@carnation/contract';
-import type { ReactElement, ReactNode } from 'react';
-import { FormProvider, useController, useFormContext, type UseFormReturn } from 'react-hook-form';
+import type { Community, CommunityInput, Me } from '@carnation/contract';
+import type { ReactElement } from 'react';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CityField } from '@/components/CityField';
 import { FormScreen } from '@/components/FormScreen';
-import { FormTextField } from '@/components/FormTextField';
 import { showNotice } from '@/components/notices';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-
-interface CommunityFieldsProps {
-  kind: CommunityKind;
-  nameHint?: string;
-  categoryField: ReactNode;
-  onCityChange?: () => void;
-  /** The fields after the city. */
-  children?: ReactNode;
-}
+import { CommunityFields, type CommunityFieldsProps } from './CommunityFields';
 
 interface CommunityFormProps<Values extends CommunityInput> extends CommunityFieldsProps {
   form: UseFormReturn<Values, unknown, Values>;
@@ -76,51 +59,5 @@ export function CommunityForm<Values extends CommunityInput>({
         <CommunityFields {...fieldsProps} />
       </FormProvider>
     </FormScreen>
-  );
-}
-
-function CommunityFields({
-  kind,
-  nameHint,
-  categoryField,
-  onCityChange,
-  children,
-}: CommunityFieldsProps): ReactElement {
-  const { t } = useTranslation();
-  const { control } = useFormContext<CommunityInput>();
-  const { field, fieldState } = useController({ control, name: 'cityId' });
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('communities.name')}
-        placeholder={t(`${kind}s.form.namePlaceholder`)}
-        hint={nameHint}
-        autoCapitalize="words"
-        characterLimit={MAX_COMMUNITY_NAME_LENGTH}
-      />
-      {categoryField}
-      <FormTextField
-        control={control}
-        name="description"
-        label={t('communities.description')}
-        placeholder={t(`${kind}s.form.descriptionPlaceholder`)}
-        multiline
-        characterLimit={MAX_COMMUNITY_DESCRIPTION_LENGTH}
-      />
-      <CityField
-        label={t('communities.city')}
-        cityId={field.value}
-        onChange={city => {
-          if (city.id !== field.value) {
-            field.onChange(city.id);
-            onCityChange?.();
-          }
-        }}
-        error={fieldState.error?.message}
-      />
-      {children}
-    </>
   );
 }
