@@ -410,7 +410,8 @@ CREATE TABLE "name_suffixes" (
 	"min_query_length" smallint NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
-	"vector" "cube" NOT NULL
+	"vector" "cube" NOT NULL,
+	"area" integer GENERATED ALWAYS AS (floor((vector ~> 1) / 0.015625)::int * 1 + floor((vector ~> 3) / 0.015625)::int * 256 + floor((vector ~> 5) / 0.015625)::int * 65536) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "search_points" (
@@ -715,6 +716,7 @@ CREATE INDEX "follows_page_index" ON "follows" USING btree ("page_id","created_a
 CREATE INDEX "follows_group_index" ON "follows" USING btree ("group_id") WHERE "follows"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "articles_time_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_country_index" ON "articles" USING btree ("country_code","kind","published_at","id");--> statement-breakpoint
+CREATE INDEX "name_suffixes_area_index" ON "name_suffixes" USING btree ("area","suffix");--> statement-breakpoint
 CREATE INDEX "name_suffixes_index" ON "name_suffixes" USING btree ("suffix","member_id","min_query_length","lat","lng","vector");--> statement-breakpoint
 CREATE INDEX "search_points_vector_index" ON "search_points" USING gist ("vector",cube(array[lat, lng]));--> statement-breakpoint
 CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint

@@ -4,6 +4,7 @@ import {
   customType,
   doublePrecision,
   index,
+  integer,
   pgTable,
   primaryKey,
   smallint,
@@ -22,6 +23,18 @@ const createCubeColumn = customType<{ data: string }>({ dataType: () => 'cube' }
 /** The position on the unit sphere. `<->` between two is the chord, which grows with the distance. */
 export function selectUnitVector(lat: SQLWrapper, lng: SQLWrapper): SQL {
   return sql`cube(array[cosd(${lat}) * cosd(${lng}), cosd(${lat}) * sind(${lng}), sind(${lat})])`;
+}
+
+/** An area is a cube with this edge on the scale of the unit sphere: 99.5 km. */
+export const AREA_EDGE_LENGTH = 1 / 64;
+
+/** Numbers the area that contains the point with these coordinates. */
+export function selectArea(...coordinates: [SQL, SQL, SQL]): SQL {
+  const terms = coordinates.map(
+    (coordinate, axisIndex) =>
+      sql`floor((${coordinate}) / ${sql.raw(String(AREA_EDGE_LENGTH))})::int * ${sql.raw(String(256 ** axisIndex))}`,
+  );
+  return sql.join(terms, sql` + `);
 }
 
 export function selectNameNgrams(searchName: SQLWrapper): SQL {
@@ -61,8 +74,12 @@ export const nameSuffixes = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     vector: createCubeColumn().notNull(),
+    area: integer()
+      .notNull()
+      .generatedAlwaysAs(selectArea(sql`vector ~> 1`, sql`vector ~> 3`, sql`vector ~> 5`)),
   },
   table => [
+    index('name_suffixes_area_index').on(table.area, table.suffix),
     index('name_suffixes_index').on(
       table.suffix,
       table.memberId,

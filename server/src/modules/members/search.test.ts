@@ -217,7 +217,7 @@ test('pages without skips or repeats with every strategy', async () => {
       ${chicago.lat}::float8 + n % 7 / 64.0 + is_far::int, ${chicago.lng}::float8 + (n % 5 - 2) / 64.0,
       not is_far and n % 2 = 0, now(), now(), now()
     from account, lateral (select n > ${nearCount} as is_far) distance,
-      concat(case when is_far then 'far ' else 'close ' end, n) name
+      concat(case when is_far then 'far ' else 'close ' end, n, ' member') name
     returning display_name as name`);
 
   const allMembers = await searchAll(viewer, { limit: 100 });
@@ -225,8 +225,8 @@ test('pages without skips or repeats with every strategy', async () => {
   const distances = allMembers.map(member => member.distanceKm ?? 0);
   expect([...allNames].sort()).toEqual(rows.map(row => row.name).sort());
   expect(distances).toEqual([...distances].sort((first, second) => first - second));
-  for (const query of ['f', '77', 'close 1']) {
-    const results = await searchAll(viewer, { query, limit: query === 'f' ? 100 : 30 });
+  for (const query of ['f', '77', 'close 1', 'member']) {
+    const results = await searchAll(viewer, { query, limit: /\d/.test(query) ? 30 : 100 });
     expect(results.map(member => member.displayName)).toEqual(
       allNames.filter(name => name.includes(query)),
     );

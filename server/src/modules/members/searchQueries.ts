@@ -6,12 +6,14 @@ import { viewerId } from '../../access/viewer';
 import { matchesNameSuffix } from '../../db/nameSearch';
 import { NIL_UUID } from '../../db/paging';
 import {
+  AREA_EDGE_LENGTH,
   members,
   nameSuffixes,
   onlineMembers,
   pinnedStories,
   pointCoordinates,
   searchPoints,
+  selectArea,
   selectUnitVector,
 } from '../../db/schema';
 
@@ -121,8 +123,14 @@ function selectMemberCandidates(condition: SQL | undefined): SQL {
     ${selectUnitVector(members.searchLat, members.searchLng)} as vector from ${members} where ${condition}`;
 }
 
-function buildNameLookupQuery(conditionNames: ConditionName[]): SQL {
-  const source = sql`${nameSuffixes} where ${matchesNameSuffix(queryText)}`;
+/** Less than half the edge of an area, so that the eight areas around the origin contain it. */
+export const LOCAL_RADIUS_KM = 49;
+const isInLocalAreas = sql`${nameSuffixes.area} = any(array(select ${selectArea(sql`x`, sql`y`, sql`z`)}
+  from cube_enlarge(${origin}, ${sql.raw(String(AREA_EDGE_LENGTH / 2))}, 3) box,
+    unnest(array[box ~> 1, box ~> 2]) x, unnest(array[box ~> 3, box ~> 4]) y, unnest(array[box ~> 5, box ~> 6]) z))`;
+
+function buildNameLookupQuery(conditionNames: ConditionName[], isInArea = sql`true`): SQL {
+  const source = sql`${nameSuffixes} where ${matchesNameSuffix(queryText)} and ${isInArea}`;
   const candidates = sql`select member_id as id, lat, lng, vector from ${source}`;
   return buildLookupQuery(source, candidates, conditionNames);
 }
@@ -147,6 +155,8 @@ function buildIndexLookupQuery(conditionNames: ConditionName[]): SQL {
 export const QUERY_BUILDERS = {
   scan: buildScanQuery,
   name: buildNameLookupQuery,
+  /** Complete only within `LOCAL_RADIUS_KM`. */
+  localName: conditionNames => buildNameLookupQuery(conditionNames, isInLocalAreas),
   online: conditionNames => buildTableLookupQuery(onlineMembers, conditionNames),
   story: conditionNames => buildTableLookupQuery(pinnedStories, conditionNames),
   index: buildIndexLookupQuery,

@@ -7,13 +7,20 @@ import { members, searchPoints } from '../../db/schema';
 import { nearbyMemberColumns } from './nearbyMember';
 import type { NearbyMemberRow } from './nearbyMember';
 import type { SearchCursor } from './searchCursor';
-import { INDEXED_CONDITION_NAMES, QUERY_BUILDERS, SEARCH_CONDITIONS } from './searchQueries';
+import {
+  INDEXED_CONDITION_NAMES,
+  LOCAL_RADIUS_KM,
+  QUERY_BUILDERS,
+  SEARCH_CONDITIONS,
+} from './searchQueries';
 import type { ConditionName } from './searchQueries';
 
 /** The most members that the bounded scan reads. */
 export const SCAN_CANDIDATE_LIMIT = 1000;
 /** The most members that a lookup reads. */
 export const LOOKUP_CANDIDATE_LIMIT = 4000;
+/** A name with more matches is looked for near the viewer first. */
+const RARE_NAME_LIMIT = 1500;
 /** The most matches of a name that are sorted. They are read from an index alone. */
 const NAME_CANDIDATE_LIMIT = 20_000;
 /** A shorter query usually matches enough of the nearest members to fill a page. */
@@ -66,7 +73,7 @@ function getSearchQuery(strategy: Strategy, conditionNames: ConditionName[]): Se
 }
 
 /** Returns the chord of the unit sphere below which a distance rounds to `maxDistanceKm` or less. */
-function getMaxChord(maxDistanceKm = Infinity): number {
+function getMaxChord(maxDistanceKm: number): number {
   const angle = (maxDistanceKm + 0.5) / EARTH_RADIUS_KM;
   return angle < Math.PI ? 2 * Math.sin(angle / 2) : Math.PI;
 }
@@ -75,14 +82,14 @@ function getMaxChord(maxDistanceKm = Infinity): number {
 function listBoundedSteps(criteria: SearchCriteria, rowLimit: number): SearchStep[] {
   const { query = '', isOnline, hasStory } = criteria;
   const hasAny = (names: ConditionName[]): boolean => names.some(name => criteria[name]);
-  const hasOnlyQuery = !hasAny(CONDITION_NAMES.filter(name => name !== 'query'));
+  const isSelectiveQuery = query.length >= MIN_SELECTIVE_QUERY_LENGTH;
+  const hasOtherCondition = hasAny(CONDITION_NAMES.filter(name => name !== 'query'));
+  const nameSortLimit = hasOtherCondition ? undefined : 2 * rowLimit;
   const steps: [isApplicable: unknown, Strategy, candidateLimit: number, sortLimit?: number][] = [
-    [
-      hasAny(CONDITION_NAMES) && query.length < MIN_SELECTIVE_QUERY_LENGTH,
-      'scan',
-      SCAN_CANDIDATE_LIMIT,
-    ],
-    [query && hasOnlyQuery, 'name', NAME_CANDIDATE_LIMIT, 2 * rowLimit],
+    [hasAny(CONDITION_NAMES) && !isSelectiveQuery, 'scan', SCAN_CANDIDATE_LIMIT],
+    [query, 'name', RARE_NAME_LIMIT, nameSortLimit],
+    [query, 'localName', LOOKUP_CANDIDATE_LIMIT, nameSortLimit],
+    [isSelectiveQuery, 'scan', SCAN_CANDIDATE_LIMIT],
     [query, 'name', NAME_CANDIDATE_LIMIT, LOOKUP_CANDIDATE_LIMIT],
     [isOnline, 'online', LOOKUP_CANDIDATE_LIMIT],
     [hasStory, 'story', LOOKUP_CANDIDATE_LIMIT],
@@ -119,7 +126,12 @@ export async function findNearestMembers(
       cursorLat: cursor.lat,
       cursorLng: cursor.lng,
       cursorId: cursor.id,
-      maxChord: getMaxChord(criteria.maxDistanceKm),
+      maxChord: getMaxChord(
+        Math.min(
+          criteria.maxDistanceKm ?? Infinity,
+          strategy === 'localName' ? LOCAL_RADIUS_KM : Infinity,
+        ),
+      ),
       candidateLimit,
       sortLimit,
       rowLimit,
@@ -129,9 +141,8 @@ export async function findNearestMembers(
 
   for (const step of listBoundedSteps(criteria, rowLimit)) {
     const rows = await findRows(step);
-    const isComplete =
-      step.strategy === 'scan' ? rows.length === rowLimit : !rows.some(row => row.isTruncated);
-    if (isComplete) {
+    const coversEveryMember = step.strategy !== 'scan' && step.strategy !== 'localName';
+    if ((coversEveryMember || rows.length === rowLimit) && !rows.some(row => row.isTruncated)) {
       return rows;
     }
   }

@@ -8,7 +8,7 @@ import type { AccountContext, ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
 import { matchesName, matchesNameSuffix } from '../../db/nameSearch';
 import { createKeyset, createPage, decodeCursor, NIL_UUID } from '../../db/paging';
-import { auditEntries, members, nameSuffixes, pages } from '../../db/schema';
+import { auditEntries, MAX_SUFFIX_LENGTH, members, nameSuffixes, pages } from '../../db/schema';
 import { nestSql } from '../../db/sqlFragments';
 import { moderatedMemberColumns, selectNamedMember } from './moderatedMember';
 import type { ModeratedMemberRow } from './moderatedMember';
@@ -21,9 +21,10 @@ async function findMembersByName(
   query: string,
   { cursor, limit }: PagingQuery,
 ): Promise<Paged<ModeratedMemberRow>> {
+  // PostgreSQL starts the index scan at the cursor, so the first page's cursor is the query.
   const [cursorSuffix, cursorId] = cursor
     ? decodeCursor(cursor, suffixCursorSchema)
-    : ['', NIL_UUID];
+    : [[...query].slice(0, MAX_SUFFIX_LENGTH).join(''), NIL_UUID];
   const { suffix, memberId } = nameSuffixes;
   const rows = await db
     .select({ ...moderatedMemberColumns, suffix, cursorId: memberId })
