@@ -9,12 +9,13 @@ import {
 import { useMe } from './me';
 
 const AD_ENDPOINTS = [endpoints.listAds, endpoints.listManagedAds];
+const NO_ADS: Ad[] = [];
 
 /** Empty for a premium member, also while ads from before the purchase are cached. */
 export function useAds(): Ad[] {
   const { isPremium } = useMe();
   const { data } = useEndpointQuery(endpoints.listAds, {}, { enabled: !isPremium });
-  return data && !isPremium ? data.items : [];
+  return data && !isPremium ? data.items : NO_ADS;
 }
 
 export function useManagedAds(): ApiPagedQuery<'listManagedAds'> {

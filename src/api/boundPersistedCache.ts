@@ -1,5 +1,6 @@
 import { endpoints } from '@carnation/contract';
-import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+import type { DehydratedState } from '@tanstack/react-query';
+import { slicePages } from './trimPages';
 
 /** In UTF-16 code units, so at most 1.8 MB of UTF-8. Android cannot read a value above 2 MB. */
 export const MAX_PERSISTED_LENGTH = 600_000;
@@ -12,23 +13,13 @@ const PINNED_PATHS: unknown[] = [
 
 type PersistedQuery = DehydratedState['queries'][number];
 
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
-}
-
 function trimQuery(query: PersistedQuery): PersistedQuery {
-  const data = isInfiniteData(query.state.data)
-    ? {
-        pages: query.state.data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
-        pageParams: query.state.data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
-      }
-    : query.state.data;
   return {
     ...query,
     // Data that outlived a failed refetch is restored as a stale success.
     state: {
       ...query.state,
-      data,
+      data: slicePages(query.state.data, MAX_PERSISTED_PAGE_COUNT),
       status: 'success',
       error: null,
       fetchFailureReason: null,

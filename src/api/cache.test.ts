@@ -1,15 +1,22 @@
 import { endpoints } from '@carnation/contract';
-import { dehydrate, hydrate, QueryClient, QueryObserver } from '@tanstack/react-query';
+import {
+  dehydrate,
+  hydrate,
+  InfiniteQueryObserver,
+  QueryClient,
+  QueryObserver,
+} from '@tanstack/react-query';
 import fc from 'fast-check';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { showErrorNotice } from '@/components/notices';
 import { openRoute } from '@/navigation/navigationRef';
 import { ApiError } from '@/utils/apiError';
 import { boundPersistedCache, MAX_PERSISTED_LENGTH } from './boundPersistedCache';
-import { patchEntity, removeEntity } from './cache';
+import { patchEntity, removeEntity, trimList } from './cache';
 import { invalidateLocationQueries } from './location';
 import { queryClient } from './queryClient';
 import { getQueryKey } from './queryKeys';
+import { MAX_REFETCHED_PAGE_COUNT } from './trimPages';
 
 vi.mock('@/components/notices', () => ({ showErrorNotice: vi.fn() }));
 vi.mock('@/navigation/navigationRef', () => ({ openRoute: vi.fn() }));
@@ -126,4 +133,49 @@ test.each([
   expect(isInvalidated(endpoints.searchMembers)).toBe(true);
   expect(isInvalidated(endpoints.getFeed)).toBe(isExpected);
   expect(isInvalidated(endpoints.getMe)).toBe(isExpected);
+});
+
+/** Observes a list of `pageCount` loaded pages. */
+function observeList(pageCount: number) {
+  const queryFn = vi.fn(async () => ({ items: [] }));
+  const observer = new InfiniteQueryObserver(queryClient, {
+    queryKey: listKey,
+    queryFn,
+    initialData: createPages(Array.from({ length: pageCount }, () => [])),
+    initialPageParam: null,
+    getNextPageParam: () => 'cursor',
+    refetchOnMount: false,
+  });
+  const unsubscribe = observer.subscribe(() => undefined);
+  onTestFinished(unsubscribe);
+  return { queryFn, unsubscribe, query: observer.getCurrentQuery() };
+}
+
+test.each([
+  [MAX_REFETCHED_PAGE_COUNT, MAX_REFETCHED_PAGE_COUNT],
+  [50, 0],
+])(
+  'a return to the app with %i loaded pages sends %i requests',
+  async (pageCount, requestCount) => {
+    const { queryFn, query } = observeList(pageCount);
+    query.onFocus();
+    await vi.waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(queryFn).toHaveBeenCalledTimes(requestCount);
+  },
+);
+
+test('a long list is trimmed at its start, unless a second list shows it', () => {
+  const { query } = observeList(50);
+  const secondList = observeList(50);
+  trimList(query.state.data);
+  secondList.unsubscribe();
+  expect(query.state.data.pages).toHaveLength(50);
+  trimList(query.state.data);
+  expect(query.state.data.pages).toHaveLength(MAX_REFETCHED_PAGE_COUNT);
+});
+
+test('a long list is trimmed when it closes', () => {
+  const { query, unsubscribe } = observeList(50);
+  unsubscribe();
+  expect(query.state.data.pages).toHaveLength(MAX_REFETCHED_PAGE_COUNT);
 });

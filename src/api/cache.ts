@@ -8,6 +8,7 @@ import type { Query, QueryKey } from '@tanstack/react-query';
 import { replaceEntity, type Entity } from './entities';
 import { queryClient } from './queryClient';
 import { getQueryKey } from './queryKeys';
+import { trimPages } from './trimPages';
 
 export type Rollback = () => void;
 
@@ -103,4 +104,15 @@ export function patchEntity<E extends Endpoint>(
 /** Removes the item with `id` from every cached list of `targets`. */
 export function removeEntity(targets: readonly Endpoint[], id: string): void {
   findQueries(targets).forEach(query => updateQuery(query, id, () => null));
+}
+
+/** Trims the query that holds `data`, unless a second list shows it at another scroll position. */
+export function trimList(data: unknown): void {
+  const query = queryClient
+    .getQueryCache()
+    .getAll()
+    .find(({ state }) => state.data === data);
+  if (query?.getObserversCount() === 1) {
+    trimPages(query);
+  }
 }

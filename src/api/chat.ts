@@ -9,6 +9,8 @@ import {
   type ApiPagedQuery,
 } from './hooks';
 import { useMe } from './me';
+import { queryClient } from './queryClient';
+import { getQueryKey } from './queryKeys';
 
 /** Socket events keep the list current. Only the online state needs polling. */
 const ONLINE_STATE_INTERVAL_MS = 30_000;
@@ -18,13 +20,28 @@ export function useConversationList({ isPolled = false } = {}): ApiPagedQuery<'l
   return useEndpointPagedQuery(
     endpoints.listConversations,
     {},
-    { refetchInterval: isPolled && ONLINE_STATE_INTERVAL_MS },
+    {
+      staleTime: ONLINE_STATE_INTERVAL_MS,
+      refetchInterval: isPolled && ONLINE_STATE_INTERVAL_MS,
+      // At launch, the socket's first connection refetches a restored list.
+      refetchOnMount: isPolled,
+    },
   );
 }
 
+/** Reads the cached list without subscribing to it. */
+export function findListedConversation(id: string): Conversation | undefined {
+  return queryClient
+    .getQueriesData<ApiPagedQuery<'listConversations'>['data']>({
+      queryKey: getQueryKey(endpoints.listConversations),
+    })
+    .flatMap(([, data]) => data?.pages.flatMap(page => page.items) ?? [])
+    .find(conversation => conversation.id === id);
+}
+
 export function useUnreadMessageCount(): number {
-  const enabled = useMe().status === 'approved';
-  return useEndpointQuery(endpoints.getUnreadMessageCount, {}, { enabled }).data?.unreadCount ?? 0;
+  const options = { enabled: useMe().status === 'approved', refetchOnMount: false };
+  return useEndpointQuery(endpoints.getUnreadMessageCount, {}, options).data?.unreadCount ?? 0;
 }
 
 export function refreshConversations(): Promise<void> {

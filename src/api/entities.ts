@@ -2,6 +2,20 @@ export interface Entity {
   id: string;
 }
 
+export function isEntity(data: unknown): data is Entity {
+  return typeof data === 'object' && data !== null && 'id' in data;
+}
+
+/** Returns the pages of an infinite query, or the items of a page. */
+export function getChildren(data: unknown): { key: string; values: unknown[] } | undefined {
+  if (typeof data !== 'object' || data === null || isEntity(data)) {
+    return undefined;
+  }
+  const key = 'pages' in data ? 'pages' : 'items';
+  const values: unknown = Reflect.get(data, key);
+  return Array.isArray(values) ? { key, values } : undefined;
+}
+
 /**
  * Applies `replace` to the entity with `id` in cached `data`, which is an entity, a page of them or
  * the pages of an infinite query. A null result removes a list item.
@@ -12,19 +26,15 @@ export function replaceEntity(
   id: string,
   replace: (entity: Entity) => Entity | null,
 ): unknown {
-  if (typeof data !== 'object' || data === null) {
+  if (isEntity(data)) {
+    return data.id === id ? replace(data) : data;
+  }
+  const children = getChildren(data);
+  if (!children) {
     return data;
   }
-  if ('id' in data) {
-    return data.id === id ? replace(data as Entity) : data;
-  }
-  const key = 'pages' in data ? 'pages' : 'items';
-  const children: unknown = Reflect.get(data, key);
-  if (!Array.isArray(children)) {
-    return data;
-  }
-  const results = children.map(child => replaceEntity(child, id, replace));
-  return results.every((result, index) => result === children[index])
+  const results = children.values.map(child => replaceEntity(child, id, replace));
+  return results.every((result, index) => result === children.values[index])
     ? data
-    : { ...data, [key]: results.filter(result => result !== null) };
+    : { ...(data as object), [children.key]: results.filter(result => result !== null) };
 }

@@ -43,6 +43,7 @@ interface ObserverOptions {
   staleTime?: number;
   gcTime?: number;
   refetchInterval?: number | false;
+  refetchOnMount?: boolean;
   refetchOnWindowFocus?: boolean;
 }
 

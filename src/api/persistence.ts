@@ -7,6 +7,8 @@ import { boundPersistedCache } from './boundPersistedCache';
 import { queryClient } from './queryClient';
 
 const MAX_CACHE_AGE_MS = 30 * DAY_MS;
+/** Without it, the throttle's leading call would serialise the cache inside the tap that changed it. */
+const SERIALIZATION_DELAY_MS = 400;
 
 /** Restores the query cache from storage, then saves its changes until the next sign-out. */
 export async function startQueryPersistence({ storage, device }: AppServices): Promise<void> {
@@ -19,11 +21,13 @@ export async function startQueryPersistence({ storage, device }: AppServices): P
       // Writes are throttled, so one can be due after sign-out has cleared the storage.
       setItem: (key, value) => (isStopped ? undefined : storage.setItem(key, value)),
     },
-    serialize: client =>
-      JSON.stringify({
+    async serialize(client) {
+      await new Promise<void>(resolve => setTimeout(resolve, SERIALIZATION_DELAY_MS));
+      return JSON.stringify({
         ...client,
         clientState: { mutations: [], queries: boundPersistedCache(client.clientState.queries) },
-      }),
+      });
+    },
   });
   const [unsubscribe, restoration] = persistQueryClient({
     queryClient,

@@ -4,6 +4,8 @@ import { showErrorNotice } from '@/components/notices';
 import { openRoute } from '@/navigation/navigationRef';
 import { isTransientError, type ApiError } from '@/utils/apiError';
 import { getQueryKey } from './queryKeys';
+import { shareStructure } from './shareStructure';
+import { isRefetchedAutomatically, trimPages } from './trimPages';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -38,6 +40,13 @@ const queryCache = new QueryCache({
   },
 });
 
+// A list opens at its start again.
+queryCache.subscribe(({ type, query }) => {
+  if (type === 'observerRemoved' && query.getObserversCount() === 0) {
+    trimPages(query);
+  }
+});
+
 const mutationCache = new MutationCache({
   onError(error, _input, _rollback, mutation) {
     if (!mutation.meta?.isErrorShownInline && error.code !== 'cancelled') {
@@ -55,6 +64,9 @@ export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {
       gcTime: DAY_MS,
+      structuralSharing: shareStructure,
+      refetchOnWindowFocus: isRefetchedAutomatically,
+      refetchOnReconnect: isRefetchedAutomatically,
       retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
     },
     // The default mode would hold a write until the device is online again.

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-import { useConversationList, useMarkConversationRead } from '@/api/chat';
+import { findListedConversation, useMarkConversationRead } from '@/api/chat';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useIsBehindLock } from '@/hooks/useIsBehindLock';
 import type { ChatClient } from '@/services/chat/chatClient';
@@ -22,9 +22,6 @@ export function useConversation(client: ChatClient, id: string): OpenConversatio
   const thread = useStore(client.store, state => state.threads[id]);
   const error = useStore(client.store, state => state.errors[id]);
   const isRateLimited = useStore(client.store, state => state.isRateLimited);
-  const listedConversation = useConversationList()
-    .data?.pages.flatMap(page => page.items)
-    .find(item => item.id === id);
   const { mutate: markRead } = useMarkConversationRead();
   const isBehindLock = useIsBehindLock();
   const unreadConversation =
@@ -41,5 +38,6 @@ export function useConversation(client: ChatClient, id: string): OpenConversatio
     }, [unreadConversation, markRead]),
   );
 
-  return { conversation: thread?.conversation ?? listedConversation, thread, error, isRateLimited };
+  const conversation = thread?.conversation ?? findListedConversation(id);
+  return { conversation, thread, error, isRateLimited };
 }

@@ -39,6 +39,7 @@ function useDeviceRegistration(): void {
 
 export function NotificationSession(): null {
   const { isProtected } = useMe();
+  const wasProtected = useRef(isProtected);
   const pressedId = usePressedNotification(state => state.id);
   const { mutate: markRead } = useMarkNotificationRead();
   const scheduleRefresh = useThrottledCallback(refreshNotifications, REFRESH_INTERVAL_MS, {
@@ -51,7 +52,10 @@ export function NotificationSession(): null {
   useSocketEvent('connect', scheduleRefresh);
   // The default preferences depend on `isProtected`.
   useEffect(() => {
-    void invalidateEndpoints(endpoints.listNotificationPreferences);
+    if (wasProtected.current !== isProtected) {
+      wasProtected.current = isProtected;
+      void invalidateEndpoints(endpoints.listNotificationPreferences);
+    }
   }, [isProtected]);
   useEffect(() => {
     if (pressedId !== null) {
