@@ -1,5 +1,5 @@
 import { getLanguageDirection, type TextDirection } from '@carnation/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { I18nManager, Text, type TextProps } from 'react-native';
 import { useLanguage } from '@/i18n/useLanguage';
 import {
@@ -28,31 +28,39 @@ const DEFAULT_TONES: Partial<Record<TextVariant, Tone>> = {
 /** Arabic script has taller ascenders and deeper descenders than the Latin typeface. */
 const RTL_LINE_HEIGHT_RATIO = 1.6;
 
-export function AppText({
-  variant = 'body',
-  tone = DEFAULT_TONES[variant] ?? 'default',
-  isCentered = false,
-  textDirection,
-  style,
-  ...textProps
-}: AppTextProps): ReactElement {
-  const styles = useStyles();
-  const { colors, typography } = useTheme();
-  const language = useLanguage();
-  const direction = textDirection ?? getLanguageDirection(language);
-  const { fontSize, lineHeight } = typography[variant];
-  const textStyle = {
-    color: colors[TONE_COLOR_NAMES[tone]],
-    lineHeight: direction === 'rtl' ? Math.round(fontSize * RTL_LINE_HEIGHT_RATIO) : lineHeight,
-  };
-  return (
-    <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles[variant], styles[direction], textStyle, isCentered && styles.centered, style]}
-      {...textProps}
-    />
-  );
-}
+export const AppText = memo(
+  ({
+    variant = 'body',
+    tone = DEFAULT_TONES[variant] ?? 'default',
+    isCentered = false,
+    textDirection,
+    style,
+    ...textProps
+  }: AppTextProps): ReactElement => {
+    const styles = useStyles();
+    const { colors, typography } = useTheme();
+    const language = useLanguage();
+    const direction = textDirection ?? getLanguageDirection(language);
+    const { fontSize, lineHeight } = typography[variant];
+    const textStyle = {
+      color: colors[TONE_COLOR_NAMES[tone]],
+      lineHeight: direction === 'rtl' ? Math.round(fontSize * RTL_LINE_HEIGHT_RATIO) : lineHeight,
+    };
+    return (
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[
+          styles[variant],
+          styles[direction],
+          textStyle,
+          isCentered && styles.centered,
+          style,
+        ]}
+        {...textProps}
+      />
+    );
+  },
+);
 
 const useStyles = createStyles(theme => ({
   ...theme.typography,

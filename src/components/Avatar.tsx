@@ -1,7 +1,7 @@
 import type { Photo } from '@carnation/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '@/theme';
@@ -15,25 +15,26 @@ interface AvatarProps {
   fallbackIcon?: LucideIcon;
 }
 
-export function Avatar({
-  photo,
-  size = 48,
-  isOnline,
-  fallbackIcon = UserRound,
-}: AvatarProps): ReactElement {
+export const Avatar = memo(
+  ({ photo, size = 48, isOnline, fallbackIcon = UserRound }: AvatarProps): ReactElement => {
+    const circleStyle = { width: size, height: size, borderRadius: size / 2 };
+    return (
+      <View style={circleStyle}>
+        {photo ? (
+          <RemotePhoto photo={photo} size="thumbnail" style={circleStyle} />
+        ) : (
+          <IconTile icon={fallbackIcon} size={size} isRound />
+        )}
+        {isOnline && <OnlineDot />}
+      </View>
+    );
+  },
+);
+
+function OnlineDot(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const circleStyle = { width: size, height: size, borderRadius: size / 2 };
-  return (
-    <View style={circleStyle}>
-      {photo ? (
-        <RemotePhoto photo={photo} size="thumbnail" style={circleStyle} />
-      ) : (
-        <IconTile icon={fallbackIcon} size={size} isRound />
-      )}
-      {isOnline && <View role="img" aria-label={t('common.online')} style={styles.onlineDot} />}
-    </View>
-  );
+  return <View role="img" aria-label={t('common.online')} style={styles.onlineDot} />;
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles, TINTS, useTheme, type Tint } from '@/theme';
 import { Icon } from './Icon';
@@ -11,27 +11,24 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({
-  icon,
-  size = 48,
-  tint = 'primary',
-  isRound = false,
-}: IconTileProps): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const { background, tone } = TINTS[tint];
-  const borderRadius = size / (isRound ? 2 : 4);
-  return (
-    <View
-      style={[
-        styles.tile,
-        { width: size, height: size, borderRadius, backgroundColor: colors[background] },
-      ]}
-    >
-      <Icon icon={icon} size={Math.round(size * 0.46)} tone={tone} />
-    </View>
-  );
-}
+export const IconTile = memo(
+  ({ icon, size = 48, tint = 'primary', isRound = false }: IconTileProps): ReactElement => {
+    const styles = useStyles();
+    const { colors } = useTheme();
+    const { background, tone } = TINTS[tint];
+    const borderRadius = size / (isRound ? 2 : 4);
+    return (
+      <View
+        style={[
+          styles.tile,
+          { width: size, height: size, borderRadius, backgroundColor: colors[background] },
+        ]}
+      >
+        <Icon icon={icon} size={Math.round(size * 0.46)} tone={tone} />
+      </View>
+    );
+  },
+);
 
 const useStyles = createStyles(() => ({
   tile: { alignItems: 'center', justifyContent: 'center' },

@@ -1,11 +1,11 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createStyles } from '@/theme';
 import { Banner } from './Banner';
 
-export function OfflineBanner({ message }: { message?: string }): ReactElement | null {
+export const OfflineBanner = memo(({ message }: { message?: string }): ReactElement | null => {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
@@ -20,7 +20,7 @@ export function OfflineBanner({ message }: { message?: string }): ReactElement |
       style={styles.banner}
     />
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   banner: { marginBottom: spacing.sm, paddingVertical: 10, borderRadius: 0 },

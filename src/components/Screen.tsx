@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { IsContentMountedContext } from '@/navigation/DeferredContent';
 import { createStyles } from '@/theme';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -15,43 +16,60 @@ import { OfflineBanner } from './OfflineBanner';
 const FOCUSED_FIELD_MARGIN = 56;
 const CONTENT_END_PADDING = 24;
 
-interface ScreenProps {
-  header?: ReactNode;
+interface ScreenContentProps {
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   isScrollable?: boolean;
   /** Horizontal gutter: 0, 16 or 24. Defaults to "regular" when scrollable, otherwise "none". */
   padding?: 'none' | 'regular' | 'form';
-  /** Lets the content extend under the status bar. */
-  isFullBleed?: boolean;
   /** Enables pull to refresh on a scrollable screen. */
   onRefresh?: () => Promise<unknown>;
-  /** Replaces the text of the offline banner below `header`. Null hides the banner. */
-  offlineMessage?: string | null;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
+interface ScreenProps extends ScreenContentProps {
+  header?: ReactNode;
+  /** Lets the content extend under the status bar. */
+  isFullBleed?: boolean;
+  /** Replaces the text of the offline banner below `header`. Null hides the banner. */
+  offlineMessage?: string | null;
+}
+
 export function Screen({
   header,
-  footer,
-  isScrollable = false,
-  padding = isScrollable ? 'regular' : 'none',
   isFullBleed = false,
-  onRefresh,
   offlineMessage,
-  contentStyle,
-  children,
+  ...contentProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
+  const safeAreaStyle = { paddingTop: isFullBleed ? 0 : topInset, paddingBottom: useBottomInset() };
+  const isContentMounted = useContext(IsContentMountedContext);
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      {header}
+      {!!header && offlineMessage !== null && <OfflineBanner message={offlineMessage} />}
+      {isContentMounted && <ScreenContent {...contentProps} />}
+    </View>
+  );
+}
+
+function ScreenContent({
+  footer,
+  isScrollable = false,
+  padding = isScrollable ? 'regular' : 'none',
+  onRefresh,
+  contentStyle,
+  children,
+}: ScreenContentProps): ReactElement {
+  const styles = useStyles();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const isContentClipped = contentHeight - CONTENT_END_PADDING > viewportHeight;
-  const safeAreaStyle = { paddingTop: isFullBleed ? 0 : topInset, paddingBottom: bottomInset };
   const footerElement = footer ? (
     <View
       style={[styles.footer, styles[padding], isContentClipped && styles.dividedFooter]}
@@ -61,42 +79,36 @@ export function Screen({
     </View>
   ) : null;
 
-  return (
-    <View style={[styles.screen, safeAreaStyle]}>
-      {header}
-      {!!header && offlineMessage !== null && <OfflineBanner message={offlineMessage} />}
-      {isScrollable ? (
-        <>
-          <KeyboardAwareScrollView
-            style={styles.fill}
-            contentContainerStyle={styles.scrollContainer}
-            bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            tabIndex={0}
-            onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
-          >
-            <View
-              style={[
-                styles.scrollContent,
-                padding !== 'none' && styles.spacedContent,
-                styles[padding],
-                contentStyle,
-              ]}
-            >
-              {children}
-            </View>
-          </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerElement}</KeyboardStickyView>
-        </>
-      ) : (
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={[styles.fill, styles[padding], contentStyle]}>{children}</View>
-          {footerElement}
-        </KeyboardAvoidingView>
-      )}
-    </View>
+  return isScrollable ? (
+    <>
+      <KeyboardAwareScrollView
+        style={styles.fill}
+        contentContainerStyle={styles.scrollContainer}
+        bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        tabIndex={0}
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      >
+        <View
+          style={[
+            styles.scrollContent,
+            padding !== 'none' && styles.spacedContent,
+            styles[padding],
+            contentStyle,
+          ]}
+        >
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottomInset }}>{footerElement}</KeyboardStickyView>
+    </>
+  ) : (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={[styles.fill, styles[padding], contentStyle]}>{children}</View>
+      {footerElement}
+    </KeyboardAvoidingView>
   );
 }
 

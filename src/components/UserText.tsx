@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import ParsedText from 'react-native-parsed-text';
 import { detectTextDirection } from '@/i18n/bidi';
 import { createStyles } from '@/theme';
@@ -16,26 +16,23 @@ interface UserTextProps extends AppTextProps {
  * Text written by a member, as a paragraph of its own without direction overrides. Inside a
  * sentence, use `isolateBidiText`.
  */
-export function UserText({
-  children,
-  hasLinks = false,
-  style,
-  ...textProps
-}: UserTextProps): ReactElement {
-  const styles = useStyles();
-  const text = stripBidiControls(children);
-  // Prose is aligned by its own script; names and titles stay beside the rest of their row.
-  const isProse = hasLinks || (textProps.variant === undefined && textProps.numberOfLines !== 1);
-  return (
-    <AppText
-      textDirection={isProse ? detectTextDirection(text) : undefined}
-      style={[styles.text, style]}
-      {...textProps}
-    >
-      {hasLinks ? <LinkedText text={text} /> : text}
-    </AppText>
-  );
-}
+export const UserText = memo(
+  ({ children, hasLinks = false, style, ...textProps }: UserTextProps): ReactElement => {
+    const styles = useStyles();
+    const text = stripBidiControls(children);
+    // Prose is aligned by its own script; names and titles stay beside the rest of their row.
+    const isProse = hasLinks || (textProps.variant === undefined && textProps.numberOfLines !== 1);
+    return (
+      <AppText
+        textDirection={isProse ? detectTextDirection(text) : undefined}
+        style={[styles.text, style]}
+        {...textProps}
+      >
+        {hasLinks ? <LinkedText text={text} /> : text}
+      </AppText>
+    );
+  },
+);
 
 function LinkedText({ text }: { text: string }): ReactElement {
   const styles = useStyles();

@@ -1,8 +1,8 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { i18n } from '@/i18n';
 import { getFormatLocale } from '@/i18n/languageStore';
+import { useLanguage } from '@/i18n/useLanguage';
 import { createDateFormatters, type DateFormatters } from '@/utils/formatDate';
 import { createNumberFormatters, type NumberFormatters } from '@/utils/formatNumber';
 
@@ -13,7 +13,8 @@ const formattersByLanguage = new Map<string, Formatters>();
 // The device's time zone, region and clock format can change while the app is in the background.
 AppState.addEventListener('change', () => formattersByLanguage.clear());
 
-function createFormatters(t: TFunction, language: string): Formatters {
+function createFormatters(language: string): Formatters {
+  const t = i18n.getFixedT(language);
   const [{ regionCode }] = getLocales();
   const [{ uses24hourClock }] = getCalendars();
   const locale = getFormatLocale(language);
@@ -25,8 +26,8 @@ function createFormatters(t: TFunction, language: string): Formatters {
 
 /** Returns the formatters for the app's language and the device's region. */
 export function useFormat(): Formatters {
-  const { t, i18n } = useTranslation();
-  const formatters = formattersByLanguage.get(i18n.language) ?? createFormatters(t, i18n.language);
-  formattersByLanguage.set(i18n.language, formatters);
+  const language = useLanguage();
+  const formatters = formattersByLanguage.get(language) ?? createFormatters(language);
+  formattersByLanguage.set(language, formatters);
   return formatters;
 }

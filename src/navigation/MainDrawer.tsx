@@ -1,5 +1,5 @@
 import { useFocusEffect, useLocale } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
@@ -18,6 +18,8 @@ export function MainDrawer(): ReactElement {
   const { direction } = useLocale();
   const width = Math.min(MAX_DRAWER_WIDTH, useWindowDimensions().width * DRAWER_WIDTH_RATIO);
   const [isOpen, setIsOpen] = useState(false);
+  // The closed menu is not part of the first frame.
+  const isMenuMounted = useDeferredValue(true, false);
   const openDrawer = useCallback(() => setIsOpen(true), []);
   const closeDrawer = useCallback(() => setIsOpen(false), []);
 
@@ -37,7 +39,9 @@ export function MainDrawer(): ReactElement {
       drawerStyle={[styles.drawer, { width }]}
       overlayStyle={styles.overlay}
       overlayAccessibilityLabel={t('navigation.closeMenu')}
-      renderDrawerContent={() => <DrawerMenu isOpen={isOpen} onClose={closeDrawer} />}
+      renderDrawerContent={() =>
+        isMenuMounted && <DrawerMenu isOpen={isOpen} onClose={closeDrawer} />
+      }
     >
       <OpenDrawerContext value={openDrawer}>
         <MainTabs />

@@ -1,14 +1,16 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, useState, type ComponentProps, type ReactElement } from 'react';
+import { DeferredTab } from './DeferredContent';
 import { AREAS } from './routes';
 import { TabBar, type Tab } from './TabBar';
-import type { TabName, TabParamList } from './types';
+import type { RootStackParamList, TabName, TabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -26,26 +28,26 @@ const TABS: Tab[] = TAB_ICONS.flatMap(([name, icon]) =>
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar tabs={TABS} {...props} />;
 
-/** Mounts a tab after the tab bar has been painted, so that the first tap on it answers at once. */
-function DeferredMount({ children }: { children: ReactElement }): ReactElement | null {
-  return useDeferredValue(true, false) ? children : null;
+function createTabLayout(
+  initialTabName: TabName,
+): ComponentProps<typeof Tabs.Navigator>['screenLayout'] {
+  return ({ route, children }) => (
+    <DeferredTab isInitialRoute={route.name === initialTabName}>{children}</DeferredTab>
+  );
 }
 
-const renderDeferredLayout = ({ children }: { children: ReactElement }): ReactElement => (
-  <DeferredMount>{children}</DeferredMount>
-);
-
-export function MainTabs(): ReactElement | null {
+export const MainTabs = memo((): ReactElement | null => {
+  const { params } = useRoute<RouteProp<RootStackParamList, 'Tabs'>>();
+  const [renderTabLayout] = useState(() => createTabLayout(params?.screen ?? 'Home'));
   return TABS.length === 0 ? null : (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, getComponent }, index) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          getComponent={getComponent}
-          layout={index === 0 ? undefined : renderDeferredLayout}
-        />
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderTabLayout}
+    >
+      {TABS.map(({ name, getComponent }) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { getLanguageDirection, hasAccess, type Me } from '@carnation/contract';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useOptionalMe } from '@/api/me';
@@ -11,6 +11,7 @@ import { SignInEmailScreen } from '@/screens/auth/SignInEmailScreen';
 import { SignInPinScreen } from '@/screens/auth/SignInPinScreen';
 import { ArrivalWarning } from '@/screens/rights/ArrivalWarning';
 import { getDefaultStates, INITIAL_ROUTES } from './accountStates';
+import { DeferredContent } from './DeferredContent';
 import { MainDrawer } from './MainDrawer';
 import { navigationRef, openPendingRoute } from './navigationRef';
 import { AREAS } from './routes';
@@ -41,6 +42,11 @@ function getAvailableScreens(me: Me | null): typeof SCREENS {
   );
 }
 
+const renderScreenLayout: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
+  navigation,
+  children,
+}) => <DeferredContent isInitialRoute={!navigation.canGoBack()}>{children}</DeferredContent>;
+
 export function RootNavigator(): ReactElement {
   const me = useOptionalMe();
   const direction = getLanguageDirection(useLanguage());
@@ -57,7 +63,11 @@ export function RootNavigator(): ReactElement {
       onReady={openPendingRoute}
     >
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={initialRouteName}
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+      >
         {getAvailableScreens(me).map(([name, { getComponent, options }]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
         ))}

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '@/components/AppPressable';
@@ -18,39 +18,53 @@ export interface Tab extends TabDefinition {
   icon: LucideIcon;
 }
 
-interface TabButtonProps {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   tab: Tab;
   isSelected: boolean;
-  onPress: () => void;
+  routeKey: string | undefined;
 }
 
 const useZeroCount = (): number => 0;
 
-function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
-  const { name, icon, useBadgeCount = useZeroCount } = tab;
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const count = useBadgeCount();
-  const label = t(`navigation.tabs.${name}`);
-  const tone = isSelected ? 'primary' : 'secondary';
-  return (
-    <AppPressable
-      role="tab"
-      aria-label={count > 0 ? t('common.labelWithBadge', { label, count }) : label}
-      aria-selected={isSelected}
-      style={styles.tab}
-      onPress={onPress}
-    >
-      <View>
-        <Icon icon={icon} size={24} tone={tone} />
-        <CountBadge count={count} style={styles.badge} />
-      </View>
-      <AppText variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {label}
-      </AppText>
-    </AppPressable>
-  );
-}
+const TabButton = memo(
+  ({ tab, isSelected, routeKey, navigation }: TabButtonProps): ReactElement => {
+    const { name, icon, useBadgeCount = useZeroCount } = tab;
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const count = useBadgeCount();
+    const label = t(`navigation.tabs.${name}`);
+    const tone = isSelected ? 'primary' : 'secondary';
+
+    function selectTab(): void {
+      const event = navigation.emit({
+        type: 'tabPress',
+        target: routeKey,
+        canPreventDefault: true,
+      });
+      if (!isSelected && !event.defaultPrevented) {
+        navigation.navigate(name);
+      }
+    }
+
+    return (
+      <AppPressable
+        role="tab"
+        aria-label={count > 0 ? t('common.labelWithBadge', { label, count }) : label}
+        aria-selected={isSelected}
+        style={styles.tab}
+        onPress={selectTab}
+      >
+        <View>
+          <Icon icon={icon} size={24} tone={tone} />
+          <CountBadge count={count} style={styles.badge} />
+        </View>
+        <AppText variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {label}
+        </AppText>
+      </AppPressable>
+    );
+  },
+);
 
 interface TabBarProps extends BottomTabBarProps {
   /** In the order of `state.routes`. */
@@ -60,15 +74,6 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactElement {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-
-  const selectTab = (tab: Tab, index: number): void => {
-    const target = state.routes[index]?.key;
-    const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    if (index !== state.index && !event.defaultPrevented) {
-      navigation.navigate(tab.name);
-    }
-  };
-
   return (
     <View
       role="tablist"
@@ -80,7 +85,8 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactE
           key={tab.name}
           tab={tab}
           isSelected={index === state.index}
-          onPress={() => selectTab(tab, index)}
+          routeKey={state.routes[index]?.key}
+          navigation={navigation}
         />
       ))}
     </View>

@@ -1,6 +1,6 @@
 import { POSTS_PER_AD, type Ad, type Post } from '@carnation/contract';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useCallback, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import type { PostListQuery } from '@/api/posts';
 import { createStyles } from '@/theme';
@@ -24,20 +24,23 @@ interface PostListProps {
 const getPostId = (post: Post): string => post.id;
 const getPostType = (post: Post): string => (post.photo ? 'photo' : 'text');
 
-export function PostList({ ads = [], ...listProps }: PostListProps): ReactElement {
+export function PostList({ ads, ...listProps }: PostListProps): ReactElement {
   const styles = useStyles();
   const { openMenu, menu } = usePostMenu();
 
-  function renderPost(post: Post, index: number): ReactElement {
-    const ad =
-      (index + 1) % POSTS_PER_AD === 0 && ads[Math.floor(index / POSTS_PER_AD) % ads.length];
-    return (
-      <View style={styles.cell}>
-        <PostCard post={post} onOpenMenu={openMenu} />
-        {ad && <FeedAd ad={ad} />}
-      </View>
-    );
-  }
+  const renderPost = useCallback(
+    (post: Post, index: number): ReactElement => {
+      const ad =
+        (index + 1) % POSTS_PER_AD === 0 && ads?.[Math.floor(index / POSTS_PER_AD) % ads.length];
+      return (
+        <View style={styles.cell}>
+          <PostCard post={post} onOpenMenu={openMenu} />
+          {ad && <FeedAd ad={ad} />}
+        </View>
+      );
+    },
+    [ads, openMenu, styles],
+  );
 
   return (
     <>

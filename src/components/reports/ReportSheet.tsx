@@ -14,6 +14,7 @@ import { useZodForm } from '@/hooks/useZodForm';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';
+import { LazyMount } from '../LazyMount';
 import { showNotice } from '../notices';
 import { SelectField } from '../SelectField';
 import { SettingsGroup } from '../SettingsGroup';
@@ -32,7 +33,15 @@ interface ReportSheetProps {
 }
 
 /** The report flow: a reason, an optional note, then a confirmation that offers to block. */
-export function ReportSheet({ target, onClose, onBlocked }: ReportSheetProps): ReactElement {
+export function ReportSheet(props: ReportSheetProps): ReactElement {
+  return (
+    <LazyMount isOpen={props.target !== null}>
+      <ReportFlow {...props} />
+    </LazyMount>
+  );
+}
+
+function ReportFlow({ target, onClose, onBlocked }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const createReport = useCreateReport();
   const block = useBlockMutation();

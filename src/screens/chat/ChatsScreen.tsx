@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import type { Conversation } from '@carnation/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useDeferredIsFocused } from '@/hooks/useDeferredIsFocused';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -14,6 +15,8 @@ import type { ChatClient } from '@/services/chat/chatClient';
 import { useChatSession } from '@/stores/chat';
 import { ChatFallback } from './ChatFallback';
 import { ConversationRow } from './ConversationRow';
+
+const getConversationId = (conversation: Conversation): string => conversation.id;
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,11 +34,11 @@ function ConversationList({ client }: { client: ChatClient }): ReactElement {
   const navigation = useAppNavigation();
   const { formatRelativeTime } = useFormat();
   // Regaining focus renders the list again, which also picks up changed drafts.
-  const conversations = useConversationList({ isPolled: useIsFocused() });
+  const conversations = useConversationList({ isPolled: useDeferredIsFocused() });
   return (
     <PagedList
       query={conversations}
-      getKey={conversation => conversation.id}
+      getKey={getConversationId}
       renderItem={conversation => (
         <ConversationRow
           client={client}

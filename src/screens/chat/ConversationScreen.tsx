@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
+import { LazyMount } from '@/components/LazyMount';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -90,13 +91,15 @@ function ConversationView({ client, id }: { client: ChatClient; id: string }): R
       )}
       {state === 'deleted' && <Banner message={t('chat.closed.deleted')} style={styles.strip} />}
       {state === 'active' && <MessageComposer client={client} conversationId={id} />}
-      <ConversationMenu
-        client={client}
-        conversation={conversation}
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        onReport={reportPartner}
-      />
+      <LazyMount isOpen={isMenuOpen}>
+        <ConversationMenu
+          client={client}
+          conversation={conversation}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+          onReport={reportPartner}
+        />
+      </LazyMount>
       <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
     </Screen>
   );

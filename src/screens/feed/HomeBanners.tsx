@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReviewBanner } from '@/components/ReviewBanner';
 import { createStyles } from '@/theme';
@@ -6,7 +6,7 @@ import { ChallengeBanner } from '../challenge/ChallengeBanner';
 import { PermissionBanner } from '../notifications/PermissionBanner';
 
 /** Each banner renders nothing when it does not apply. */
-export function HomeBanners(): ReactElement {
+export const HomeBanners = memo((): ReactElement => {
   const styles = useStyles();
   return (
     <View style={styles.banners}>
@@ -15,7 +15,7 @@ export function HomeBanners(): ReactElement {
       <ChallengeBanner />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   banners: {

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Scale from 'lucide-react-native/icons/scale';
 import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { AppPressable } from '@/components/AppPressable';
@@ -21,7 +21,7 @@ const SHORTCUTS = [
 ] as const;
 
 /** Scrolls only when large text or long labels overflow the row. */
-export function HomeShortcuts(): ReactElement {
+export const HomeShortcuts = memo((): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -46,7 +46,7 @@ export function HomeShortcuts(): ReactElement {
       ))}
     </ScrollView>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexGrow: 1, justifyContent: 'space-between', gap: 6, paddingHorizontal: spacing.lg },

@@ -1,5 +1,5 @@
 import Menu from 'lucide-react-native/icons/menu';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
@@ -8,7 +8,7 @@ import { useOpenDrawer } from '@/navigation/drawerContext';
 import { createStyles } from '@/theme';
 import { NotificationBell } from '../notifications/NotificationBell';
 
-export function HomeTopBar(): ReactElement {
+export const HomeTopBar = memo((): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const openDrawer = useOpenDrawer();
@@ -21,7 +21,7 @@ export function HomeTopBar(): ReactElement {
       <NotificationBell />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   bar: {

@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { AppPressable } from '@/components/AppPressable';
@@ -18,12 +18,10 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Sheet } from '@/components/Sheet';
 import { createStyles } from '@/theme';
+import { CityPins } from './CityPins';
 import { PIN_TYPE_ICONS } from './pinIcons';
-import { PinList } from './PinList';
-import { PinMap } from './PinMap';
 import { PresenceBar } from './PresenceBar';
 import { TravelGuide } from './TravelGuide';
-import { useLivePins } from './useLivePins';
 
 export function MapScreen(): ReactElement | null {
   const { currentCity } = useMe();
@@ -44,7 +42,13 @@ function CityView({
   const [pinTypes, setPinTypes] = useState<PinType[]>([]);
   const [isList, setIsList] = useState(false);
   const [openSheet, setOpenSheet] = useState<'cities' | 'guide' | null>(null);
-  const { pins, query } = useLivePins(city, pinTypes);
+  // A tap on a filter is painted before the pins are clustered again.
+  const deferredPinTypes = useDeferredValue(pinTypes);
+  // `memo` would break `useSocketEvent`: React 19.2 never updates a memo component's effect events.
+  const pinsElement = useMemo(
+    () => <CityPins city={city} pinTypes={deferredPinTypes} isList={isList} />,
+    [city, deferredPinTypes, isList],
+  );
   const closeSheet = (): void => setOpenSheet(null);
 
   function togglePinType(type: PinType): void {
@@ -98,11 +102,7 @@ function CityView({
         ))}
       </ChipRow>
       <HighRiskWarning countryCode={city.countryCode} style={styles.warning} />
-      {isList ? (
-        <PinList pins={pins} query={query} timeZone={city.timeZone} />
-      ) : (
-        <PinMap key={city.id} city={city} pins={pins} query={query} />
-      )}
+      {pinsElement}
       <PresenceBar city={city} />
       <CityPickerSheet
         isOpen={openSheet === 'cities'}

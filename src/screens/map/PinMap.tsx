@@ -1,6 +1,6 @@
 import { CITY_RADIUS_KM, getDistanceKm, type City, type Pin } from '@carnation/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -36,15 +36,7 @@ export function PinMap({ city, pins, query }: PinMapProps): ReactElement {
   const [viewport, setViewport] = useState<MapViewport>();
   const [selectedIds, setSelectedIds] = useState(new Set<string>());
   const selectPins = (pinIds: string[]): void => setSelectedIds(new Set(pinIds));
-  // A tap on a filter is painted before the pins are clustered again.
-  const deferredPins = useDeferredValue(pins);
-  const markers = useMarkers({
-    city,
-    pins: deferredPins,
-    viewport,
-    onSelect: selectPins,
-    onZoom: setCamera,
-  });
+  const markers = useMarkers({ city, pins, viewport, onSelect: selectPins, onZoom: setCamera });
   const selectedPins = pins.filter(pin => selectedIds.has(pin.id));
   const singlePin = selectedPins.length === 1 ? selectedPins[0] : undefined;
 

@@ -1,5 +1,5 @@
 import type { Pin } from '@carnation/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
@@ -11,7 +11,7 @@ import { ACTIVITY_ICONS, PIN_TYPE_ICONS } from './pinIcons';
 const ICON_TONES = { group: 'success', post: 'default', event: 'onPrimary' } as const;
 
 /** Each type differs in shape and icon as well as in colour. */
-export function PinSymbol({ pin }: { pin: Pin }): ReactElement {
+export const PinSymbol = memo(({ pin }: { pin: Pin }): ReactElement => {
   const styles = useStyles();
   if (pin.type !== 'member') {
     return (
@@ -28,9 +28,9 @@ export function PinSymbol({ pin }: { pin: Pin }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
-export function ClusterSymbol({ pinCount }: { pinCount: number }): ReactElement {
+export const ClusterSymbol = memo(({ pinCount }: { pinCount: number }): ReactElement => {
   const styles = useStyles();
   return (
     <View style={[styles.symbol, styles.cluster]}>
@@ -39,7 +39,7 @@ export function ClusterSymbol({ pinCount }: { pinCount: number }): ReactElement 
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   symbol: {

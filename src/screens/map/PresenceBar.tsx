@@ -1,8 +1,7 @@
 import { MINUTE_MS, type City } from '@carnation/contract';
-import { useIsFocused } from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
 import Plane from 'lucide-react-native/icons/plane';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -16,6 +15,7 @@ import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { showNotice } from '@/components/notices';
+import { useDeferredIsFocused } from '@/hooks/useDeferredIsFocused';
 import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createStyles } from '@/theme';
@@ -25,12 +25,12 @@ import { ShowMeButton } from './ShowMeButton';
 const TIME_LEFT_INTERVAL_MS = 10_000;
 
 /** The member's own standing in `city`: their pin, the way to show it, or the way to move there. */
-export function PresenceBar({ city }: { city: City }): ReactElement {
+export const PresenceBar = memo(({ city }: { city: City }): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const me = useMe();
-  const query = usePresenceQuery(useIsFocused());
+  const query = usePresenceQuery(useDeferredIsFocused());
   const clearPresence = useClearPresence();
   const setCityOverride = useSetCityOverride();
   const serverTimeMs =
@@ -99,7 +99,7 @@ export function PresenceBar({ city }: { city: City }): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   bar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

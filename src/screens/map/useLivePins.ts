@@ -1,26 +1,16 @@
-import {
-  CITY_RADIUS_KM,
-  getDistanceKm,
-  HOUR_MS,
-  type City,
-  type Pin,
-  type PinType,
-} from '@carnation/contract';
-import { useIsFocused } from '@react-navigation/native';
+import { CITY_RADIUS_KM, getDistanceKm, HOUR_MS, type City, type Pin } from '@carnation/contract';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { ApiQuery } from '@/api/hooks';
 import { getClockOffsetMs, storePresenceChange, usePinsQuery } from '@/api/map';
+import { useDeferredIsFocused } from '@/hooks/useDeferredIsFocused';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { getSocket } from '@/services/realtime/socket';
 
 const getExpiryMs = (pin: Pin): number => (pin.expiresAt ? Date.parse(pin.expiresAt) : Infinity);
 
-/** Returns the unexpired pins of `city`, kept current by `presence.changed`. No `pinTypes` means all. */
-export function useLivePins(
-  city: City,
-  pinTypes: PinType[],
-): { pins: Pin[]; query: ApiQuery<'listPins'> } {
-  const isFocused = useIsFocused();
+/** Returns the unexpired pins of `city`, kept current by `presence.changed`. */
+export function useLivePins(city: City): { pins: Pin[]; query: ApiQuery<'listPins'> } {
+  const isFocused = useDeferredIsFocused();
   const query = usePinsQuery(city.id, isFocused);
   const watchedCityId = isFocused ? city.id : null;
 
@@ -45,14 +35,11 @@ export function useLivePins(
   const clockOffsetMs = getClockOffsetMs(query);
   const serverTimeMs = Math.max(checkedAtMs, query.dataUpdatedAt) + clockOffsetMs;
   const items = query.data?.items;
-  const pins = useMemo(
-    () =>
-      (items ?? []).filter(
-        pin =>
-          getExpiryMs(pin) > serverTimeMs && (pinTypes.length === 0 || pinTypes.includes(pin.type)),
-      ),
-    [items, pinTypes, serverTimeMs],
-  );
+  const pins = useMemo(() => {
+    const livePins = items?.filter(pin => getExpiryMs(pin) > serverTimeMs) ?? [];
+    // An unchanged response keeps its identity, so that its pins are not clustered again.
+    return livePins.length === items?.length ? items : livePins;
+  }, [items, serverTimeMs]);
 
   useEffect(() => {
     const nowMs = Date.now() + clockOffsetMs;

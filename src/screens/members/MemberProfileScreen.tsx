@@ -1,5 +1,4 @@
 import type { MemberProfile } from '@carnation/contract';
-import { useIsFocused } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
@@ -17,6 +16,7 @@ import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UserText } from '@/components/UserText';
+import { useDeferredIsFocused } from '@/hooks/useDeferredIsFocused';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -31,7 +31,7 @@ const OPAQUE_TOOLBAR_OFFSET_RATIO = 0.3;
 
 export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): ReactElement {
   const { t } = useTranslation();
-  const profile = useMemberProfile(route.params.memberId, useIsFocused());
+  const profile = useMemberProfile(route.params.memberId, useDeferredIsFocused());
   const findMembersAction = useFindMembersAction();
   useScreenshotBlocking();
 

@@ -22,6 +22,9 @@ import { useMemberFilters, type FilterSection } from './useMemberFilters';
 
 const MIN_COLUMN_WIDTH = 180;
 
+const getMemberId = (member: NearbyMember): string => member.id;
+const renderMember = (member: NearbyMember): ReactElement => <MemberCard member={member} />;
+
 export function MembersScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -80,8 +83,8 @@ export function MembersScreen(): ReactElement {
         query={results}
         layout="grid"
         columnCount={Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH))}
-        getKey={member => member.id}
-        renderItem={member => <MemberCard member={member} />}
+        getKey={getMemberId}
+        renderItem={renderMember}
         empty={
           query || filterCount > 0 ? (
             <EmptyState

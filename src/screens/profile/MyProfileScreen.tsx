@@ -1,5 +1,5 @@
 import type { Me, OwnPhoto } from '@carnation/contract';
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import { ProtectionBanner } from '@/components/profile/ProtectionBanner';
 import { ReviewBanner } from '@/components/ReviewBanner';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useDeferredIsFocused } from '@/hooks/useDeferredIsFocused';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createStyles } from '@/theme';
 import { PausedBanner } from './PausedBanner';
@@ -32,7 +33,7 @@ export function MyProfileScreen(): ReactElement {
   const navigation = useAppNavigation();
   const me = useMe();
   const isApproved = me.status === 'approved';
-  const publicProfile = useMemberProfile(me.id, useIsFocused() && isApproved).data;
+  const publicProfile = useMemberProfile(me.id, useDeferredIsFocused() && isApproved).data;
   // Other members change the follower count while this tab stays mounted.
   useFocusEffect(
     useCallback(() => {

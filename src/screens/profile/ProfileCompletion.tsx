@@ -1,5 +1,5 @@
 import type { Me } from '@carnation/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -18,7 +18,7 @@ const OPTIONAL_PARTS = [
   { name: 'pronouns', isComplete: (me: Me): boolean => me.pronouns !== '' },
 ] as const;
 
-export function ProfileCompletion({ me }: { me: Me }): ReactElement {
+export const ProfileCompletion = memo(({ me }: { me: Me }): ReactElement => {
   const { t } = useTranslation();
   const missingParts = OPTIONAL_PARTS.filter(part => !part.isComplete(me));
   const progress = 1 - missingParts.length / (OPTIONAL_PARTS.length + REQUIRED_PART_COUNT);
@@ -32,4 +32,4 @@ export function ProfileCompletion({ me }: { me: Me }): ReactElement {
       )}
     </Card>
   );
-}
+});

@@ -1,7 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import Eye from 'lucide-react-native/icons/eye';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { SettingsGroup } from '@/components/SettingsGroup';
@@ -9,7 +9,7 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-export function ProfileLinks(): ReactElement {
+export const ProfileLinks = memo((): ReactElement => {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const navigation = useAppNavigation();
@@ -39,4 +39,4 @@ export function ProfileLinks(): ReactElement {
       />
     </SettingsGroup>
   );
-}
+});
