@@ -73,7 +73,8 @@ export interface MapClientEvents {
 
 export const mapEndpoints = {
   listPins: defineEndpoint({
-    summary: 'List the pins within 50 km of a city. `serverTime` lets a client time their expiry',
+    summary:
+      'List up to 5,000 pins within 50 km of a city. `serverTime` lets a client time their expiry',
     method: 'GET',
     path: '/cities/:id/pins',
     access: 'reader',

@@ -7,6 +7,7 @@ import { PREMIUM_DAY_COUNT } from '../../../../dev/testing/memberFactory';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { onlineMembers, presences } from '../../db/schema';
 import { findWatcherIds } from './broadcast';
+import { MAX_PIN_COUNT } from './pins';
 
 const server = await setUpTestServer();
 const CHICAGO_POSITION = { lat: 41.921456, lng: -87.651378 };
@@ -169,4 +170,33 @@ test('a group has a pin at its meeting point, and a weekly event one for its nex
   expect(await listQuizPins()).toMatchObject([{ id: event.id }]);
   server.clock.advance(2 * HOUR_MS);
   expect(await listQuizPins()).toEqual([expect.not.objectContaining({ id: event.id })]);
+});
+
+test('a full map has the soonest events, and leaves the other types their share', async () => {
+  const [member, viewer] = await createMembers({}, {});
+  server.clock.advance(DAY_MS);
+  await sendPresence(member);
+  await server.context.pool.query('delete from events');
+  await server.context.pool.query(
+    `insert into events (host_type, title, venue, start_at, end_at, lat, lng, city_id, created_at)
+      select 'user', n, 'Park', start_at, start_at + interval '1 hour', $3, $4, $5, now()
+      from generate_series(0, $1::integer) n, lateral (select $2::timestamptz + n * interval '1 minute' as start_at) period`,
+    [
+      MAX_PIN_COUNT,
+      server.clock.now(),
+      CHICAGO_POSITION.lat,
+      CHICAGO_POSITION.lng,
+      CITY_IDS.chicago,
+    ],
+  );
+  for (const [pinTypes, length] of [
+    [['event'], MAX_PIN_COUNT],
+    [['event', 'member'], MAX_PIN_COUNT / 2],
+  ]) {
+    const { items } = await viewer.api.call(endpoints.listPins, { id: CITY_IDS.chicago, pinTypes });
+    expect(items.filter(pin => pin.type === 'event').map(pin => pin.title)).toEqual(
+      Array.from({ length }, (_, index) => String(index)),
+    );
+  }
+  expect(await findPin(viewer, member)).toBeDefined();
 });

@@ -1,13 +1,28 @@
-import { and, desc, eq, gt, inArray, isNotNull, isNull, not, sql } from 'drizzle-orm';
+import { DAY_MS, MAX_EVENT_DURATION_DAYS } from '@carnation/contract';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  not,
+  notExists,
+  or,
+  sql,
+} from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { isEventVisible, isGroupVisible, isPostVisible } from '../../access/contentVisibility';
 import { memberSummaryColumns } from '../../access/memberSummary';
 import { isPresenceVisible } from '../../access/presenceVisibility';
+import { getTimeFromNow } from '../../core/clock';
 import type { RequestContext } from '../../core/context';
 import { events, groups, members, posts, presences } from '../../db/schema';
 
-const MAX_PIN_COUNT_PER_TYPE = 5000;
 const EXCERPT_LENGTH = 140;
 
 function selectPosition(table: typeof groups | typeof posts | typeof events): {
@@ -40,6 +55,7 @@ const eventColumns = {
 export function findMemberPins(
   { db, clock, viewerParams }: RequestContext,
   cityIds: string[],
+  rowLimit: number,
 ): Promise<SelectResultFields<typeof memberColumns>[]> {
   return db
     .select(memberColumns)
@@ -53,26 +69,28 @@ export function findMemberPins(
       ),
     )
     .orderBy(desc(presences.expiresAt))
-    .limit(MAX_PIN_COUNT_PER_TYPE)
+    .limit(rowLimit)
     .execute(viewerParams);
 }
 
 export function findGroupPins(
   { db, viewerParams }: RequestContext,
   cityIds: string[],
+  rowLimit: number,
 ): Promise<SelectResultFields<typeof groupColumns>[]> {
   return db
     .select(groupColumns)
     .from(groups)
     .where(and(inArray(groups.cityId, cityIds), isNotNull(groups.lat), isGroupVisible))
     .orderBy(desc(groups.memberCount))
-    .limit(MAX_PIN_COUNT_PER_TYPE)
+    .limit(rowLimit)
     .execute(viewerParams);
 }
 
 export function findPostPins(
   { db, viewerParams }: RequestContext,
   cityIds: string[],
+  rowLimit: number,
   createdAfter: Date,
 ): Promise<SelectResultFields<typeof postColumns>[]> {
   const isOnMap = and(
@@ -86,28 +104,43 @@ export function findPostPins(
     .from(posts)
     .where(and(inArray(posts.cityId, cityIds), isOnMap, isPostVisible))
     .orderBy(desc(posts.createdAt))
-    .limit(MAX_PIN_COUNT_PER_TYPE)
+    .limit(rowLimit)
     .execute(viewerParams);
 }
+
+const earlierDate = alias(events, 'earlier_date');
 
 /** A weekly event has one pin: its next date. */
 export function findEventPins(
   { db, clock, viewerParams }: RequestContext,
   cityIds: string[],
+  rowLimit: number,
 ): Promise<SelectResultFields<typeof eventColumns>[]> {
-  const seriesKey = sql`coalesce(${events.seriesId}, ${events.id})`;
+  const isUpcoming = (date: typeof events | typeof earlierDate): SQL | undefined =>
+    and(inArray(date.cityId, cityIds), gt(date.endAt, clock.now()), not(date.isCancelled));
+  const earlierDates = db
+    .select({ id: earlierDate.id })
+    .from(earlierDate)
+    .where(
+      and(
+        eq(earlierDate.seriesId, events.seriesId),
+        sql`(${earlierDate.startAt}, ${earlierDate.id}) < (${events.startAt}, ${events.id})`,
+        isUpcoming(earlierDate),
+      ),
+    );
   return db
-    .selectDistinctOn([seriesKey], eventColumns)
+    .select(eventColumns)
     .from(events)
     .where(
       and(
-        inArray(events.cityId, cityIds),
-        gt(events.endAt, clock.now()),
-        not(events.isCancelled),
+        isUpcoming(events),
+        // No earlier event can still be running, so the index scan starts here.
+        gte(events.startAt, getTimeFromNow(clock, -MAX_EVENT_DURATION_DAYS * DAY_MS)),
+        or(isNull(events.seriesId), notExists(earlierDates)),
         isEventVisible,
       ),
     )
-    .orderBy(seriesKey, events.startAt)
-    .limit(MAX_PIN_COUNT_PER_TYPE)
+    .orderBy(events.startAt)
+    .limit(rowLimit)
     .execute(viewerParams);
 }
