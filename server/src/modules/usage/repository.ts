@@ -42,10 +42,16 @@ export async function upsertDailyUsage({ db }: ServerContext, date: string): Pro
     });
 }
 
-/** Returns the sum of the stored totals of `date`. */
-export async function getCountedRowCount({ db }: ServerContext, date: string): Promise<number> {
-  const [day] = await db.select().from(dailyUsage).where(eq(dailyUsage.date, date));
-  return day ? day.activeMemberCount + day.signUpCount + day.postCount + day.messageCount : 0;
+/** Returns the sum of the stored totals from `startDate` on. */
+export async function getCountedRowCount(
+  { db }: ServerContext,
+  startDate: string,
+): Promise<number> {
+  const days = await db.select().from(dailyUsage).where(gte(dailyUsage.date, startDate));
+  return days.reduce(
+    (sum, day) => sum + day.activeMemberCount + day.signUpCount + day.postCount + day.messageCount,
+    0,
+  );
 }
 
 export async function findDailyUsage(

@@ -5,8 +5,8 @@ import type { ServerContext } from '../../core/context';
 import type { Job } from '../../jobs/job';
 import { findDailyUsage, getCountedRowCount, upsertDailyUsage } from './repository';
 
-/** A day with more counted rows is recounted only by the hourly job, not by each request. */
-export const MAX_RECOUNTED_ROW_COUNT = 5000;
+/** With more counted rows since yesterday, only the hourly job recounts today, not each request. */
+export const MAX_RECOUNTED_ROW_COUNT = 1000;
 
 function getDate({ clock }: ServerContext, dayOffset: number): string {
   return getTimeFromNow(clock, dayOffset * DAY_MS)
@@ -28,9 +28,10 @@ export async function listDailyUsage(
   context: ServerContext,
   paging: PagingQuery,
 ): Promise<Paged<DailyUsage>> {
-  const today = getDate(context, 0);
-  if (!paging.cursor && (await getCountedRowCount(context, today)) <= MAX_RECOUNTED_ROW_COUNT) {
-    await upsertDailyUsage(context, today);
+  // Yesterday is included because today's stored totals are zero during its first hour.
+  const rowCount = await getCountedRowCount(context, getDate(context, -1));
+  if (!paging.cursor && rowCount <= MAX_RECOUNTED_ROW_COUNT) {
+    await upsertDailyUsage(context, getDate(context, 0));
   }
   return findDailyUsage(context, paging);
 }

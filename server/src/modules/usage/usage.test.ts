@@ -33,7 +33,7 @@ test('counts per UTC day, and keeps totals after later activity and deletions', 
   ]);
 });
 
-test('leaves the recount of a busy day to the hourly job', async () => {
+test('leaves the recount of a busy day and of the next day to the hourly job', async () => {
   server.clock.advance(DAY_MS);
   const moderator = await server.createMember({ role: 'moderator' });
   const getToday = async () => (await moderator.api.call(endpoints.listDailyUsage)).items[0];
@@ -46,6 +46,8 @@ test('leaves the recount of a busy day to the hourly job', async () => {
   expect((await getToday()).postCount).toBe(0);
   await recordUsageJob.run(server.context);
   expect((await getToday()).postCount).toBe(1);
+  server.clock.advance(DAY_MS);
+  expect((await getToday()).date).toBe(date);
 });
 
 test.each(['0000-01-01', '2027-02-30', 7])('refuses a cursor with the value %s', async value => {
