@@ -41,7 +41,7 @@ const seenReportsSchema = z.object({ reportCount: z.int().min(0).optional() });
 export const moderationEndpoints = {
   getQueueSummary: defineEndpoint({
     ...readRoute,
-    summary: 'Count the items in each queue',
+    summary: 'Count the items in each queue, up to 1,000',
     path: '/moderation/summary',
     response: queueSummarySchema,
   }),

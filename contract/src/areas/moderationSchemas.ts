@@ -20,6 +20,9 @@ export const appealFormSchema = z.object({ text: createTextSchema(1, MAX_APPEAL_
 export const QUEUE_NAMES = ['reports', 'profiles', 'photos', 'appeals'] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
 
+/** Counting stops here. The app shows this count as "999+". */
+export const MAX_QUEUE_COUNT = 1000;
+
 const queueStatusSchema = z.object({
   count: z.number(),
   oldestQueuedAt: timestampSchema.nullable(),

@@ -12,6 +12,7 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/theme';
+import { formatQueueCount } from './formatQueueCount';
 
 const QUEUE_ICONS: Record<QueueName, LucideIcon> = {
   reports: Flag,
@@ -32,10 +33,10 @@ export function QueueTile({
   onPress,
 }: QueueTileProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCount, formatRelativeTime } = useFormat();
+  const { formatNumber, formatRelativeTime } = useFormat();
   const styles = useStyles();
   const title = t(`moderation.queues.${queueName}.title`);
-  const total = formatCount(count);
+  const total = formatQueueCount(count, formatNumber);
   const status = oldestQueuedAt
     ? t('moderation.queue.oldest', { time: formatRelativeTime(oldestQueuedAt) })
     : t('moderation.queue.clear');

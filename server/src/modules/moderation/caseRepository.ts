@@ -36,7 +36,7 @@ const caseColumns = {
 };
 export type CaseRows = SelectResultFields<typeof caseColumns>;
 
-const queueOrder = sql`(not ${reportCases.isUrgent}), ${reportCases.createdAt}, ${reportCases.id}`;
+export const queueOrder = sql`(not ${reportCases.isUrgent}), ${reportCases.createdAt}, ${reportCases.id}`;
 const queueCursorSchema = z.tuple([z.boolean(), z.int().min(0).max(Date.UTC(9999)), idSchema]);
 
 export const isCaseQueued = sql`${reportCases.state} = 'open' and ${isReportCaseVisible}`;

@@ -1,5 +1,6 @@
-import { endpoints, MINUTE_MS } from '@carnation/contract';
+import { endpoints, MAX_QUEUE_COUNT, MINUTE_MS } from '@carnation/contract';
 import { expect, test } from 'vitest';
+import { insertBulkMembers } from '../../../../dev/testing/bulkMembers';
 import { createModerationFixtures, sendReport } from '../../../../dev/testing/moderationFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 
@@ -184,4 +185,26 @@ test("verifies a page idempotently, but not a moderator's own", async () => {
     { action: 'page_unverified' },
     { action: 'page_verified', details: 'Lavender' },
   ]);
+});
+
+test('counts a queue up to MAX_QUEUE_COUNT, with its oldest item and every urgent case', async () => {
+  const { pool } = server.context;
+  const oldestQueuedAt = '2001-01-01T00:00:00.000Z';
+  const memberIds = await insertBulkMembers(server, MAX_QUEUE_COUNT + 5, 'pending');
+  await pool.query('update members set status_changed_at = $1 where id = $2', [
+    oldestQueuedAt,
+    memberIds.at(-1),
+  ]);
+  const { urgentReportCount } = await moderator.api.call(endpoints.getQueueSummary);
+  await pool.query(
+    `insert into report_cases (target_type, target_id, is_owner_withheld, is_urgent, created_at)
+      select 'post', gen_random_uuid(), false, n > 0, $1::timestamptz + n * interval '1 second'
+      from generate_series(0, $2::integer) n`,
+    [oldestQueuedAt, MAX_QUEUE_COUNT + 5],
+  );
+  expect(await moderator.api.call(endpoints.getQueueSummary)).toMatchObject({
+    profiles: { count: MAX_QUEUE_COUNT, oldestQueuedAt },
+    reports: { count: MAX_QUEUE_COUNT, oldestQueuedAt },
+    urgentReportCount: urgentReportCount + MAX_QUEUE_COUNT + 5,
+  });
 });

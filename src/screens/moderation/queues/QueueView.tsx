@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/theme';
+import { formatQueueCount } from '../formatQueueCount';
 import { ListDetailScreen, useHasTwoPanes } from '../ListDetailScreen';
 
 export interface QueueRowProps {
@@ -70,7 +71,9 @@ export function QueueView<Item extends { id: string }>({
       headerActions={
         waitingCount > 0 && (
           <Badge
-            label={t('moderation.queue.remaining', { total: formatNumber(waitingCount) })}
+            label={t('moderation.queue.remaining', {
+              total: formatQueueCount(waitingCount, formatNumber),
+            })}
             style={styles.count}
           />
         )
