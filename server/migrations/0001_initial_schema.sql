@@ -640,7 +640,7 @@ CREATE UNIQUE INDEX "store_subscriptions_external_index" ON "store_subscriptions
 CREATE INDEX "store_subscriptions_member_index" ON "store_subscriptions" USING btree ("member_id","expires_at");--> statement-breakpoint
 CREATE INDEX "store_subscriptions_next_check_index" ON "store_subscriptions" USING btree ("next_check_at") WHERE "store_subscriptions"."next_check_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_pair_index" ON "conversations" USING btree ("first_member_id","second_member_id");--> statement-breakpoint
-CREATE INDEX "conversations_second_member_index" ON "conversations" USING btree ("second_member_id");--> statement-breakpoint
+CREATE INDEX "conversations_second_member_index" ON "conversations" USING btree ("second_member_id","first_member_id");--> statement-breakpoint
 CREATE INDEX "messages_sequence_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
 CREATE INDEX "messages_change_index" ON "messages" USING btree ("conversation_id","change_sequence") WHERE "messages"."change_sequence" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_index" ON "messages" USING btree ("client_id","sender_id");--> statement-breakpoint

@@ -25,13 +25,14 @@ export function isViewerInGroup(groupId: SQLWrapper | string): SQL<boolean> {
     where membership.group_id = ${groupId} and membership.member_id = ${viewerId})`);
 }
 
-export const isGroupVisible =
-  nestSql(sql<boolean>`${groups.ownerId} is not distinct from ${viewerId}
-  or (not ${groups.isHidden} and ${isCityVisible(groups.cityId)})`);
+export const isGroupVisible = nestSql(sql<boolean>`not ${groups.isDeleted} and (
+  ${groups.ownerId} is not distinct from ${viewerId}
+  or (not ${groups.isHidden} and ${isCityVisible(groups.cityId)}))`);
 
 /** Blocks do not apply: a page that vanished after a block would reveal its owner. */
-export const isPageVisible = nestSql(sql<boolean>`${pages.ownerId} = ${viewerId}
-  or (not ${pages.isHidden} and ${isCityVisible(pages.cityId)} and ${matchesMember(pages.ownerId, isMemberActive)})`);
+export const isPageVisible = nestSql(sql<boolean>`not ${pages.isDeleted} and (
+  ${pages.ownerId} = ${viewerId}
+  or (not ${pages.isHidden} and ${isCityVisible(pages.cityId)} and ${matchesMember(pages.ownerId, isMemberActive)}))`);
 
 /** Content that withholds its author must not vanish after a block, which would identify the author. */
 function isAuthorAdmitted(authorId: SQLWrapper, isAuthorWithheld: SQL): SQL<boolean> {

@@ -9,6 +9,11 @@ import { isViewerApproved, viewerId } from './viewer';
 
 const { type, recipientId, subjectId, actorId } = notifications;
 
+/** Reads a row of `notifications` whose recipient is the viewer. */
+export const isNotificationUnread = nestSql(sql<boolean>`not ${notifications.isRead}
+  and ${notifications.createdAt} > coalesce(
+    (select reader.notifications_read_until from members reader where reader.id = ${viewerId}), '-infinity')`);
+
 const isViewerModerator = sql`exists (select from ${accounts}
   where ${accounts.id} = ${viewerId} and ${accounts.role} = 'moderator')`;
 

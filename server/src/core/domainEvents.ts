@@ -5,6 +5,8 @@ import type { MessageLifetimeHours } from '@carnation/contract';
  * commit or roll back with the change that caused them.
  */
 export interface DomainEvents {
+  /** Published while the member is still visible, when 'account.deleting' will follow in a job. */
+  'account.closing': { accountId: string };
   /** Published before the account row is deleted. Foreign keys cascade afterwards. */
   'account.deleting': { accountId: string };
   /** A profile or a profile photo entered a moderation queue. */

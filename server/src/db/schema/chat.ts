@@ -32,7 +32,7 @@ export const conversations = pgTable(
   },
   table => [
     uniqueIndex('conversations_pair_index').on(table.firstMemberId, table.secondMemberId),
-    index('conversations_second_member_index').on(table.secondMemberId),
+    index('conversations_second_member_index').on(table.secondMemberId, table.firstMemberId),
     check('conversations_pair_order', sql`${table.firstMemberId} < ${table.secondMemberId}`),
   ],
 );

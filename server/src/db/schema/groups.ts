@@ -35,7 +35,7 @@ export const groups = pgTable(
     lng: doublePrecision(),
     memberCount: integer().notNull().default(0),
     isHidden: boolean().notNull().default(false),
-    /** Set while the job purge_community deletes the dependent rows. */
+    /** Set while the job purge_group deletes the dependent rows. */
     isDeleted: boolean().notNull().default(false),
     createdAt: createTimeColumn().notNull(),
   },

@@ -23,7 +23,7 @@ export const pages = pgTable(
     verified: boolean().notNull().default(false),
     followerCount: integer().notNull().default(0),
     isHidden: boolean().notNull().default(false),
-    /** Set while the job purge_community deletes the dependent rows. */
+    /** Set while the job purge_page deletes the dependent rows. */
     isDeleted: boolean().notNull().default(false),
     createdAt: createTimeColumn().notNull(),
   },

@@ -2,7 +2,6 @@ import type { Conversation, Input, Output, Paged, PagingQuery } from '@carnation
 import { isConversationPartner } from '../../access/chatVisibility';
 import { requireVisibleMember } from '../../access/memberVisibility';
 import type { RequestContext, ServerContext } from '../../core/context';
-import type { DomainEvents } from '../../core/domainEvents';
 import { ApiError, InvalidFieldError, NotFoundError, requireFound } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
@@ -16,11 +15,9 @@ import {
   insertConversation,
   lockConversationBetween,
   lockConversations,
-  lockConversationsOf,
   updateConversation,
 } from './conversationRepository';
 import type { ConversationRow } from './conversationRepository';
-import { fillMessageLifetimes } from './lifetimeRepository';
 import { toConversation } from './mappers';
 
 export async function requireConversation(
@@ -124,12 +121,4 @@ export function setMessageLifetime(
     await updateConversation(transaction, id, { lifetimeHours });
     await announceChanges(transaction, [id]);
   });
-}
-
-export async function applyDefaultMessageLifetime(
-  context: ServerContext,
-  { memberId, lifetimeHours }: DomainEvents['member.messageLifetimeSet'],
-): Promise<void> {
-  const ids = await lockConversationsOf(context, memberId);
-  await announceChanges(context, await fillMessageLifetimes(context, ids, lifetimeHours));
 }

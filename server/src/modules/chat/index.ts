@@ -3,10 +3,9 @@ import type { ServerContext } from '../../core/context';
 import type { DomainEvents } from '../../core/domainEvents';
 import type { ServerModule } from '../../core/serverModule';
 import { defineRoute } from '../../http/route';
-import { lockConversationBetween, lockConversationsOf } from './conversationRepository';
+import { lockConversationBetween } from './conversationRepository';
 import {
   announceChanges,
-  applyDefaultMessageLifetime,
   getConversation,
   getUnreadMessageCount,
   listConversations,
@@ -14,8 +13,15 @@ import {
   openConversation,
   setMessageLifetime,
 } from './conversations';
+import { updateConversationsJob } from './memberBatches';
 import { getConversationChanges, listMessages, markConversationRead } from './messages';
-import { clearConversation, eraseMessagesOf, expireMessagesJob, unsendMessage } from './removal';
+import {
+  clearConversation,
+  eraseMessagesOf,
+  expireMessagesJob,
+  removeClearedMessagesJob,
+  unsendMessage,
+} from './removal';
 import { listenForMessages } from './send/listener';
 
 /** The lock orders the block with any batch that is writing to the conversation. */
@@ -43,14 +49,13 @@ export const chatModule: ServerModule = {
     defineRoute(endpoints.setMessageLifetime, setMessageLifetime),
     defineRoute(endpoints.unsendMessage, unsendMessage),
   ],
-  jobs: [expireMessagesJob],
+  jobs: [expireMessagesJob, removeClearedMessagesJob, updateConversationsJob],
   subscriptions: {
-    'member.messageLifetimeSet': applyDefaultMessageLifetime,
+    'member.messageLifetimeSet': updateConversationsJob.run,
     'account.deleting': (transaction, { accountId }) => eraseMessagesOf(transaction, accountId),
     'member.blocked': announceBlockChange,
     'member.unblocked': announceBlockChange,
-    'member.visibilityChanged': async (transaction, { memberId }) =>
-      announceChanges(transaction, await lockConversationsOf(transaction, memberId)),
+    'member.visibilityChanged': updateConversationsJob.run,
   },
   start: listenForMessages,
 };

@@ -4,7 +4,10 @@ import { getTimeFromNow } from '../../core/clock';
 import { publishEvent } from '../../core/context';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
+import { BATCH_SIZE } from '../../db/batches';
+import type { BatchStep } from '../../db/batches';
 import { withTransaction } from '../../db/transaction';
+import { defineBatchedJob } from '../../jobs/batchedJob';
 import type { Job } from '../../jobs/job';
 import { emitToAccount } from '../../realtime/emit';
 import { deleteUnusedUploads } from '../uploads/cleanup';
@@ -15,14 +18,19 @@ import {
   updateOwnParticipant,
 } from './conversationRepository';
 import { announceChanges, withLockedConversation } from './conversations';
+import { lockConversationBatch } from './memberBatches';
 import { findConversationIdOfSentMessage, findOwnMessage } from './messageRepository';
 import {
   blankMessages,
+  clearExpiredSenders,
   deleteTombstones,
   deleteUnansweredTexts,
+  detachMember,
+  findClearedMessageIds,
   findDueMessages,
+  findSentBatch,
   recountUnreadMessages,
-  selectClearedByAll,
+  selectErased,
   selectExpired,
   selectSentBy,
   selectUnsent,
@@ -76,6 +84,16 @@ export function removeMessage(context: ServerContext, id: string): Promise<void>
   });
 }
 
+export const removeClearedMessagesJob = defineBatchedJob<{ conversationId: string }>(
+  'remove_cleared_messages',
+  async (transaction, payload) => {
+    const conversationIds = await lockConversations(transaction, [payload.conversationId]);
+    const messageIds = await findClearedMessageIds(transaction, payload.conversationId);
+    await removeContent(transaction, conversationIds, selectExpired(messageIds));
+    return messageIds.length === BATCH_SIZE ? payload : null;
+  },
+);
+
 export function clearConversation(
   context: RequestContext,
   { id }: Input<'clearConversation'>,
@@ -88,21 +106,55 @@ export function clearConversation(
       readSequence: lastSequence,
       clearedSequence: lastSequence,
     });
-    await removeContent(transaction, [id], selectClearedByAll(id));
+    await removeClearedMessagesJob.run(transaction, { conversationId: id });
     emitToAccount(transaction, readerId, 'conversation.changed', { conversationId: id });
     await publishEvent(transaction, 'conversation.read', { conversationId: id, readerId });
   });
+}
+
+async function eraseFromConversations(
+  transaction: ServerContext,
+  conversationIds: string[],
+  accountId: string,
+): Promise<void> {
+  await removeContent(transaction, conversationIds, selectSentBy(accountId, conversationIds));
+  await deleteUnsharedConversations(transaction, conversationIds, accountId);
+  await announceChanges(transaction, conversationIds);
 }
 
 export async function eraseMessagesOf(
   transaction: ServerContext,
   accountId: string,
 ): Promise<void> {
-  const conversationIds = await lockConversationsOf(transaction, accountId);
-  await removeContent(transaction, conversationIds, selectSentBy(accountId));
-  await deleteUnsharedConversations(transaction, conversationIds, accountId);
-  await announceChanges(transaction, conversationIds);
+  await eraseFromConversations(
+    transaction,
+    await lockConversationsOf(transaction, accountId),
+    accountId,
+  );
 }
+
+export const eraseMessageBatch: BatchStep = async (transaction, accountId) => {
+  const batch = await findSentBatch(transaction, accountId);
+  if (batch.length > 0) {
+    const messageIds = batch.map(message => message.id);
+    const conversationIds = await lockConversations(
+      transaction,
+      batch.map(message => message.conversationId),
+    );
+    await removeContent(transaction, conversationIds, selectErased(messageIds));
+    await clearExpiredSenders(transaction, messageIds);
+  }
+  return batch.length > 0;
+};
+
+export const detachConversationBatch: BatchStep = async (transaction, accountId) => {
+  const { ids, lastPartnerId } = await lockConversationBatch(transaction, accountId);
+  if (lastPartnerId) {
+    await eraseFromConversations(transaction, ids, accountId);
+    await detachMember(transaction, ids, accountId);
+  }
+  return Boolean(lastPartnerId);
+};
 
 async function expireDueMessages(context: ServerContext): Promise<void> {
   const dueMessages = await findDueMessages(context, EXPIRY_BATCH_SIZE);

@@ -2,7 +2,8 @@ import type { Message } from '@carnation/contract';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../core/context';
-import { messages, unansweredTexts } from '../../db/schema';
+import { BATCH_SIZE, isInFullBatch } from '../../db/batches';
+import { conversations, messages, participants, unansweredTexts } from '../../db/schema';
 import { isAnyId } from '../../db/sqlFragments';
 
 /** Which messages lose their content, and the state that they get. */
@@ -15,20 +16,83 @@ export function selectUnsent(messageId: string): Removal {
   return { state: 'unsent', condition: eq(messages.id, messageId) };
 }
 
-export function selectSentBy(senderId: string): Removal {
-  return { state: 'erased', condition: eq(messages.senderId, senderId) };
+export function selectSentBy(senderId: string, conversationIds: string[]): Removal {
+  return {
+    state: 'erased',
+    // `coalesce` rules out the index on the conversation, which would read the partners' messages too.
+    condition: sql`${messages.senderId} = ${senderId}
+      and coalesce(${isAnyId(messages.conversationId, conversationIds)}, false)`,
+  };
+}
+
+export function selectErased(messageIds: string[]): Removal {
+  return { state: 'erased', condition: isAnyId(messages.id, messageIds) };
 }
 
 export function selectExpired(messageIds: string[]): Removal {
   return { state: 'expired', condition: isAnyId(messages.id, messageIds) };
 }
 
-export function selectClearedByAll(conversationId: string): Removal {
-  return {
-    state: 'expired',
-    condition: sql`${messages.conversationId} = ${conversationId} and ${messages.sequence} between 1
-      and (select min(cleared_sequence) from participants where conversation_id = ${conversationId})`,
-  };
+/** Finds a batch of the messages that every member of the conversation has cleared. */
+export async function findClearedMessageIds(
+  { db }: ServerContext,
+  conversationId: string,
+): Promise<string[]> {
+  const rows = await db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(
+      sql`${messages.conversationId} = ${conversationId} and ${messages.sequence} between 1
+        and (select min(cleared_sequence) from participants where conversation_id = ${conversationId})`,
+    )
+    .orderBy(messages.sequence)
+    .limit(BATCH_SIZE);
+  return rows.map(row => row.id);
+}
+
+/** Finds a full batch of the messages of `senderId`, or none. */
+export function findSentBatch(
+  { db }: ServerContext,
+  senderId: string,
+): Promise<{ id: string; conversationId: string }[]> {
+  return db
+    .select({ id: messages.id, conversationId: messages.conversationId })
+    .from(messages)
+    .where(isInFullBatch(messages.senderId, senderId));
+}
+
+/** `blankMessages` skips expired messages, which would stay in the sender's next batch. */
+export async function clearExpiredSenders(
+  { db }: ServerContext,
+  messageIds: string[],
+): Promise<void> {
+  await db
+    .update(messages)
+    .set({ senderId: null })
+    .where(and(isAnyId(messages.id, messageIds), eq(messages.state, 'expired')));
+}
+
+/** Does for `conversationIds` what the foreign keys do when the member is deleted. */
+export async function detachMember(
+  { db }: ServerContext,
+  conversationIds: string[],
+  memberId: string,
+): Promise<void> {
+  await db
+    .delete(participants)
+    .where(
+      and(
+        isAnyId(participants.conversationId, conversationIds),
+        eq(participants.memberId, memberId),
+      ),
+    );
+  await db
+    .update(conversations)
+    .set({
+      firstMemberId: sql`nullif(${conversations.firstMemberId}, ${memberId})`,
+      secondMemberId: sql`nullif(${conversations.secondMemberId}, ${memberId})`,
+    })
+    .where(isAnyId(conversations.id, conversationIds));
 }
 
 /** Blanks the messages, logs each change, and returns the ids of the photos that they referred to. */

@@ -2,6 +2,7 @@ import type { CommunityKind, CommunitySearch, Paged } from '@carnation/contract'
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { RequestContext, ServerContext } from '../../core/context';
+import { isInFullBatch } from '../../db/batches';
 import { matchesName } from '../../db/nameSearch';
 import { createKeyset } from '../../db/paging';
 import type { Keyset, KeysetRow } from '../../db/paging';
@@ -73,6 +74,26 @@ export async function findPostPhotoIds(
     .from(posts)
     .where(and(eq(posts.scopeId, scopeId), isNotNull(posts.photoId)));
   return rows.map(row => row.photoId);
+}
+
+/** Deletes a full batch of posts, and returns the `photoId` of each. */
+export async function deletePostBatch(
+  { db }: ServerContext,
+  scopeId: string,
+): Promise<(string | null)[]> {
+  const rows = await db
+    .delete(posts)
+    .where(isInFullBatch(posts.scopeId, scopeId))
+    .returning({ photoId: posts.photoId });
+  return rows.map(row => row.photoId);
+}
+
+export async function markCommunityDeleted(
+  { db }: ServerContext,
+  kind: CommunityKind,
+  id: string,
+): Promise<void> {
+  await db.update(TABLES[kind]).set({ isDeleted: true }).where(eq(TABLES[kind].id, id));
 }
 
 export async function deleteCommunityRow(

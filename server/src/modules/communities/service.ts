@@ -1,12 +1,8 @@
 import { normalizeSearchText } from '@carnation/contract';
-import type { Community, CommunityInput, CommunityKind } from '@carnation/contract';
-import { publishEvent } from '../../core/context';
-import type { RequestContext, ServerContext } from '../../core/context';
+import type { Community, CommunityInput } from '@carnation/contract';
+import type { RequestContext } from '../../core/context';
 import { ApiError } from '../../core/errors';
-import { withTransaction } from '../../db/transaction';
 import { getOptionalCity, requireKnownCity } from '../cities/directory';
-import { deleteUnusedUploads } from '../uploads/cleanup';
-import { deleteCommunityRow, findPostPhotoIds, lockCommunity } from './repository';
 import type { CommunityRow } from './repository';
 
 export function toCommunity({ viewer }: RequestContext, row: CommunityRow): Community {
@@ -37,20 +33,4 @@ export function requireOwner({ viewer }: RequestContext, row: CommunityRow): voi
   if (row.ownerId !== viewer.id) {
     throw new ApiError('owner_required', `the viewer does not own id ${row.id}`);
   }
-}
-
-/** Deletes a group or page with its posts, photo files and events. The caller checks access. */
-export function removeCommunity(
-  context: ServerContext,
-  kind: CommunityKind,
-  id: string,
-): Promise<void> {
-  return withTransaction(context, async transaction => {
-    // This strength also blocks new posts, whose photos would be left behind.
-    await lockCommunity(transaction, kind, id, 'update');
-    await publishEvent(transaction, 'community.deleting', { kind, id });
-    const photoIds = await findPostPhotoIds(transaction, id);
-    await deleteCommunityRow(transaction, kind, id);
-    await deleteUnusedUploads(transaction, photoIds);
-  });
 }

@@ -4,6 +4,7 @@ import type { RequestContext, ServerContext } from '../../core/context';
 import { getEvent, requireManagedEvent, requireOpenEvent, withEventLock } from './events';
 import {
   cancelOpenDates,
+  clearEventCreator,
   deleteObsoleteEvents,
   findOpenDates,
   updateEvents,
@@ -61,6 +62,7 @@ export async function cancelEventsOfAccount(
   const dates = await cancelOpenDates(context, 'creatorId', accountId);
   const detachedDates = dates.filter(date => date.hostType !== 'group');
   await publishCancellations(context, dates, detachedDates);
+  await clearEventCreator(context, accountId);
 }
 
 export async function cancelEventsOfCommunity(

@@ -26,6 +26,7 @@ export const eventsModule: ServerModule = {
     { name: 'delete_detached_events', schedule: '37 * * * *', run: deleteEndedDetachedEvents },
   ],
   subscriptions: {
+    'account.closing': (context, { accountId }) => cancelEventsOfAccount(context, accountId),
     'account.deleting': (context, { accountId }) => cancelEventsOfAccount(context, accountId),
     'community.deleting': (context, { id }) => cancelEventsOfCommunity(context, id),
     'member.blocked': (context, { blockerId, blockedId }) =>

@@ -85,6 +85,11 @@ export async function deleteEndedDetachedEvents({ db, clock }: ServerContext): P
   await db.delete(events).where(and(isNull(events.hostId), lte(events.endAt, clock.now())));
 }
 
+/** Does ahead of the deletion what the foreign key would, so that a closed account's events stay visible. */
+export async function clearEventCreator({ db }: ServerContext, creatorId: string): Promise<void> {
+  await db.update(events).set({ creatorId: null }).where(eq(events.creatorId, creatorId));
+}
+
 /** Cancels the open dates whose `column` is `id`. */
 export function cancelOpenDates(
   { db, clock }: ServerContext,

@@ -1,6 +1,7 @@
 import { endpoints } from '@carnation/contract';
 import type { ServerModule } from '../../core/serverModule';
 import { defineRoute } from '../../http/route';
+import { COMMUNITY_PURGE_JOBS } from '../communities/removal';
 import { createGroup, deleteGroup, getGroup, listGroups, updateGroup } from './groups';
 import {
   joinGroup,
@@ -27,7 +28,9 @@ export const groupsModule: ServerModule = {
     defineRoute(endpoints.liftGroupRemoval, liftGroupRemoval),
     defineRoute(endpoints.transferGroup, transferGroup),
   ],
+  jobs: [COMMUNITY_PURGE_JOBS.group],
   subscriptions: {
+    'account.closing': (context, { accountId }) => reassignOwnedGroups(context, accountId),
     'account.deleting': (context, { accountId }) => reassignOwnedGroups(context, accountId),
   },
 };

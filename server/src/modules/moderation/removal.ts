@@ -6,7 +6,7 @@ import { emitToAccount } from '../../realtime/emit';
 import { lockMemberStatus } from '../account/photoRepository';
 import { findProfilePhotos } from '../account/repository';
 import { removeMessage } from '../chat/removal';
-import { removeCommunity } from '../communities/service';
+import { removeCommunity } from '../communities/removal';
 import { removeEvent } from '../events/writeRepository';
 import { removeComment, removePost } from '../posts/removal';
 import type { ReportCaseRow } from '../reports/repository';

@@ -44,7 +44,12 @@ export function signalRecipients(context: ServerContext, recipients: ChangedReci
   }
 }
 
-export function getNotificationParams(type: NotificationType, now: Date): NotificationParams {
+/** A notification that is newer than `occurredAt` is not replaced, so a repeated job notifies once. */
+export function getNotificationParams(
+  type: NotificationType,
+  now: Date,
+  occurredAt: Date = now,
+): NotificationParams {
   const nowMs = now.getTime();
   const repeatIntervalMs = REPEAT_INTERVALS_MS[type];
   return {
@@ -52,7 +57,8 @@ export function getNotificationParams(type: NotificationType, now: Date): Notifi
     preferenceType: PREFERENCE_TYPE_BY_NOTIFICATION[type],
     now,
     emailDueAt: new Date(type === 'urgent_report' ? nowMs : nowMs + EMAIL_DELAY_MS),
-    replaceUntil: repeatIntervalMs === null ? null : new Date(nowMs - repeatIntervalMs),
+    replaceUntil:
+      repeatIntervalMs === null ? null : new Date(occurredAt.getTime() - repeatIntervalMs),
   };
 }
 
@@ -60,9 +66,10 @@ export async function createNotifications(
   context: ServerContext,
   type: NotificationType,
   items: NewNotification[],
+  occurredAt?: Date,
 ): Promise<void> {
   if (items.length > 0) {
-    const params = getNotificationParams(type, context.clock.now());
+    const params = getNotificationParams(type, context.clock.now(), occurredAt);
     signalRecipients(context, await insertNotifications(context, items, params));
   }
 }

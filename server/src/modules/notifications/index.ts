@@ -8,7 +8,8 @@ import {
   getPushMessage,
   listNotifications,
   listPreferences,
-  markNotificationsRead,
+  markAllNotificationsRead,
+  markNotificationRead,
   updatePreference,
 } from './service';
 import { subscriptions } from './subscriptions';
@@ -18,8 +19,8 @@ export const notificationsModule: ServerModule = {
   routes: [
     defineRoute(endpoints.listNotifications, listNotifications),
     defineRoute(endpoints.countUnreadNotifications, countUnreadNotifications),
-    defineRoute(endpoints.markNotificationRead, markNotificationsRead),
-    defineRoute(endpoints.markAllNotificationsRead, markNotificationsRead),
+    defineRoute(endpoints.markNotificationRead, markNotificationRead),
+    defineRoute(endpoints.markAllNotificationsRead, markAllNotificationsRead),
     defineRoute(endpoints.listNotificationPreferences, listPreferences),
     defineRoute(endpoints.updateNotificationPreference, updatePreference),
     defineRoute(endpoints.setDeviceToken, upsertDeviceToken),

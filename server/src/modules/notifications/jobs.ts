@@ -6,6 +6,7 @@ import { enqueueJob } from '../../jobs/job';
 import type { Job } from '../../jobs/job';
 import { getMailTexts } from '../../mail/mailTexts';
 import { getQueueSummary } from '../moderation/summaryRepository';
+import { notifyAttendeesJob } from './attendeeJob';
 import { createNotifications } from './delivery';
 import { findPreferences, upsertPreference } from './preferenceRepository';
 import { isAnyUnread } from './readRepository';
@@ -91,4 +92,10 @@ const deleteExpiredJob: Job = {
     deleteNotificationsBefore(context, new Date(context.clock.now().getTime() - RETENTION_MS)),
 };
 
-export const jobs = [sendMailJob, enqueueDueMailsJob, remindModeratorsJob, deleteExpiredJob];
+export const jobs = [
+  notifyAttendeesJob,
+  sendMailJob,
+  enqueueDueMailsJob,
+  remindModeratorsJob,
+  deleteExpiredJob,
+];

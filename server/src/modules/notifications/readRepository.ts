@@ -5,7 +5,7 @@ import type { SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { memberSummaryColumns } from '../../access/memberSummary';
 import type { MemberSummaryRow } from '../../access/memberSummary';
-import { isNotificationVisible } from '../../access/notificationVisibility';
+import { isNotificationUnread, isNotificationVisible } from '../../access/notificationVisibility';
 import { viewerId } from '../../access/viewer';
 import type { AccountContext } from '../../core/context';
 import { prepareQuery, prepareStatement } from '../../db/database';
@@ -33,7 +33,7 @@ export interface NotificationRow {
   createdAt: Date;
 }
 
-const { id, type, subjectId, actorId, isRead, createdAt } = notifications;
+const { id, type, subjectId, actorId, createdAt } = notifications;
 const keyset = createKeyset(createdAt, id);
 const targetId = sql<string>`coalesce(${comments.postId}, ${subjectId})`;
 const subjectText = sql<string | null>`coalesce(${comments.text}, ${events.title})`;
@@ -63,7 +63,7 @@ const listQuery = prepareQuery('list_notifications', db =>
       targetId,
       actor: memberSummaryColumns,
       text: subjectText,
-      isRead,
+      isRead: sql<boolean>`not ${isNotificationUnread}`,
       createdAt,
     })
     .from(notifications)
@@ -81,7 +81,7 @@ export function findNotifications(
   return keyset.readPage(paging, params => listQuery(db).execute({ ...viewerParams, ...params }));
 }
 
-const fromUnreadNotifications = sql`${fromVisibleNotifications} and not ${isRead}`;
+const fromUnreadNotifications = sql`${fromVisibleNotifications} and ${isNotificationUnread}`;
 
 const countStatement = prepareStatement<{ unreadCount: number }>(
   'count_unread_notifications',

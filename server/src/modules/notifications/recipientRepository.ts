@@ -1,8 +1,9 @@
 import type { AccountStatus, Language } from '@carnation/contract';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, gt, ne } from 'drizzle-orm';
 import type { ServerContext } from '../../core/context';
-import { accounts, eventAttendees, events, members } from '../../db/schema';
-import { isAnyId } from '../../db/sqlFragments';
+import { BATCH_SIZE } from '../../db/batches';
+import { NIL_UUID } from '../../db/paging';
+import { accounts, eventAttendees, members } from '../../db/schema';
 import type { NewNotification } from './writeRepository';
 
 interface MailRecipient {
@@ -38,16 +39,29 @@ export async function findModeratorIds({ db }: ServerContext): Promise<string[]>
   return rows.map(row => row.id);
 }
 
-/** Finds each member who is invited or going to any of `eventIds`, with the earliest such date. */
-export function findEventRecipients(
+/**
+ * Finds, in the order of their ids, the next batch of members who are invited or going to any of
+ * `eventIds`, each with the first such date.
+ */
+export async function findEventRecipients(
   { db }: ServerContext,
   eventIds: string[],
+  afterMemberId: string = NIL_UUID,
 ): Promise<NewNotification[]> {
   const { memberId, eventId, state } = eventAttendees;
-  return db
-    .selectDistinctOn([memberId], { recipientId: memberId, subjectId: eventId })
-    .from(eventAttendees)
-    .innerJoin(events, eq(events.id, eventId))
-    .where(and(isAnyId(eventId, eventIds), ne(state, 'declined')))
-    .orderBy(memberId, events.startAt);
+  const eventIdsByMember = new Map<string, string>();
+  // In a join, the planner would expect an average date, and sort all attendees for each batch.
+  for (const id of eventIds.toReversed()) {
+    const rows = await db
+      .select({ memberId })
+      .from(eventAttendees)
+      .where(and(eq(eventId, id), gt(memberId, afterMemberId), ne(state, 'declined')))
+      .orderBy(memberId)
+      .limit(BATCH_SIZE);
+    rows.forEach(row => eventIdsByMember.set(row.memberId, id));
+  }
+  return [...eventIdsByMember]
+    .map(([recipientId, subjectId]) => ({ recipientId, subjectId }))
+    .sort((first, second) => (first.recipientId < second.recipientId ? -1 : 1))
+    .slice(0, BATCH_SIZE);
 }

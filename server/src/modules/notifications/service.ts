@@ -13,8 +13,7 @@ import { mapPage } from '../../db/paging';
 import { signalRecipients } from './delivery';
 import { findPreferences, upsertPreference } from './preferenceRepository';
 import { countUnread, findNotifications, findPushNotifications } from './readRepository';
-import { updateAsRead } from './writeRepository';
-import type { ReadFilter } from './writeRepository';
+import { updateAllAsRead, updateAsRead } from './writeRepository';
 
 export async function listNotifications(
   context: RequestContext,
@@ -33,11 +32,18 @@ export async function countUnreadNotifications(
   return { unreadCount: await countUnread(context) };
 }
 
-export async function markNotificationsRead(
+export async function markNotificationRead(
   context: RequestContext,
-  filter: ReadFilter,
+  { id }: Input<'markNotificationRead'>,
 ): Promise<void> {
-  signalRecipients(context, await updateAsRead(context, context.viewer.id, filter));
+  signalRecipients(context, await updateAsRead(context, context.viewer.id, { id }));
+}
+
+export async function markAllNotificationsRead(
+  context: RequestContext,
+  { until }: Input<'markAllNotificationsRead'>,
+): Promise<void> {
+  signalRecipients(context, await updateAllAsRead(context, until));
 }
 
 export async function listPreferences(

@@ -1,6 +1,7 @@
 import type { Subscriptions } from '../../core/context';
+import { notifyAttendeesJob } from './attendeeJob';
 import { createNotifications, signalRecipients } from './delivery';
-import { findEventRecipients, findModeratorIds } from './recipientRepository';
+import { findModeratorIds } from './recipientRepository';
 import {
   deleteMessageNotification,
   replacePreviewNotification,
@@ -40,12 +41,12 @@ export const subscriptions: Subscriptions = {
 
   'event.changed': async (context, { eventIds, change, actorId }) => {
     if (change !== 'created') {
-      const items = await findEventRecipients(context, eventIds);
-      await createNotifications(
-        context,
-        `event_${change}`,
-        items.filter(item => item.recipientId !== actorId),
-      );
+      await notifyAttendeesJob.run(context, {
+        type: `event_${change}`,
+        eventIds,
+        actorId,
+        changedAtMs: context.clock.now().getTime(),
+      });
     }
   },
 

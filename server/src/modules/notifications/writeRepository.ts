@@ -1,7 +1,10 @@
 import type { NotificationType, PreferenceType } from '@carnation/contract';
 import { lt, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
-import type { ServerContext } from '../../core/context';
+import { isNotificationUnread } from '../../access/notificationVisibility';
+import { viewerId } from '../../access/viewer';
+import type { RequestContext, ServerContext } from '../../core/context';
+import { BATCH_SIZE } from '../../db/batches';
 import { prepareStatement } from '../../db/database';
 import { notifications } from '../../db/schema';
 import type { PushDevice } from '../../realtime/pushSender';
@@ -113,24 +116,43 @@ export async function replacePreviewNotification(
   return rows;
 }
 
-export interface ReadFilter {
-  id?: string;
-  actorId?: string;
-  until?: Date;
-}
-
 export async function updateAsRead(
   { db }: ServerContext,
   recipientId: string,
-  { id, actorId, until }: ReadFilter,
+  filter: { id: string } | { actorId: string },
 ): Promise<ChangedRecipient[]> {
   const { rows } = await db.execute<ChangedRecipient>(sql`with changed as (
       update notifications set is_read = true, email_due_at = null
-      where recipient_id = ${recipientId} and not is_read ${sql`and actor_id = ${actorId}`.if(actorId)}
-        ${sql`and id = ${id}`.if(id)} ${sql`and created_at <= ${until}`.if(until)}
+      where recipient_id = ${recipientId} and not is_read
+        and ${'id' in filter ? sql`id = ${filter.id}` : sql`actor_id = ${filter.actorId}`}
       returning recipient_id
     ) ${selectChangedRecipients}`);
   return rows;
+}
+
+const readAllStatement = prepareStatement<ChangedRecipient>(
+  'mark_all_notifications_read',
+  sql`with batch as materialized (
+      select id, created_at from notifications
+      where recipient_id = ${viewerId} and ${isNotificationUnread} and created_at <= ${placeholder('until')}::timestamptz
+      order by created_at desc, id desc limit ${sql.raw(String(BATCH_SIZE))}
+    ), advanced as (
+      update members set notifications_read_until = greatest(notifications_read_until, oldest.created_at)
+      from (select min(created_at) as created_at from batch having count(*) = ${BATCH_SIZE}) oldest
+      where id = ${viewerId}
+    ), changed as (
+      update notifications set is_read = true, email_due_at = null
+      where id = any(array(select id from batch))
+      returning recipient_id
+    ) ${selectChangedRecipients}`,
+);
+
+/** Updates the newest batch. If that is full, the viewer's `notificationsReadUntil` covers the rest. */
+export function updateAllAsRead(
+  { db, viewerParams }: RequestContext,
+  until?: Date,
+): Promise<ChangedRecipient[]> {
+  return readAllStatement(db, { ...viewerParams, until: until ?? 'infinity' });
 }
 
 /** Clears the due time of up to `rowLimit` notifications, and groups them by recipient and type. */

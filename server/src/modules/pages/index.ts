@@ -1,6 +1,7 @@
 import { endpoints } from '@carnation/contract';
 import type { ServerModule } from '../../core/serverModule';
 import { defineRoute } from '../../http/route';
+import { COMMUNITY_PURGE_JOBS } from '../communities/removal';
 import {
   createPage,
   deletePage,
@@ -18,6 +19,7 @@ export const pagesModule: ServerModule = {
     defineRoute(endpoints.updatePage, updatePage),
     defineRoute(endpoints.deletePage, deletePage),
   ],
+  jobs: [COMMUNITY_PURGE_JOBS.page],
   subscriptions: {
     'account.deleting': (context, { accountId }) => removeOwnedPages(context, accountId),
   },

@@ -6,12 +6,8 @@ import { requireFound } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
 import { findOwnedCommunityIds, lockCommunity } from '../communities/repository';
-import {
-  removeCommunity,
-  requireOwner,
-  toCommunity,
-  toCommunityColumns,
-} from '../communities/service';
+import { removeCommunity } from '../communities/removal';
+import { requireOwner, toCommunity, toCommunityColumns } from '../communities/service';
 import { findPage, findPages, insertPage, updatePageRow } from './repository';
 import type { PageRow } from './repository';
 

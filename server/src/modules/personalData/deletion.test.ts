@@ -4,16 +4,19 @@ import { expect, test } from 'vitest';
 import { TEST_LOGINS } from '../../../../dev/server/testLogins';
 import { waitUntil } from '../../../../dev/server/waitUntil';
 import { createApiClient } from '../../../../dev/testing/apiClient';
+import { insertBulkMembers } from '../../../../dev/testing/bulkMembers';
 import { createChatPair } from '../../../../dev/testing/chatActions';
+import { createEventFixtures } from '../../../../dev/testing/eventFixtures';
 import { createModerationFixtures, sendReport } from '../../../../dev/testing/moderationFixtures';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { connectSocket } from '../../../../dev/testing/socketClient';
-import { accounts, ads, follows, reportEvidence } from '../../db/schema';
+import { BATCH_SIZE } from '../../db/batches';
+import { accounts, ads, follows, posts, reportEvidence } from '../../db/schema';
 import { getPhotoKey, PHOTO_VARIANTS } from '../../storage/photoUrls';
 import { runAdminCommand } from '../admin/commands';
 import { hashEmail } from '../auth/codes';
 import { createSession } from '../auth/service';
-import { deleteFollowBatch, findUploadIds, FOLLOW_BATCH_SIZE } from './deletionRepository';
+import { findUploadIds } from './deletionRepository';
 
 const server = await setUpTestServer({ isSeeded: true });
 const { db, storage } = server.context;
@@ -121,35 +124,40 @@ test("closes every socket, clears other devices and keeps only the partner's mes
   expect(await findTablesContaining(member.displayName)).toEqual([]);
 });
 
-test('deletes a large following in committed batches and keeps the counters correct', async () => {
-  const [member, other] = await createMembers(2);
-  const { pool } = server.context;
-  await pool.query(
-    `with account as (
-      insert into accounts (email, created_at, last_active_at)
-      select 'follower' || n || '@carnation.test', now(), now() from generate_series(1, $2::integer) n returning id
-    ), follower as (
-      insert into members (id, display_name, search_name, birth_date, identity, home_city_id, status_changed_at, consented_at, created_at)
-      select id, 'F', 'f', '1990-01-01', 'gay', '4887398', now(), now(), now() from account returning id
-    )
-    insert into follows (follower_id, target_type, target_id, created_at)
-    select id, 'user', unnest($1::uuid[]), now() from follower`,
-    [[member.id, other.id], 2 * FOLLOW_BATCH_SIZE + 3],
+test('closes a large account with the response, and deletes it in a job', async () => {
+  const [member, other] = await Promise.all([server.createMember(), server.createMember()]);
+  const event = await createEventFixtures(server).createEvent(member);
+  await other.api.call(endpoints.setAttendance, { id: event.id, state: 'going' });
+  const post = await member.api.call(endpoints.createPost, { scope: 'profile', text: 'Hello' });
+  const followerIds = await insertBulkMembers(server, 2 * BATCH_SIZE + 3);
+  await server.context.pool.query(
+    `insert into follows (follower_id, target_type, target_id, created_at)
+      select follower_id, 'user', unnest($2::uuid[]), now() from unnest($1::uuid[]) follower_id`,
+    [followerIds, [member.id, other.id]],
   );
-  const countFollowers = ({ id }) => db.$count(follows, eq(follows.memberId, id));
 
-  // The lock holds back the final transaction, but not the batches.
-  const { deletion } = await db.transaction(async transaction => {
-    await transaction.select().from(accounts).where(eq(accounts.id, member.id)).for('key share');
-    const response = member.api.call(endpoints.deleteAccount);
-    await waitUntil('two batches to commit', async () => (await countFollowers(member)) === 3);
-    expect(await deleteFollowBatch(server.context, follows.memberId, member.id)).toBe(false);
-    return { deletion: response };
+  // The lock blocks the job's last transaction.
+  await db.transaction(async transaction => {
+    await transaction.select().from(posts).where(eq(posts.id, post.id)).for('update');
+    await member.api.call(endpoints.deleteAccount);
+    expect((await member.api.send(endpoints.getMe)).status).toBe(401);
+    expect((await other.api.send(endpoints.getMember, { id: member.id })).status).toBe(404);
+    expect((await other.api.send(endpoints.getPost, post)).status).toBe(404);
+    expect(await findTablesContaining(member.email)).toEqual([]);
+    await waitUntil(
+      'two batches to commit',
+      async () => (await db.$count(follows, eq(follows.memberId, member.id))) === 3,
+    );
   });
-  await deletion;
+  await server.waitForJobs();
 
-  expect(await countFollowers(member)).toBe(0);
-  expect(await countFollowers(other)).toBe(2 * FOLLOW_BATCH_SIZE + 3);
+  expect(await findTablesContaining(member.id)).toEqual([]);
+  expect(await other.api.call(endpoints.getMe)).toMatchObject({
+    followerCount: followerIds.length,
+  });
+  expect(await other.api.listAll(endpoints.listNotifications)).toMatchObject([
+    { type: 'event_cancelled', targetId: event.id },
+  ]);
   expect(await findIncorrectCounters()).toEqual([]);
 });
 

@@ -1,44 +1,65 @@
 import { publishEvent } from '../../core/context';
 import type { ServerContext } from '../../core/context';
-import { follows } from '../../db/schema';
+import { createDeletionStep } from '../../db/batches';
+import { comments, follows, notifications, postLikes, posts, visits } from '../../db/schema';
 import { withTransaction } from '../../db/transaction';
+import { definePurgeJob } from '../../jobs/batchedJob';
 import { disconnectAccount, disconnectSession } from '../../realtime/emit';
 import { hashEmail } from '../auth/codes';
+import { detachConversationBatch, eraseMessageBatch } from '../chat/removal';
 import { deleteUnusedUploads } from '../uploads/cleanup';
 import {
-  deleteAccountRows,
+  closeAccountRows,
+  deleteAccountRow,
   deleteAccountSessions,
-  deleteFollowBatch,
+  deleteSignInCode,
   findUploadIds,
   insertBannedAddress,
   lockAccount,
+  lockAccountBatches,
 } from './deletionRepository';
 
 /**
- * Deleting a follow updates a counter in the other member's row and locks it until the commit. One
- * cascade over a large following would block all of those members' writes, so it goes in batches.
+ * Deleting a follow, like or comment updates a counter in another member's row and locks it until
+ * the commit. One cascade over a large account would block all of those members' writes.
  */
-async function deleteFollowBatches(context: ServerContext, memberId: string): Promise<void> {
-  for (const memberColumn of [follows.memberId, follows.followerId]) {
-    let hasDeletedBatch = true;
-    while (hasDeletedBatch) {
-      hasDeletedBatch = await withTransaction(context, transaction =>
-        deleteFollowBatch(transaction, memberColumn, memberId),
-      );
+export const purgeAccountJob = definePurgeJob('purge_account', {
+  lockRow: lockAccountBatches,
+  steps: [
+    eraseMessageBatch,
+    detachConversationBatch,
+    ...[
+      posts.authorId,
+      comments.authorId,
+      postLikes.memberId,
+      follows.followerId,
+      follows.memberId,
+      notifications.recipientId,
+      notifications.actorId,
+      visits.viewerId,
+      visits.viewedId,
+    ].map(createDeletionStep),
+  ],
+  async deleteRow(transaction, accountId) {
+    if (await lockAccount(transaction, accountId)) {
+      await publishEvent(transaction, 'account.deleting', { accountId });
+      const uploadIds = await findUploadIds(transaction, accountId);
+      await deleteAccountRow(transaction, accountId);
+      await deleteUnusedUploads(transaction, uploadIds);
     }
-  }
-}
+  },
+});
 
 /**
- * Resolves once the rows and files are deleted. The session `requestSessionId` gets no
- * `session.ended`, because its device would sign out and discard the response.
+ * Resolves once the rows and files are deleted. A large account is closed instead, and a job deletes
+ * them. The session `requestSessionId` gets no `session.ended`, because its device would sign out
+ * and discard the response.
  */
 export async function deleteAccount(
   context: ServerContext,
   accountId: string,
   requestSessionId?: string,
 ): Promise<void> {
-  await deleteFollowBatches(context, accountId);
   await withTransaction(context, async transaction => {
     const account = await lockAccount(transaction, accountId);
     if (!account) {
@@ -48,15 +69,18 @@ export async function deleteAccount(
     if (account.isBanned) {
       await insertBannedAddress(transaction, emailHash);
     }
-    await publishEvent(transaction, 'account.deleting', { accountId });
+    await deleteSignInCode(transaction, emailHash);
     for (const sessionId of await deleteAccountSessions(transaction, accountId)) {
       if (sessionId !== requestSessionId) {
         disconnectSession(transaction, sessionId);
       }
     }
-    const uploadIds = await findUploadIds(transaction, accountId);
-    await deleteAccountRows(transaction, accountId, emailHash);
-    await deleteUnusedUploads(transaction, uploadIds);
+    await purgeAccountJob.run(transaction, { id: accountId });
+    if (await lockAccount(transaction, accountId)) {
+      await publishEvent(transaction, 'account.closing', { accountId });
+      await closeAccountRows(transaction, accountId);
+      await publishEvent(transaction, 'member.visibilityChanged', { memberId: accountId });
+    }
   });
   disconnectAccount(context, accountId);
 }

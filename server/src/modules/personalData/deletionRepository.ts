@@ -3,7 +3,6 @@ import type { ServerContext } from '../../core/context';
 import {
   accounts,
   bannedAddresses,
-  follows,
   members,
   sessions,
   signInCodes,
@@ -52,31 +51,31 @@ export async function deleteAccountSessions(
   return rows.map(row => row.id);
 }
 
-export const FOLLOW_BATCH_SIZE = 500;
-
-/**
- * Deletes a full batch of the follows in which `memberColumn` is `memberId`. Resolves to false, and
- * deletes nothing, when fewer are left.
- */
-export async function deleteFollowBatch(
-  { db }: ServerContext,
-  memberColumn: typeof follows.memberId | typeof follows.followerId,
-  memberId: string,
-): Promise<boolean> {
-  const { rowCount } = await db.execute(sql`
-    with batch as materialized (select array(select ctid from ${follows} where ${memberColumn} = ${memberId}
-      order by ${follows.createdAt} limit ${FOLLOW_BATCH_SIZE}) as row_ids)
-    delete from ${follows}
-    where ctid = any((select row_ids from batch where cardinality(row_ids) = ${FOLLOW_BATCH_SIZE})::tid[])`);
-  return Boolean(rowCount);
+export async function lockAccountBatches({ db }: ServerContext, id: string): Promise<void> {
+  await db
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(eq(accounts.id, id))
+    .for('no key update');
 }
 
-export async function deleteAccountRows(
-  { db }: ServerContext,
-  id: string,
-  emailHash: string,
-): Promise<void> {
+/** Frees the address, and gives the member a status in which nobody sees them or their content. */
+export async function closeAccountRows({ db }: ServerContext, id: string): Promise<void> {
+  await db
+    .update(accounts)
+    .set({ email: `${id}@closed.invalid`, role: 'member' })
+    .where(eq(accounts.id, id));
+  await db
+    .update(members)
+    .set({ status: 'rejected', statusReason: null })
+    .where(eq(members.id, id));
+}
+
+export async function deleteSignInCode({ db }: ServerContext, emailHash: string): Promise<void> {
   await db.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
+}
+
+export async function deleteAccountRow({ db }: ServerContext, id: string): Promise<void> {
   await db.delete(accounts).where(eq(accounts.id, id));
 }
 

@@ -3,6 +3,7 @@ import { ne, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { isMemberListed, matchesMember } from '../../access/memberVisibility';
+import { isNotificationUnread } from '../../access/notificationVisibility';
 import * as schema from '../../db/schema';
 import { nestSql } from '../../db/sqlFragments';
 import { defineExportRule } from './exportRule';
@@ -177,13 +178,10 @@ export const EXPORT_RULES: ExportRule[] = [
   defineExportRule('moderator-decisions', auditEntries, 'memberId', ['action', 'createdAt'], {
     condition: ne(auditEntries.action, 'reports_dismissed'),
   }),
-  defineExportRule(
-    'notifications',
-    schema.notifications,
-    'recipientId',
-    ['type', 'isRead', 'createdAt'],
-    { orderColumns: [schema.notifications.createdAt] },
-  ),
+  defineExportRule('notifications', schema.notifications, 'recipientId', ['type', 'createdAt'], {
+    orderColumns: [schema.notifications.createdAt],
+    computedFields: { isRead: sql`not ${isNotificationUnread}` },
+  }),
   defineExportRule('notification-preferences', schema.notificationPreferences, 'memberId', [
     'type',
     'push',

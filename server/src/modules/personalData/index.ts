@@ -1,7 +1,7 @@
 import { endpoints } from '@carnation/contract';
 import type { ServerModule } from '../../core/serverModule';
 import { defineRoute } from '../../http/route';
-import { deleteAccount } from './deletion';
+import { deleteAccount, purgeAccountJob } from './deletion';
 import { exportAccount } from './export';
 
 export const personalDataModule: ServerModule = {
@@ -11,4 +11,5 @@ export const personalDataModule: ServerModule = {
     ),
     defineRoute(endpoints.exportAccount, exportAccount),
   ],
+  jobs: [purgeAccountJob],
 };

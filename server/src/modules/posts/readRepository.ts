@@ -143,7 +143,7 @@ export async function findPostDestinations({
   const ownedPages = await db
     .select({ id: pages.id, name: pages.name })
     .from(pages)
-    .where(eq(pages.ownerId, viewer.id))
+    .where(and(eq(pages.ownerId, viewer.id), not(pages.isDeleted)))
     .orderBy(pages.searchName);
   const joinedGroups = await db
     .select({
@@ -153,7 +153,7 @@ export async function findPostDestinations({
     })
     .from(groupMembers)
     .innerJoin(groups, eq(groups.id, groupMembers.groupId))
-    .where(and(eq(groupMembers.memberId, viewer.id), not(groups.isHidden)))
+    .where(and(eq(groupMembers.memberId, viewer.id), not(groups.isHidden), not(groups.isDeleted)))
     .orderBy(desc(groupMembers.joinedAt));
   return [
     ...ownedPages.map(page => ({ ...page, scope: 'page' as const, isSupportGroup: false })),
