@@ -4,13 +4,20 @@ import { sql } from 'drizzle-orm';
 import { waitUntil } from '../server/waitUntil';
 
 /** Resolves when no job is running or due. A job that waits for a retry is not due. */
-export async function waitForJobs({ db }: ServerContext): Promise<void> {
+export async function waitForJobs(
+  { db }: Pick<ServerContext, 'db'>,
+  timeoutMs?: number,
+): Promise<void> {
   await db.execute(sql`select pg_notify('jobs:insert', '{"count":4}')`);
-  await waitUntil('the job queue to drain', async () => {
-    const { rowCount } = await db.execute(sql`select from graphile_worker.jobs
+  await waitUntil(
+    'the job queue to drain',
+    async () => {
+      const { rowCount } = await db.execute(sql`select from graphile_worker.jobs
       where locked_at is not null or (run_at <= now() and attempts < max_attempts)`);
-    return rowCount === 0;
-  });
+      return rowCount === 0;
+    },
+    timeoutMs,
+  );
 }
 
 /** Runs every scheduled job once, then each queued job that is due on the injected clock or waits for a retry. */
