@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { BehindLockContext, useIsBehindLock } from '@/hooks/useIsBehindLock';
 import { openPendingRoute } from '@/navigation/navigationRef';
 import { useAppLock } from '@/stores/appLock';
@@ -43,5 +43,9 @@ export function FirstUnlockGate({ children }: GateProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  hidden: { display: 'none' },
+  // On iOS, `display: 'none'` destroys the native views, which the stack can report as a dismissal.
+  hidden:
+    Platform.OS === 'ios'
+      ? { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' }
+      : { display: 'none' },
 });
