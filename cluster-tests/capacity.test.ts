@@ -37,11 +37,11 @@ async function startWithFullDisk() {
   );
   if (isMounted) {
     onTestFinished(() => runCommand('umount', [mediaDirectory]));
-    const fillerFile = path.join(mediaDirectory, 'filler');
-    await writeFile(fillerFile, Buffer.alloc(DISK_BYTES - FREE_BYTES));
+    const paddingFilePath = path.join(mediaDirectory, 'padding');
+    await writeFile(paddingFilePath, Buffer.alloc(DISK_BYTES - FREE_BYTES));
     return {
       instance: await cluster.startInstance(variables),
-      freeDiskSpace: () => rm(fillerFile),
+      freeDiskSpace: () => rm(paddingFilePath),
     };
   }
   const instance = await cluster.startInstance(variables, ['prlimit', `--fsize=${FREE_BYTES}:`]);

@@ -8,7 +8,7 @@ import { setUpRedis } from './support/services';
 const redisUrl = await setUpRedis();
 const cluster = await setUpCluster();
 
-test('20 SIGKILLs under chat load lose, double and reorder no message', async () => {
+test('20 SIGKILLs under chat load lose, duplicate and reorder no message', async () => {
   const instances = await Promise.all(
     [1, 2].map(() => cluster.startInstance({ REDIS_URL: redisUrl })),
   );

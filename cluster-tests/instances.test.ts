@@ -67,14 +67,14 @@ test('a ban and a sign-out close sockets on another instance without a session c
   const instance = await cluster.startInstance({ SESSION_CHECK_INTERVAL_SECONDS: '3600' });
   instances.push(instance);
   const moderator = await cluster.createMember(first, { role: 'moderator' });
-  const [banned, leaving] = [
+  const [banned, signedOut] = [
     await cluster.createMember(instance),
     await cluster.createMember(instance),
   ];
-  const clients = [await banned.connect(), await leaving.connect()];
+  const clients = [await banned.connect(), await signedOut.connect()];
 
   await moderator.api.call(endpoints.banMember, { memberId: banned.id, reason: 'Spam' });
-  await routeMember(leaving, third).api.call(endpoints.signOut);
+  await routeMember(signedOut, third).api.call(endpoints.signOut);
   await expect.poll(() => clients.map(({ socket }) => socket.connected)).toEqual([false, false]);
   expect(clients[1].getPayloads('session.ended')).toHaveLength(1);
   expect(await instance.stop('SIGTERM')).toBe(0);

@@ -34,24 +34,24 @@ const [proxied, direct] = await Promise.all([
 ]);
 
 afterEach(() => {
-  Object.values(proxies).forEach(proxy => proxy.restore());
+  Object.values(proxies).forEach(proxy => proxy.endOutage());
   for (const instance of [proxied, direct]) {
     expect(findLogEntries(instance, 'uncaught exception')).toEqual([]);
     expect(findLogEntries(instance, 'request').filter(({ status }) => status === 500)).toEqual([]);
   }
 });
 
-test('a PostgreSQL cut answers 503, and chat recovers', async () => {
+test('a PostgreSQL outage answers 503, and chat recovers', async () => {
   const load = await startChatLoad(cluster, proxied, direct);
   const member = await cluster.createMember(proxied);
-  // More cuts than the pool has connections, so that a leak of one per cut would exhaust it.
-  for (let cutCount = 0; cutCount < 5; cutCount += 1) {
-    proxies.DATABASE_URL.cut();
+  // More outages than the pool has connections, so that a leak of one per outage would exhaust it.
+  for (let outageCount = 0; outageCount < 5; outageCount += 1) {
+    proxies.DATABASE_URL.startOutage();
     expect((await member.api.send(endpoints.getMe)).status).toBe(503);
     expect((await member.api.fetch('/health')).status).toBe(503);
     await expect(member.connect()).rejects.toThrow('service_unavailable');
     expect(await readMetric(proxied, 'carnation_sockets')).toBeGreaterThan(0);
-    proxies.DATABASE_URL.restore();
+    proxies.DATABASE_URL.endOutage();
     await load.waitForProgress();
   }
   await load.verifyDelivery();
@@ -69,14 +69,14 @@ test('chat recovers from PostgreSQL and Redis connections that stall without clo
   await load.verifyDelivery();
 });
 
-test('during a Redis cut, limits hold and revoked sockets close; afterwards clients catch up', async () => {
+test('during a Redis outage, limits hold and revoked sockets close; afterwards clients catch up', async () => {
   const load = await startChatLoad(cluster, proxied, direct);
   const moderator = await cluster.createMember(direct, { role: 'moderator' });
-  const [banned, leaving] = [
+  const [banned, signedOut] = [
     await cluster.createMember(proxied),
     await cluster.createMember(direct),
   ];
-  proxies.REDIS_URL.cut();
+  proxies.REDIS_URL.startOutage();
   await expect.poll(() => readMetric(proxied, 'carnation_redis_up')).toBe(0);
   await load.waitForProgress();
 
@@ -87,9 +87,9 @@ test('during a Redis cut, limits hold and revoked sockets close; afterwards clie
   );
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 200, 429]);
 
-  const revokedClients = [await banned.connect(), await leaving.connect()];
+  const revokedClients = [await banned.connect(), await signedOut.connect()];
   await moderator.api.call(endpoints.banMember, { memberId: banned.id, reason: 'Spam' });
-  await routeMember(leaving, proxied).api.call(endpoints.signOut);
+  await routeMember(signedOut, proxied).api.call(endpoints.signOut);
   await expect
     .poll(() => revokedClients.map(({ socket }) => socket.connected))
     .toEqual([false, false]);
@@ -97,33 +97,33 @@ test('during a Redis cut, limits hold and revoked sockets close; afterwards clie
   // No later message reveals the gap, so both instances must make their clients reconnect.
   await load.drainOutboxes();
   const idleClients = [await moderator.connect(), await routeMember(moderator, proxied).connect()];
-  proxies.REDIS_URL.restore();
+  proxies.REDIS_URL.endOutage();
   await expect
     .poll(() => idleClients.map(({ socket }) => socket.connected))
     .toEqual([false, false]);
   await load.verifyDelivery();
 });
 
-test('an SMTP cut answers 503 without using up codes, and delays no message', async () => {
+test('an SMTP outage answers 503 without using up codes, and delays no message', async () => {
   const load = await startChatLoad(cluster, proxied, direct);
   const email = 'newcomer@carnation.test';
-  proxies.SMTP_URL.cut();
+  proxies.SMTP_URL.startOutage();
   for (let attemptCount = 0; attemptCount < 6; attemptCount += 1) {
     expect((await proxied.api.send(endpoints.requestCode, { email })).status).toBe(503);
   }
   await load.waitForProgress();
-  proxies.SMTP_URL.restore();
+  proxies.SMTP_URL.endOutage();
   await cluster.signIn(proxied, email);
   await load.verifyDelivery();
 });
 
-test('a storage cut answers 503 and leaves no upload half stored', async () => {
+test('a storage outage answers 503 and leaves no upload half stored', async () => {
   const load = await startChatLoad(cluster, proxied, direct);
   const member = await cluster.createMember(proxied);
   const file = await renderAvatar('Malik');
   const uploads = Array.from({ length: 12 }, () => member.api.sendUpload(file));
   const { body: photo } = await Promise.race(uploads);
-  proxies.S3_URL.cut();
+  proxies.S3_URL.startOutage();
   const statuses = (await Promise.all([...uploads, member.api.sendUpload(file)])).map(
     ({ status }) => status,
   );
@@ -131,7 +131,7 @@ test('a storage cut answers 503 and leaves no upload half stored', async () => {
   expect((await fetchPublicUrl(proxied, photo.url)).status).toBe(503);
   await load.waitForProgress();
 
-  proxies.S3_URL.restore();
+  proxies.S3_URL.endOutage();
   await cluster.expediteFileCleanup();
   expect((await member.api.sendUpload(file)).status).toBe(201);
   await expect
@@ -140,7 +140,7 @@ test('a storage cut answers 503 and leaves no upload half stored', async () => {
   await load.verifyDelivery();
 });
 
-test('the job runner recovers from a PostgreSQL cut during a job', async () => {
+test('the job runner recovers from a PostgreSQL outage during a job', async () => {
   await direct.stop('SIGTERM');
   const { pool } = cluster.context;
   const addJob = async () =>
@@ -155,7 +155,7 @@ test('the job runner recovers from a PostgreSQL cut during a job', async () => {
     const blockedJobId = await addJob();
     await expect.poll(() => findJob(blockedJobId)).toEqual({ attempts: 1 });
     const stopCount = findLogEntries(proxied, 'job runner stopped').length;
-    proxies.DATABASE_URL.cut();
+    proxies.DATABASE_URL.startOutage();
     await expect
       .poll(() => findLogEntries(proxied, 'job runner stopped').length)
       .toBeGreaterThan(stopCount);
@@ -163,7 +163,7 @@ test('the job runner recovers from a PostgreSQL cut during a job', async () => {
     lockHolder.release(true);
   }
 
-  proxies.DATABASE_URL.restore();
+  proxies.DATABASE_URL.endOutage();
   const jobId = await addJob();
   await expect.poll(() => findJob(jobId)).toBeUndefined();
   expect(await proxied.stop('SIGTERM')).toBe(0);

@@ -1,5 +1,5 @@
 import { endpoints } from '@carnation/contract';
-import { insertProfilePhoto } from '@carnation/server/modules/account/repository';
+import { insertProfilePhoto } from '@carnation/server/modules/account/photoRepository';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';

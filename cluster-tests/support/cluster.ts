@@ -14,7 +14,7 @@ import type { MemberOptions, TestMember } from '../../dev/testing/memberFactory'
 import { connectSocket } from '../../dev/testing/socketClient';
 
 export interface Cluster extends Installation {
-  /** Reaches the database and the storage directly, so it works during a cut. */
+  /** Reaches the database and the storage directly, so it works during an outage. */
   context: ServerContext;
   createMember(instance: Instance, options?: MemberOptions): Promise<TestMember>;
   /** Resolves to the sorted storage keys that the rows of `uploads` refer to. */

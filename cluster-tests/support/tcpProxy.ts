@@ -7,10 +7,10 @@ export interface TcpProxy {
   /** The target's URL with the proxy's address. */
   url: string;
   /** Closes every connection, and each new one at once. */
-  cut(): void;
-  /** Keeps the open connections but stops forwarding on them for good, as when a host vanishes. */
+  startOutage(): void;
+  /** Keeps the open connections but permanently stops forwarding on them, as when a host becomes unreachable. */
   stallConnections(): void;
-  restore(): void;
+  endOutage(): void;
 }
 
 const DEFAULT_POSTGRES_PORT = 5432;
@@ -23,10 +23,10 @@ export async function setUpTcpProxy(targetUrl: string): Promise<TcpProxy> {
     noDelay: true,
   };
   const upstreams = new Map<Socket, Socket>();
-  let isCut = false;
+  let isInOutage = false;
 
   const server = createServer({ noDelay: true }, downstream => {
-    if (isCut) {
+    if (isInOutage) {
       downstream.destroy();
       return;
     }
@@ -42,25 +42,25 @@ export async function setUpTcpProxy(targetUrl: string): Promise<TcpProxy> {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
-  function cut(): void {
-    isCut = true;
+  function startOutage(): void {
+    isInOutage = true;
     upstreams.forEach((_upstream, downstream) => downstream.destroy());
   }
   afterAll(() => {
-    cut();
+    startOutage();
     server.close();
   });
   return {
     url: url.href,
-    cut,
+    startOutage,
     stallConnections() {
       upstreams.forEach((upstream, downstream) => {
         downstream.unpipe(upstream).resume();
         upstream.unpipe(downstream).destroy();
       });
     },
-    restore() {
-      isCut = false;
+    endOutage() {
+      isInOutage = false;
     },
   };
 }

@@ -7,10 +7,13 @@ import { chatEndpoints } from './areas/chat';
 import { challengeEndpoints } from './areas/challenge';
 import { cityEndpoints } from './areas/cities';
 import { credentialEndpoints } from './areas/credentials';
+import { feedbackEndpoints } from './areas/feedback';
 import { groupEndpoints } from './areas/groups';
+import { operatorEndpoints } from './areas/operator';
 import { pageEndpoints } from './areas/pages';
 import { eventEndpoints } from './areas/events';
 import { memberEndpoints } from './areas/members';
+import { personalDataEndpoints } from './areas/personalData';
 import { postEndpoints } from './areas/posts';
 import { moderationEndpoints } from './areas/moderation';
 import { mapEndpoints } from './areas/map';
@@ -18,32 +21,35 @@ import { notificationEndpoints } from './areas/notifications';
 import { relationEndpoints } from './areas/relations';
 import { reportEndpoints } from './areas/reports';
 import { rightsEndpoints } from './areas/rights';
-import { settingsEndpoints } from './areas/settings';
 import { uploadEndpoints } from './areas/uploads';
+import { usageEndpoints } from './areas/usage';
 
 export const endpoints = {
   ...accountEndpoints,
-  ...articleEndpoints,
   ...adEndpoints,
+  ...articleEndpoints,
   ...authEndpoints,
   ...billingEndpoints,
-  ...chatEndpoints,
   ...challengeEndpoints,
+  ...chatEndpoints,
   ...cityEndpoints,
   ...credentialEndpoints,
-  ...groupEndpoints,
-  ...pageEndpoints,
   ...eventEndpoints,
-  ...memberEndpoints,
-  ...postEndpoints,
-  ...moderationEndpoints,
+  ...feedbackEndpoints,
+  ...groupEndpoints,
   ...mapEndpoints,
+  ...memberEndpoints,
+  ...moderationEndpoints,
   ...notificationEndpoints,
+  ...operatorEndpoints,
+  ...pageEndpoints,
+  ...personalDataEndpoints,
+  ...postEndpoints,
   ...relationEndpoints,
   ...reportEndpoints,
   ...rightsEndpoints,
-  ...settingsEndpoints,
   ...uploadEndpoints,
+  ...usageEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { AccountStatus, Coordinates, Photo, Role } from '@carnation/contract';
 import { toLocationColumns } from '@carnation/server/modules/account/location';
+import { insertProfilePhoto } from '@carnation/server/modules/account/photoRepository';
 import { toInterestColumns, toNameColumns } from '@carnation/server/modules/account/profile';
-import {
-  insertMember,
-  insertProfilePhoto,
-  updateAccount,
-} from '@carnation/server/modules/account/repository';
+import { insertMember, updateAccount } from '@carnation/server/modules/account/repository';
 import type { NewMember } from '@carnation/server/modules/account/repository';
 import { upsertAccount } from '@carnation/server/modules/auth/repository';
 import { createSession } from '@carnation/server/modules/auth/service';

@@ -6,6 +6,7 @@ import type { AppServices } from '@/services/appServices';
 import { useServices } from '@/services/ServicesContext';
 import { useSession } from '@/stores/session';
 import { removeEntity } from './cache';
+import { callEndpoint } from './client';
 import {
   useEndpointMutation,
   useEndpointPagedQuery,
@@ -40,7 +41,9 @@ export function useDeleteAccount(): ApiMutation<'deleteAccount'> {
   });
 }
 
-export function shareAccountExport({ apiUrl, files }: AppServices): Promise<void> {
+export async function shareAccountExport({ apiUrl, files }: AppServices): Promise<void> {
+  // The phone's downloader discards the body of a refusal.
+  await callEndpoint(endpoints.checkExportLimit, {});
   const { path, downloadType } = endpoints.exportAccount;
   return withSystemDialog(() =>
     files.shareRemoteFile({

@@ -39,7 +39,7 @@ export const ownPhotoSchema = photoSchema.extend({
   rejectionReason: z.string().nullable(),
   /** Hidden by reports until a moderator decides. */
   isHidden: z.boolean(),
-  /** The approved photo that stays up until this one is approved. */
+  /** The approved photo that stays published until this one is approved. */
   replacesPhotoId: z.string().nullable(),
 });
 export type OwnPhoto = z.infer<typeof ownPhotoSchema>;
@@ -146,7 +146,8 @@ export const accountEndpoints = {
     response: ownPhotoSchema,
   }),
   replaceProfilePhoto: defineEndpoint({
-    summary: 'Replace a profile photo. An approved one stays up until the new one is approved',
+    summary:
+      'Replace a profile photo. An approved one stays published until the new one is approved',
     method: 'PUT',
     path: '/me/photos/:id',
     access: 'profileOwner',

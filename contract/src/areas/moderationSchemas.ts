@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ROLES } from '../core/access';
+import { MEMBER_STATUSES, ROLES } from '../core/access';
 import { timestampSchema } from '../core/primitives';
 import { createTextSchema } from '../core/validation';
 import { identitySchema } from './account';
@@ -45,7 +45,7 @@ export type NamedMember = z.infer<typeof namedMemberSchema>;
 export const moderatedMemberSchema = namedMemberSchema.extend({
   age: z.number(),
   photo: photoSchema.nullable(),
-  status: z.enum(['pending', 'approved', 'rejected', 'banned']),
+  status: z.enum(MEMBER_STATUSES),
   statusReason: z.string().nullable(),
   role: z.enum(ROLES),
   hidden: z.boolean(),

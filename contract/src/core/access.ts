@@ -1,5 +1,7 @@
+export const MEMBER_STATUSES = ['pending', 'approved', 'rejected', 'banned'] as const;
+
 /** `new` is an account that has signed in and has not submitted a profile. */
-export const ACCOUNT_STATUSES = ['new', 'pending', 'approved', 'rejected', 'banned'] as const;
+export const ACCOUNT_STATUSES = ['new', ...MEMBER_STATUSES] as const;
 export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];
 
 export const ROLES = ['member', 'moderator'] as const;

@@ -1,3 +1,4 @@
+import { MAX_FREE_PHOTO_COUNT, MAX_PREMIUM_PHOTO_COUNT } from '../areas/account';
 import type { OwnPhoto } from '../areas/account';
 
 /** The fields that the rules read. Every `photos` parameter is in display order. */
@@ -43,4 +44,8 @@ export function canDeletePhoto(photos: PhotoState[], photo: PhotoState): boolean
   return photo.review === 'approved'
     ? otherPhotos.some(isPublished)
     : otherPhotos.some(({ review }) => review !== 'rejected' || photo.review === 'rejected');
+}
+
+export function getMaxPhotoCount(isPremium: boolean): number {
+  return isPremium ? MAX_PREMIUM_PHOTO_COUNT : MAX_FREE_PHOTO_COUNT;
 }

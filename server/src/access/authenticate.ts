@@ -1,75 +1,19 @@
 import { hash } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@carnation/contract';
-import DataLoader from 'dataloader';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { extendContext } from '../core/context';
 import type { AccountContext, ServerContext } from '../core/context';
 import { ApiError } from '../core/errors';
-import type { Database } from '../db/database';
-import { prepareListQuery } from '../db/listQuery';
-import { accounts, members, sessions } from '../db/schema';
+import { accounts, sessions } from '../db/schema';
 import { isPremiumActive } from './premium';
+import { findSession } from './sessionLookup';
+import type { SessionRow } from './sessionLookup';
 import { createViewerParams } from './viewer';
 import type { AccountViewer, MemberViewer } from './viewer';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** `lastUsedAt` and `lastActiveAt` are written at most this often. */
 const ACTIVITY_RESOLUTION_MS = 10 * MINUTE_MS;
-const MAX_LOOKUP_BATCH_SIZE = 200;
-
-const sessionQuery = prepareListQuery('find_sessions', db =>
-  db
-    .select({
-      id: accounts.id,
-      sessionId: sessions.id,
-      tokenHash: sessions.tokenHash,
-      lastUsedAt: sessions.lastUsedAt,
-      role: accounts.role,
-      premiumUntil: accounts.premiumUntil,
-      member: {
-        status: members.status,
-        isHidden: members.isHidden,
-        isProtected: members.isProtected,
-        invisible: members.invisible,
-        shareReadReceipts: members.shareReadReceipts,
-        homeCityId: members.homeCityId,
-        deviceCityId: members.deviceCityId,
-        cityOverrideId: members.cityOverrideId,
-        cellLat: members.cellLat,
-        cellLng: members.cellLng,
-      },
-    })
-    .from(sessions)
-    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .leftJoin(members, eq(members.id, sessions.accountId))
-    .where(
-      sql`${sessions.tokenHash} = any((select ${sql.placeholder('tokenHashes')}::text[])::text[])`,
-    ),
-);
-
-type SessionRow = Awaited<ReturnType<ReturnType<typeof sessionQuery>['execute']>>[number];
-
-type SessionLoader = DataLoader<string, SessionRow | undefined>;
-
-const loadersByDatabase = new WeakMap<Database, SessionLoader>();
-
-/** Requests of one turn of the event loop share a query, which starts after all of them arrived. */
-function createSessionLoader(db: Database): SessionLoader {
-  return new DataLoader(
-    async tokenHashes => {
-      const rows = await sessionQuery(db).execute({ tokenHashes });
-      const rowsByHash = new Map(rows.map(row => [row.tokenHash, row]));
-      return tokenHashes.map(tokenHash => rowsByHash.get(tokenHash));
-    },
-    { cache: false, maxBatchSize: MAX_LOOKUP_BATCH_SIZE, batchScheduleFn: setImmediate },
-  );
-}
-
-function findSession(db: Database, token: string): Promise<SessionRow | undefined> {
-  const loader = loadersByDatabase.get(db) ?? createSessionLoader(db);
-  loadersByDatabase.set(db, loader);
-  return loader.load(hashToken(token));
-}
 
 /** Tokens have 256 random bits, so an unkeyed hash suffices and sessions survive a new SECRET_KEY. */
 export function hashToken(token: string): string {
@@ -88,26 +32,17 @@ function toViewer(
   if (!member) {
     return { id, sessionId, role, isPremium, status: 'new' };
   }
-  const {
-    status,
-    isHidden,
-    isProtected,
-    shareReadReceipts,
-    homeCityId,
-    deviceCityId,
-    cellLat,
-    cellLng,
-  } = member;
+  const { homeCityId, deviceCityId, cellLat, cellLng } = member;
   const cityOverrideId = isPremium ? member.cityOverrideId : null;
   return {
     id,
     sessionId,
     role,
     isPremium,
-    status,
-    isHidden,
-    isProtected,
-    shareReadReceipts,
+    status: member.status,
+    isHidden: member.isHidden,
+    isProtected: member.isProtected,
+    shareReadReceipts: member.shareReadReceipts,
     homeCityId,
     deviceCityId,
     cityOverrideId,
@@ -123,7 +58,7 @@ export async function authenticate(
   token: string | undefined,
 ): Promise<AccountContext> {
   const now = context.clock.now();
-  const row = token ? await findSession(context.db, token) : undefined;
+  const row = token ? await findSession(context.db, hashToken(token)) : undefined;
   const idleMs = row ? now.getTime() - row.lastUsedAt.getTime() : Infinity;
   if (!row || idleMs >= SESSION_IDLE_TIMEOUT_MS) {
     throw new ApiError('unauthenticated', 'the Bearer token is missing, unknown or expired');

@@ -29,12 +29,12 @@ export const isGroupVisible = nestSql(sql<boolean>`not ${groups.isDeleted} and (
   ${groups.ownerId} is not distinct from ${viewerId}
   or (not ${groups.isHidden} and ${isCityVisible(groups.cityId)}))`);
 
-/** Blocks do not apply: a page that vanished after a block would reveal its owner. */
+/** Blocks do not apply: hiding a page after a block would reveal its owner. */
 export const isPageVisible = nestSql(sql<boolean>`not ${pages.isDeleted} and (
   ${pages.ownerId} = ${viewerId}
   or (not ${pages.isHidden} and ${isCityVisible(pages.cityId)} and ${matchesMember(pages.ownerId, isMemberActive)}))`);
 
-/** Content that withholds its author must not vanish after a block, which would identify the author. */
+/** Content that withholds its author must stay visible after a block: hiding it would identify the author. */
 function isAuthorAdmitted(authorId: SQLWrapper, isAuthorWithheld: SQL): SQL<boolean> {
   return matchesMember(
     authorId,

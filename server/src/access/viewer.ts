@@ -1,5 +1,6 @@
 import type { AccountStatus, Coordinates, Role } from '@carnation/contract';
 import { sql } from 'drizzle-orm';
+import { InvalidFieldError } from '../core/errors';
 
 export interface AccountViewer {
   id: string;
@@ -33,4 +34,15 @@ export type ViewerParams = { viewerId: string; isViewerApproved: boolean };
 
 export function createViewerParams(viewer: Pick<AccountViewer, 'id' | 'status'>): ViewerParams {
   return { viewerId: viewer.id, isViewerApproved: viewer.status === 'approved' };
+}
+
+/** Throws 400 naming `fieldName` when `memberId` is the viewer's id. */
+export function requireOtherMember(
+  viewer: AccountViewer,
+  fieldName: string,
+  memberId: string,
+): void {
+  if (memberId === viewer.id) {
+    throw new InvalidFieldError(fieldName, "must not be the viewer's id");
+  }
 }

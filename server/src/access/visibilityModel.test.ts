@@ -97,7 +97,7 @@ async function createModelMember(index) {
 }
 
 /** `actor` tries everything that could reach another member. Refusals are expected. */
-async function contactEveryone(actor, members) {
+async function contactOtherMembers(actor, members) {
   const { api, text } = actor;
   await api.send(endpoints.setPresence, {
     activity: 'coffee',
@@ -122,7 +122,7 @@ async function contactEveryone(actor, members) {
 }
 
 /** Returns `[source, text]` for every read endpoint on every member's resources, and for each socket event. */
-async function readEverything(viewer, members) {
+async function readAllSources(viewer, members) {
   const urls = READ_ENDPOINTS.flatMap(endpoint =>
     members.map(
       ({ id, ids }) =>
@@ -170,22 +170,22 @@ async function runScenario(commands) {
   const members = await Promise.all(
     Array.from({ length: MEMBER_COUNT }, (_, index) => createModelMember(index)),
   );
-  const contactAll = async () => {
+  const runContactRound = async () => {
     for (const member of members) {
-      await contactEveryone(member, members);
+      await contactOtherMembers(member, members);
     }
     await server.runDueJobs();
   };
-  await contactAll();
+  await runContactRound();
   for (const [name, [actorIndex, targetIndex]] of commands) {
     await COMMANDS[name](members[actorIndex], members[targetIndex]);
   }
   members.forEach(member => member.client.events.splice(0));
-  await contactAll();
+  await runContactRound();
 
   const leaks = [];
   for (const viewer of members) {
-    const results = await readEverything(viewer, members);
+    const results = await readAllSources(viewer, members);
     for (const subject of members.filter(member => member !== viewer)) {
       for (const [source, text] of results) {
         leaks.push(

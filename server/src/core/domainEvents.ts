@@ -9,13 +9,10 @@ export interface DomainEvents {
   'account.closing': { accountId: string };
   /** Published before the account row is deleted. Foreign keys cascade afterwards. */
   'account.deleting': { accountId: string };
-  /** A profile or a profile photo entered a moderation queue. */
-  'review.requested': { memberId: string };
   'member.reviewed': { memberId: string; subject: 'profile' | 'photo'; isApproved: boolean };
   /** `ownerId` is the reported member, who must not be notified even as a moderator. */
-  'report.created': { reportId: string; caseId: string; isUrgent: boolean; ownerId: string | null };
+  'report.created': { caseId: string; isUrgent: boolean; ownerId: string | null };
   'report.decided': { caseId: string; reporterIds: string[]; state: 'actioned' | 'dismissed' };
-  'appeal.created': { memberId: string };
   /** The member was banned, hidden by reports or paused, or that was undone. */
   'member.visibilityChanged': { memberId: string };
   /** The member's home, device or chosen city may have changed. */

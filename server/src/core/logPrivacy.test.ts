@@ -12,7 +12,7 @@ const server = await setUpTestServer({
   dependencies: { logger: createLogger('debug', { write: line => lines.push(JSON.parse(line)) }) },
 });
 
-test('the logs of a whole journey, with database and mail failures, hold no private value', async () => {
+test('the logs from sign-in to deletion, with database and mail failures, hold no private value', async () => {
   const [member, partner] = await createChatPair(server, { displayName: 'Secretname' });
   const { id, email, api } = member;
   await server.api.call(endpoints.requestCode, { email });

@@ -14,7 +14,7 @@ const SESSION_SETTINGS = [
   'TimeZone=UTC',
   // JIT compilation takes longer than any of this server's queries.
   'jit=off',
-  // PostgreSQL releases the locks of an instance whose host has vanished after 30 s, not 2 hours.
+  // PostgreSQL releases the locks of an instance whose host is unreachable after 30 s, not 2 hours.
   'tcp_keepalives_idle=15',
   'tcp_keepalives_interval=5',
   'tcp_keepalives_count=3',

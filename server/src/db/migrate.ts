@@ -2,9 +2,8 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Logger, runMigrations } from 'graphile-worker';
 import type { ServerContext } from '../core/context';
 import { MIGRATIONS_DIRECTORY } from '../paths';
+import { ADVISORY_LOCK_KEYS } from './advisoryLocks';
 import { createDatabase, createPool } from './database';
-
-const MIGRATION_LOCK_KEY = 2_276_284;
 
 /** Applies the migrations and then runs `loadReferenceData`, on one instance at a time. */
 export async function migrateDatabase(
@@ -15,7 +14,7 @@ export async function migrateDatabase(
   const pool = createPool({ ...config, databaseQueryTimeoutMs: 0 }, logger);
   const client = await pool.connect();
   try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
+    await client.query('select pg_advisory_lock($1)', [ADVISORY_LOCK_KEYS.migration]);
     await migrate(createDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
     await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });
     await loadReferenceData();

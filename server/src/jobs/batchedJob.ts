@@ -28,7 +28,7 @@ export function defineBatchedJob<Payload>(
 
 interface PurgeDefinition {
   /** Serialises the batches of `id`, because a job can run twice. */
-  lockRow(transaction: ServerContext, id: string): Promise<void>;
+  lockRow(transaction: ServerContext, id: string): Promise<unknown>;
   steps: BatchStep[];
   /** Runs once no step has a full batch left. Foreign keys cascade to the remaining rows. */
   deleteRow(transaction: ServerContext, id: string): Promise<void>;

@@ -54,7 +54,7 @@ function createRunner(context: ServerContext, jobs: Job<never>[]): Promise<Runne
   });
 }
 
-/** graphile-worker stops for good after a long database outage, so it is started again. */
+/** graphile-worker stops permanently after a long database outage, so it is started again. */
 export async function startJobRunner(
   context: ServerContext,
   moduleJobs: Job<never>[],

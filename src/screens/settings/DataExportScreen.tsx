@@ -14,26 +14,24 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsGroup } from '@/components/SettingsGroup';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services/ServicesContext';
+import { ApiError } from '@/utils/apiError';
+import { getErrorMessage } from '@/utils/errorMessage';
 import { ExplanationRow } from './ExplanationRow';
 
 export function DataExportScreen(): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const isOnline = useIsOnline();
   const [isDownloading, setIsDownloading] = useState(false);
 
   async function downloadExport(): Promise<void> {
-    if (!isOnline) {
-      showNotice(t('errors.codes.offline'), { variant: 'danger' });
-      return;
-    }
     setIsDownloading(true);
     try {
       await shareAccountExport(services);
-    } catch {
-      showNotice(t('settings.export.failed'), { variant: 'danger' });
+    } catch (error) {
+      const message =
+        error instanceof ApiError ? getErrorMessage(error) : t('settings.export.failed');
+      showNotice(message, { variant: 'danger' });
     } finally {
       setIsDownloading(false);
     }

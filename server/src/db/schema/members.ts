@@ -1,4 +1,4 @@
-import { IDENTITIES, REVIEW_STATES } from '@carnation/contract';
+import { IDENTITIES, MEMBER_STATUSES, REVIEW_STATES } from '@carnation/contract';
 import type { MessageLifetimeHours } from '@carnation/contract';
 import { sql } from 'drizzle-orm';
 import {
@@ -22,12 +22,7 @@ import { cities } from './cities';
 import { searchPoints } from './search';
 import { uploads } from './uploads';
 
-export const memberStatusEnum = pgEnum('member_status', [
-  'pending',
-  'approved',
-  'rejected',
-  'banned',
-]);
+export const memberStatusEnum = pgEnum('member_status', MEMBER_STATUSES);
 export const identityEnum = pgEnum('member_identity', IDENTITIES);
 export const reviewStateEnum = pgEnum('review_state', REVIEW_STATES);
 

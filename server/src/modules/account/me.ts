@@ -4,7 +4,8 @@ import { isPremiumActive } from '../../access/premium';
 import type { AccountContext } from '../../core/context';
 import { toPhoto } from '../../storage/photoUrls';
 import { getOptionalCity } from '../cities/directory';
-import { findProfilePhotos, getAccountRows } from './repository';
+import { findProfilePhotos } from './photoRepository';
+import { getAccountRows } from './repository';
 import type { MemberRow } from './repository';
 
 export async function getOwnPhotos(context: AccountContext): Promise<OwnPhoto[]> {

@@ -1,21 +1,39 @@
 import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../core/context';
-import { requireFound } from '../../core/errors';
-import { members, profilePhotos } from '../../db/schema';
+import { profilePhotos, uploads } from '../../db/schema';
 import { isAnyId } from '../../db/sqlFragments';
-import type { MemberRow } from './repository';
 
-/** Serialises changes to the member's photos until the transaction ends, and returns the status. */
-export async function lockMemberStatus(
+export interface ProfilePhotoRows {
+  photo: typeof profilePhotos.$inferSelect;
+  upload: typeof uploads.$inferSelect;
+}
+
+/** Returns every profile photo of the member in display order, whatever its review state. */
+export function findProfilePhotos(
   { db }: ServerContext,
   memberId: string,
-): Promise<MemberRow['status']> {
-  const [member] = await db
-    .select({ status: members.status })
-    .from(members)
-    .where(eq(members.id, memberId))
-    .for('no key update');
-  return requireFound(member).status;
+): Promise<ProfilePhotoRows[]> {
+  return db
+    .select({ photo: profilePhotos, upload: uploads })
+    .from(profilePhotos)
+    .innerJoin(uploads, eq(uploads.id, profilePhotos.id))
+    .where(eq(profilePhotos.memberId, memberId))
+    .orderBy(profilePhotos.sortOrder, profilePhotos.createdAt);
+}
+
+export async function findProfilePhoto(
+  { db }: ServerContext,
+  photoId: string,
+): Promise<typeof profilePhotos.$inferSelect | undefined> {
+  const [photo] = await db.select().from(profilePhotos).where(eq(profilePhotos.id, photoId));
+  return photo;
+}
+
+export async function insertProfilePhoto(
+  { db }: ServerContext,
+  photo: typeof profilePhotos.$inferInsert,
+): Promise<void> {
+  await db.insert(profilePhotos).values(photo);
 }
 
 export async function deleteProfilePhotos(

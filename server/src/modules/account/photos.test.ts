@@ -63,7 +63,7 @@ test('12 concurrent additions stop at 9 photos with distinct orders', async () =
   expect((await getPhotos(member)).map(photo => photo.order)).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8]);
 });
 
-test('an approved photo stays up, with the latest of its concurrent replacements', async () => {
+test('an approved photo stays published, with the latest of its concurrent replacements', async () => {
   const member = await server.createMember();
   const [photoId] = await getPhotoIds(member);
   const responses = await Promise.all([1, 2, 3].map(() => replacePhoto(member, photoId)));
@@ -99,12 +99,7 @@ test.each([
   async (_method, sendPhoto) => {
     const member = await server.createMember({ status: 'rejected', statusReason: 'Blurry photo' });
     const [rejectedPhoto] = await getPhotos(member);
-    const events = [];
-    server.context.subscriptions.push({
-      'review.requested': (_context, event) => {
-        events.push(event);
-      },
-    });
+    const moderator = await server.createMember({ role: 'moderator' });
 
     const repeated = await member.api.send(endpoints.addProfilePhoto, {
       photoUrl: rejectedPhoto.url,
@@ -117,7 +112,9 @@ test.each([
       statusReason: null,
       photos: [{ id: body.id, review: 'pending', isPrimary: true }],
     });
-    expect(events).toEqual([{ memberId: member.id }]);
+    expect(await moderator.api.listAll(endpoints.listQueuedProfiles)).toContainEqual(
+      expect.objectContaining({ id: member.id }),
+    );
     expect(await countFiles(rejectedPhoto.id)).toBe(0);
   },
 );

@@ -6,7 +6,6 @@ import {
 } from '@carnation/contract';
 import type { Input, Me, OwnPhoto, PhotoSlot } from '@carnation/contract';
 import { requirePremium } from '../../access/premium';
-import { publishEvent } from '../../core/context';
 import type { RequestContext } from '../../core/context';
 import { ApiError, InvalidFieldError, requireFound } from '../../core/errors';
 import { withTransaction } from '../../db/transaction';
@@ -14,9 +13,15 @@ import { emitToAccount } from '../../realtime/emit';
 import { deleteUnusedUploads } from '../uploads/cleanup';
 import { requireOwnUpload } from '../uploads/service';
 import { getMe, getOwnPhotos } from './me';
-import { deleteProfilePhotos, lockMemberStatus, updatePhotoOrder } from './photoRepository';
-import { findProfilePhotos, insertProfilePhoto, updateMember } from './repository';
-import type { MemberRow, ProfilePhotoRows } from './repository';
+import {
+  deleteProfilePhotos,
+  findProfilePhotos,
+  insertProfilePhoto,
+  updatePhotoOrder,
+} from './photoRepository';
+import type { ProfilePhotoRows } from './photoRepository';
+import { lockMemberStatus, updateMember } from './repository';
+import type { MemberRow } from './repository';
 
 type PhotoRow = ProfilePhotoRows['photo'];
 
@@ -73,7 +78,6 @@ async function submitPhoto(
     });
     emitToAccount(context, memberId, 'account.changed');
   }
-  await publishEvent(context, 'review.requested', { memberId });
 }
 
 async function submitReplacement(

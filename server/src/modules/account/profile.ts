@@ -8,13 +8,8 @@ import { withTransaction } from '../../db/transaction';
 import { requireKnownCity } from '../cities/directory';
 import { requireOwnUpload } from '../uploads/service';
 import { getMe } from './me';
-import {
-  getAccountRows,
-  insertMember,
-  insertProfilePhoto,
-  updateAccount,
-  updateMember,
-} from './repository';
+import { insertProfilePhoto } from './photoRepository';
+import { getAccountRows, insertMember, updateAccount, updateMember } from './repository';
 import type { MemberRow } from './repository';
 
 export function toNameColumns(displayName: string): Pick<MemberRow, 'displayName' | 'searchName'> {
@@ -76,7 +71,6 @@ export async function submitOnboarding(
       review: status,
       createdAt: now,
     });
-    await publishEvent(transaction, 'review.requested', { memberId: id });
   });
   return getMe(context);
 }

@@ -1,19 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
-import { accounts, members, profilePhotos, uploads } from '../../db/schema';
+import { accounts, members } from '../../db/schema';
 
+type AccountRow = typeof accounts.$inferSelect;
 export type MemberRow = typeof members.$inferSelect;
 export type NewMember = typeof members.$inferInsert;
 
 export interface AccountRows {
-  account: typeof accounts.$inferSelect;
+  account: AccountRow;
   member: MemberRow | null;
-}
-
-export interface ProfilePhotoRows {
-  photo: typeof profilePhotos.$inferSelect;
-  upload: typeof uploads.$inferSelect;
 }
 
 export async function getAccountRows(
@@ -28,29 +24,9 @@ export async function getAccountRows(
   return requireFound(rows);
 }
 
-/** Returns every profile photo of the member in display order, whatever its review state. */
-export function findProfilePhotos(
-  { db }: ServerContext,
-  memberId: string,
-): Promise<ProfilePhotoRows[]> {
-  return db
-    .select({ photo: profilePhotos, upload: uploads })
-    .from(profilePhotos)
-    .innerJoin(uploads, eq(uploads.id, profilePhotos.id))
-    .where(eq(profilePhotos.memberId, memberId))
-    .orderBy(profilePhotos.sortOrder, profilePhotos.createdAt);
-}
-
 /** Resolves to false when the account already has a profile. */
 export async function insertMember({ db }: ServerContext, member: NewMember): Promise<boolean> {
   return (await db.insert(members).values(member).onConflictDoNothing()).rowCount === 1;
-}
-
-export async function insertProfilePhoto(
-  { db }: ServerContext,
-  photo: typeof profilePhotos.$inferInsert,
-): Promise<void> {
-  await db.insert(profilePhotos).values(photo);
 }
 
 export async function updateMember(
@@ -69,4 +45,30 @@ export async function updateAccount(
   changes: Partial<typeof accounts.$inferInsert>,
 ): Promise<void> {
   await db.update(accounts).set(changes).where(eq(accounts.id, accountId));
+}
+
+/** Serialises changes to the member's status and photos until the transaction ends, and returns the status. */
+export async function lockMemberStatus(
+  { db }: ServerContext,
+  memberId: string,
+): Promise<MemberRow['status']> {
+  const [member] = await db
+    .select({ status: members.status })
+    .from(members)
+    .where(eq(members.id, memberId))
+    .for('no key update');
+  return requireFound(member).status;
+}
+
+/** Serialises changes to the account's PIN and premium until the transaction ends. */
+export async function lockAccount(
+  { db }: ServerContext,
+  accountId: string,
+): Promise<AccountRow | undefined> {
+  const [account] = await db
+    .select()
+    .from(accounts)
+    .where(eq(accounts.id, accountId))
+    .for('no key update');
+  return account;
 }

@@ -22,30 +22,37 @@ test('a premium member gets no ads until premium expires', async () => {
 });
 
 test('an active ad replaces the house ads in its country, and each change is audited', async () => {
-  const german = await server.createMember({ role: 'moderator', cityId: CITY_IDS.berlin });
-  const american = await server.createMember({ role: 'moderator' });
-  const input = { ...AD_INPUT, countryCode: 'de', photoUrl: (await german.createUpload()).url };
-  const { id, photo } = await german.api.call(endpoints.createAd, input);
-  expect(await listAdIds(german)).toEqual([id]);
-  expect(await listAdIds(american)).toEqual(HOUSE_AD_KEYS);
+  const berlinModerator = await server.createMember({ role: 'moderator', cityId: CITY_IDS.berlin });
+  const chicagoModerator = await server.createMember({ role: 'moderator' });
+  const input = {
+    ...AD_INPUT,
+    countryCode: 'de',
+    photoUrl: (await berlinModerator.createUpload()).url,
+  };
+  const { id, photo } = await berlinModerator.api.call(endpoints.createAd, input);
+  expect(await listAdIds(berlinModerator)).toEqual([id]);
+  expect(await listAdIds(chicagoModerator)).toEqual(HOUSE_AD_KEYS);
 
   expect(
-    await american.api.call(endpoints.updateAd, { ...input, id, isActive: false }),
+    await chicagoModerator.api.call(endpoints.updateAd, { ...input, id, isActive: false }),
   ).toMatchObject({ photo: { id: photo.id } });
-  expect(await listAdIds(german)).toEqual(HOUSE_AD_KEYS);
-  await american.api.call(endpoints.deleteAd, { id });
-  expect(await german.api.listAll(endpoints.listManagedAds)).toEqual([]);
+  expect(await listAdIds(berlinModerator)).toEqual(HOUSE_AD_KEYS);
+  await chicagoModerator.api.call(endpoints.deleteAd, { id });
+  expect(await berlinModerator.api.listAll(endpoints.listManagedAds)).toEqual([]);
   expect(
     (await server.context.db.select().from(auditEntries)).map(entry => entry.action).sort(),
   ).toEqual(['ad_created', 'ad_deleted', 'ad_updated']);
 });
 
-test.each(['http://books.example', 'tel:123', 'https://', 'https://a.example@b.example'])(
-  'refuses linkUrl %s',
-  async linkUrl => {
-    const moderator = await server.createMember({ role: 'moderator' });
-    expect((await moderator.api.send(endpoints.createAd, { ...AD_INPUT, linkUrl })).status).toBe(
-      400,
-    );
-  },
-);
+test.each([
+  ['linkUrl', 'http://books.example'],
+  ['linkUrl', 'tel:123'],
+  ['linkUrl', 'https://'],
+  ['linkUrl', 'https://a.example@b.example'],
+  ['countryCode', 'UK'],
+])('refuses %s %s', async (fieldName, value) => {
+  const { api } = await server.createMember({ role: 'moderator' });
+  const { status, body } = await api.send(endpoints.createAd, { ...AD_INPUT, [fieldName]: value });
+
+  expect([status, Object.keys(body.details)]).toEqual([400, [fieldName]]);
+});

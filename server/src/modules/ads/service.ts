@@ -5,7 +5,8 @@ import { EMPTY_PAGE, mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
 import { parsePhotoUrl, toPhoto } from '../../storage/photoUrls';
 import { getCity } from '../cities/directory';
-import { recordAuditEntry } from '../moderation/auditLog';
+import { recordAuditEntry } from '../moderation/auditRepository';
+import { requireKnownCountry } from '../rights/referenceData';
 import { deleteUnusedUploads } from '../uploads/cleanup';
 import { requireOwnUpload } from '../uploads/service';
 import { deleteAdRow, findActiveAds, findAds, insertAd, lockAd, updateAdRow } from './repository';
@@ -40,6 +41,7 @@ async function toAdValues(
   { photoUrl, ...values }: Input<'createAd'>,
   currentPhotoId?: string | null,
 ): Promise<AdValues> {
+  requireKnownCountry(values.countryCode);
   if (!photoUrl) {
     return { ...values, photoId: null };
   }

@@ -1,10 +1,10 @@
 import type { Article, AuditAction, Input, Language, Paged } from '@carnation/contract';
 import type { RequestContext, ServerContext } from '../../core/context';
-import { InvalidFieldError, requireFound } from '../../core/errors';
+import { requireFound } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
-import { recordAuditEntry } from '../moderation/auditLog';
-import { REFERENCE_DATE, RIGHTS_REFERENCES } from '../rights/referenceData';
+import { recordAuditEntry } from '../moderation/auditRepository';
+import { REFERENCE_DATE, requireKnownCountry } from '../rights/referenceData';
 import { getGuideContent, GUIDE_NAMES } from './guides';
 import { findArticle, findArticlePage, insertArticles, updateArticleRow } from './repository';
 import type { ArticleRow } from './repository';
@@ -28,9 +28,7 @@ function toArticleColumns({
   title,
   body,
 }: Input<'createArticle'>): Pick<ArticleRow, 'kind' | 'countryCode' | 'content'> {
-  if (countryCode !== null && !RIGHTS_REFERENCES.has(countryCode)) {
-    throw new InvalidFieldError('countryCode', `must name a country, received "${countryCode}"`);
-  }
+  requireKnownCountry(countryCode);
   return { kind, countryCode, content: { title, body } };
 }
 

@@ -10,11 +10,11 @@ import { getMailTexts } from '../../mail/mailTexts';
 import {
   claimSignInAttempt,
   deleteSignInCode,
-  EMAIL_PURPOSE,
   refundSignInAttempt,
   upsertSignInCode,
-} from './repository';
-import type { SignInCode } from './repository';
+} from './codeRepository';
+import type { SignInCode } from './codeRepository';
+import { EMAIL_PURPOSE } from './repository';
 
 const CODE_PURPOSE = 'sign-in-code';
 

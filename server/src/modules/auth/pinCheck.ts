@@ -5,6 +5,7 @@ import type { AccountContext, ServerContext } from '../../core/context';
 import { ApiError } from '../../core/errors';
 import { signValue, signWithAllKeys } from '../../core/secrets';
 import { withTransaction } from '../../db/transaction';
+import { lockAccount } from '../account/repository';
 import {
   findPin,
   findPinAttempts,
@@ -13,7 +14,6 @@ import {
   upsertPinAttempts,
 } from './pinRepository';
 import type { PinAttemptKey, StoredPin } from './pinRepository';
-import { lockAccount } from './repository';
 
 const PIN_PURPOSE = 'pin';
 const HASH_LENGTH_BYTES = 32;

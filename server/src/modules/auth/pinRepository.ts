@@ -8,7 +8,7 @@ export type StoredPin = typeof accountPins.$inferSelect;
 export type PinAttempts = typeof pinAttempts.$inferSelect;
 export type PinAttemptKey = Pick<PinAttempts, 'accountId' | 'scope'>;
 
-function matchAttemptKey({ accountId, scope }: PinAttemptKey): SQL | undefined {
+function matchesAttemptKey({ accountId, scope }: PinAttemptKey): SQL | undefined {
   return and(eq(pinAttempts.accountId, accountId), eq(pinAttempts.scope, scope));
 }
 
@@ -72,7 +72,7 @@ export async function findPinAttempts(
   { db }: ServerContext,
   key: PinAttemptKey,
 ): Promise<PinAttempts | undefined> {
-  const [attempts] = await db.select().from(pinAttempts).where(matchAttemptKey(key));
+  const [attempts] = await db.select().from(pinAttempts).where(matchesAttemptKey(key));
   return attempts;
 }
 
@@ -88,7 +88,7 @@ export async function upsertPinAttempts(
 
 /** Resets the failure count of `key` and cancels a scheduled reset. */
 export async function recordCorrectPin({ db }: ServerContext, key: PinAttemptKey): Promise<void> {
-  await db.delete(pinAttempts).where(matchAttemptKey(key));
+  await db.delete(pinAttempts).where(matchesAttemptKey(key));
   await db
     .update(accountPins)
     .set({ resetAt: null })

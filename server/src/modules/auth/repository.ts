@@ -1,6 +1,5 @@
-import { MAX_SIGN_IN_ATTEMPT_COUNT } from '@carnation/contract';
 import type { Language } from '@carnation/contract';
-import { and, eq, gt, inArray, lt, lte, sql } from 'drizzle-orm';
+import { eq, inArray, lte } from 'drizzle-orm';
 import { SESSION_IDLE_TIMEOUT_MS } from '../../access/authenticate';
 import { getTimeFromNow } from '../../core/clock';
 import type { ServerContext } from '../../core/context';
@@ -10,55 +9,6 @@ import { getDatabaseErrorCode, UNIQUE_VIOLATION } from '../../db/database';
 import { accounts, bannedAddresses, sessions, signInCodes } from '../../db/schema';
 
 export const EMAIL_PURPOSE = 'email';
-
-export type SignInCode = typeof signInCodes.$inferSelect;
-
-export async function upsertSignInCode({ db }: ServerContext, code: SignInCode): Promise<void> {
-  await db
-    .insert(signInCodes)
-    .values(code)
-    .onConflictDoUpdate({ target: signInCodes.emailHash, set: code });
-}
-
-/** Counts one attempt in a single statement, so that concurrent guesses share the limit. */
-export async function claimSignInAttempt(
-  { db, clock }: ServerContext,
-  emailHash: string,
-): Promise<SignInCode | undefined> {
-  const [code] = await db
-    .update(signInCodes)
-    .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
-    .where(
-      and(
-        eq(signInCodes.emailHash, emailHash),
-        gt(signInCodes.expiresAt, clock.now()),
-        lt(signInCodes.attemptCount, MAX_SIGN_IN_ATTEMPT_COUNT),
-      ),
-    )
-    .returning();
-  return code;
-}
-
-export async function refundSignInAttempt(
-  { db }: ServerContext,
-  { emailHash, codeHash }: SignInCode,
-): Promise<void> {
-  await db
-    .update(signInCodes)
-    .set({ attemptCount: sql`${signInCodes.attemptCount} - 1` })
-    .where(and(eq(signInCodes.emailHash, emailHash), eq(signInCodes.codeHash, codeHash)));
-}
-
-/** Resolves to false when another request has already used or replaced the code. */
-export async function deleteSignInCode(
-  { db }: ServerContext,
-  { emailHash, codeHash }: SignInCode,
-): Promise<boolean> {
-  const result = await db
-    .delete(signInCodes)
-    .where(and(eq(signInCodes.emailHash, emailHash), eq(signInCodes.codeHash, codeHash)));
-  return result.rowCount === 1;
-}
 
 export async function isAddressBanned(
   { db, config }: ServerContext,
@@ -92,14 +42,6 @@ export async function upsertAccount(
     .onConflictDoUpdate({ target: accounts.email, set: { lastActiveAt: now } })
     .returning({ id: accounts.id });
   return requireFound(account).id;
-}
-
-export async function lockAccount({ db }: ServerContext, id: string): Promise<void> {
-  await db
-    .select({ id: accounts.id })
-    .from(accounts)
-    .where(eq(accounts.id, id))
-    .for('no key update');
 }
 
 /** Resolves to false when another account has the address `email`. */

@@ -1,7 +1,7 @@
 import type { Challenge, ChallengeEntry, Language } from '@carnation/contract';
 import { requireFound } from '../../core/errors';
 import type { ChallengePrompt } from '../../db/schema';
-import { getCountryName } from '../cities/service';
+import { getCountryName } from '../cities/countries';
 import type { ChallengeRow, EntryRow } from './repository';
 import { getChallengeTexts } from './texts';
 

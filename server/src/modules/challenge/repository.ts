@@ -1,5 +1,6 @@
-import { desc, eq, gte, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, not, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../core/context';
+import { acquireAdvisoryLock } from '../../db/advisoryLocks';
 import { challengeEntries, challenges } from '../../db/schema';
 import { nestSql } from '../../db/sqlFragments';
 
@@ -7,16 +8,14 @@ export type ChallengeRow = typeof challenges.$inferSelect;
 export type NewChallenge = typeof challenges.$inferInsert;
 export type EntryRow = typeof challengeEntries.$inferSelect;
 
-const CHALLENGE_LOCK_KEY = 2_276_285;
-
 /** The order rules out a table scan, which reads every row for a challenge without entries. */
 const hasEntries = nestSql(sql<boolean>`coalesce((select true from ${challengeEntries}
   where ${challengeEntries.challengeId} = ${challenges.id}
   order by ${challengeEntries.createdAt} limit 1), false)`);
 
 /** Serialises entries and schedule changes until the transaction ends, which fixes the order of ties. */
-export async function lockChallenges({ db }: ServerContext): Promise<void> {
-  await db.execute(sql`select pg_advisory_xact_lock(${CHALLENGE_LOCK_KEY})`);
+export function lockChallenges(context: ServerContext): Promise<void> {
+  return acquireAdvisoryLock(context, 'challenges');
 }
 
 export async function findChallenge(
@@ -56,10 +55,8 @@ export async function deleteUnansweredChallenge(
   { db }: ServerContext,
   id: string,
 ): Promise<boolean> {
-  return (
-    (await db.delete(challenges).where(sql`${challenges.id} = ${id} and not ${hasEntries}`))
-      .rowCount === 1
-  );
+  const result = await db.delete(challenges).where(and(eq(challenges.id, id), not(hasEntries)));
+  return result.rowCount === 1;
 }
 
 export async function findLatestEntry(

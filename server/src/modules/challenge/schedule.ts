@@ -5,7 +5,7 @@ import type { RequestContext } from '../../core/context';
 import { ApiError, InvalidFieldError } from '../../core/errors';
 import { createPage, decodeCursor, mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
-import { recordAuditEntry } from '../moderation/auditLog';
+import { recordAuditEntry } from '../moderation/auditRepository';
 import { ensureChallenge } from './entries';
 import { toChallenge } from './mapper';
 import {

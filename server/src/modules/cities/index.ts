@@ -1,9 +1,10 @@
 import { endpoints } from '@carnation/contract';
 import type { ServerModule } from '../../core/serverModule';
 import { defineRoute } from '../../http/route';
+import { listCountries } from './countries';
 import { getCity } from './directory';
 import { upsertCities } from './repository';
-import { listCities, listCountries } from './service';
+import { listCities } from './search';
 
 export const citiesModule: ServerModule = {
   routes: [

@@ -4,15 +4,10 @@ import type { CommunityEvent, Input } from '@carnation/contract';
 import { publishEvent } from '../../core/context';
 import type { RequestContext } from '../../core/context';
 import { withTransaction } from '../../db/transaction';
-import { requireMatchingRisk } from '../cities/service';
+import { resolvePositionCity } from '../cities/position';
 import { upsertAttendance } from './attendeeRepository';
 import { getEvent, requireManagedEvent, requireOpenEvent, withEventLock } from './events';
-import {
-  requireValidPeriod,
-  requireWeeklyPeriod,
-  resolveEventCity,
-  resolveHostId,
-} from './validation';
+import { requireValidPeriod, requireWeeklyPeriod, resolveHostId } from './validation';
 import { findOpenDates, insertEvents, updateEvents } from './writeRepository';
 
 export function createEvent(
@@ -23,8 +18,7 @@ export function createEvent(
     const hostId = await resolveHostId(transaction, content.hostType, content.hostId);
     const period = { startAt, endAt };
     requireValidPeriod(transaction, period);
-    const city = resolveEventCity(content, content.cityId);
-    await requireMatchingRisk(transaction, { ...content, cityId: city.id });
+    const city = await resolvePositionCity(transaction, content, content.cityId);
     const creatorId = context.viewer.id;
     const firstId = randomUUID();
     const dates = Array.from({ length: dateCount }, (_, seriesIndex) => ({
@@ -64,8 +58,7 @@ export function updateEvent(
     const period = { startAt: startAt ?? event.startAt, endAt: endAt ?? event.endAt };
     requireValidPeriod(transaction, period);
     const position = { lat: lat ?? event.lat, lng: lng ?? event.lng };
-    const city = resolveEventCity(position, cityId ?? event.cityId);
-    await requireMatchingRisk(transaction, { ...position, cityId: city.id });
+    const city = await resolvePositionCity(transaction, position, cityId ?? event.cityId);
     const hasLocation = (cityId ?? lat ?? lng) !== undefined;
 
     const eventIds: string[] = [];

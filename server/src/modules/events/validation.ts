@@ -1,22 +1,13 @@
 import {
   addLocalWeeks,
-  CITY_RADIUS_KM,
   COMING_OUT_GROUP_ID,
   findPeriodViolation,
-  getDistanceKm,
   MAX_EVENT_DURATION_DAYS,
 } from '@carnation/contract';
-import type {
-  City,
-  Coordinates,
-  EventPeriod,
-  HostType,
-  PeriodViolation,
-} from '@carnation/contract';
+import type { City, EventPeriod, HostType, PeriodViolation } from '@carnation/contract';
 import { requirePublishingRight } from '../../access/publishingRights';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { InvalidFieldError } from '../../core/errors';
-import { getNearestCity, requireKnownCity } from '../cities/directory';
 
 const PERIOD_PROBLEMS: Record<PeriodViolation, string> = {
   endBeforeStart: 'must be after startAt',
@@ -45,20 +36,6 @@ export function requireWeeklyPeriod(
     );
   }
   return shiftedPeriod;
-}
-
-/** The city decides the time zone and the high-risk rules, so it must match the position. */
-export function resolveEventCity(position: Coordinates, cityId: string | null | undefined): City {
-  const nearestCity = getNearestCity(position);
-  const city = cityId ? requireKnownCity('cityId', cityId) : nearestCity;
-  if (city.id !== nearestCity.id && getDistanceKm(position, city) > CITY_RADIUS_KM) {
-    throw new InvalidFieldError(
-      'cityId',
-      `must be the city nearest to lat and lng, or within ${CITY_RADIUS_KM} km of them`,
-      'venue_outside_city',
-    );
-  }
-  return city;
 }
 
 export async function resolveHostId(

@@ -2,7 +2,7 @@ import type { Feedback, Input, Paged } from '@carnation/contract';
 import type { RequestContext } from '../../core/context';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
-import { recordAuditEntry } from '../moderation/auditLog';
+import { recordAuditEntry } from '../moderation/auditRepository';
 import { findFeedback, insertFeedback, lockFeedback, setFeedbackResolved } from './repository';
 import type { FeedbackRow } from './repository';
 

@@ -120,14 +120,18 @@ test('the coming-out group cannot be edited, transferred or deleted', async () =
 test('a meeting point is rounded, complete and near the city', async () => {
   const [id, owner] = await createJoinedGroup(1, { lat: 41.92149, lng: -87.65181 });
   expect(await getGroup(owner, id)).toMatchObject({ lat: 41.921, lng: -87.652 });
-  for (const changes of [{ lat: null }, { lat: 0, lng: 0 }, { cityId: CITY_IDS.berlin }]) {
-    expect(await getErrorCode(owner, 'updateGroup', { id, ...changes })).toBe('invalid_input');
+  for (const [changes, expectedCode] of [
+    [{ lat: null }, 'invalid_input'],
+    [{ lat: 0, lng: 0 }, 'venue_outside_city'],
+    [{ cityId: CITY_IDS.berlin }, 'venue_outside_city'],
+  ]) {
+    expect(await getErrorCode(owner, 'updateGroup', { id, ...changes })).toBe(expectedCode);
   }
   const changes = { id, lat: null, lng: null, cityId: CITY_IDS.berlin };
   expect(await owner.api.call(endpoints.updateGroup, changes)).toMatchObject(changes);
 });
 
-test('account deletion passes groups on, and deletes empty groups and pages', async () => {
+test('account deletion transfers groups, and deletes empty groups and pages', async () => {
   const [id, owner, banned, successor] = await createJoinedGroup(4);
   const [emptyGroup, page] = [await createGroup(owner), await createPage(owner)];
   await banMember(banned);

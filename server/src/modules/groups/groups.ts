@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { CITY_RADIUS_KM, getDistanceKm, roundPinPosition } from '@carnation/contract';
 import type { Group, Input, Paged } from '@carnation/contract';
 import type { RequestContext } from '../../core/context';
-import { ApiError, InvalidFieldError, requireFound } from '../../core/errors';
+import { ApiError, requireFound } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
-import { requireKnownCity } from '../cities/directory';
-import { requireMatchingRisk } from '../cities/service';
+import { parsePinPosition, resolvePositionCity } from '../cities/position';
 import { removeCommunity } from '../communities/removal';
 import { toCommunity, toCommunityColumns } from '../communities/service';
 import { joinGroup } from './membership';
@@ -31,19 +29,13 @@ function toGroup(context: RequestContext, row: GroupRow): Group {
 
 async function resolveMeetingPoint(
   context: RequestContext,
-  { cityId, lat = null, lng = null }: Input<'createGroup'>,
+  input: Input<'createGroup'>,
 ): Promise<Pick<Group, 'lat' | 'lng'>> {
-  if (lat === null && lng === null) {
-    return { lat, lng };
+  const position = parsePinPosition(input);
+  if (!position) {
+    return { lat: null, lng: null };
   }
-  if (lat === null || lng === null) {
-    throw new InvalidFieldError(lat === null ? 'lat' : 'lng', 'is required for a meeting point');
-  }
-  const position = roundPinPosition({ lat, lng });
-  if (getDistanceKm(position, requireKnownCity('cityId', cityId)) > CITY_RADIUS_KM) {
-    throw new InvalidFieldError('lat', `and lng must be within ${CITY_RADIUS_KM} km of cityId`);
-  }
-  await requireMatchingRisk(context, { cityId, ...position });
+  await resolvePositionCity(context, position, input.cityId);
   return position;
 }
 

@@ -7,7 +7,7 @@ import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
 import { lockCommunity } from '../communities/repository';
 import { requireOwner } from '../communities/service';
-import { deleteFollow, insertFollow } from '../relations/repository';
+import { deleteFollow, insertFollow } from '../relations/followRepository';
 import {
   deleteMembership,
   deleteRemoval,

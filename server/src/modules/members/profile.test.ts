@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { PREMIUM_DAY_COUNT } from '../../../../dev/testing/memberFactory';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
 import { posts, visits } from '../../db/schema';
-import { insertProfilePhoto } from '../account/repository';
+import { insertProfilePhoto } from '../account/photoRepository';
 
 const server = await setUpTestServer();
 

@@ -1,4 +1,4 @@
-import { MAX_FREE_PHOTO_COUNT, MAX_PREMIUM_PHOTO_COUNT } from '@carnation/contract';
+import { getMaxPhotoCount } from '@carnation/contract';
 import type { Input, MemberProfile } from '@carnation/contract';
 import { isPremiumActive } from '../../access/premium';
 import type { RequestContext } from '../../core/context';
@@ -16,9 +16,7 @@ function toMemberProfile(
   row: ProfileRow,
   rank: number | null,
 ): MemberProfile {
-  const maxPhotoCount = isPremiumActive(row.premiumUntil, context.clock.now())
-    ? MAX_PREMIUM_PHOTO_COUNT
-    : MAX_FREE_PHOTO_COUNT;
+  const maxPhotoCount = getMaxPhotoCount(isPremiumActive(row.premiumUntil, context.clock.now()));
   return {
     ...toNearbyMember(context, row, getSearchOrigin(context.viewer)),
     ...row.details,

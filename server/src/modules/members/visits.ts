@@ -5,7 +5,7 @@ import { getTimeFromNow } from '../../core/clock';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { mapPage } from '../../db/paging';
 import type { Job } from '../../jobs/job';
-import { deleteVisitsUntil, findVisitors, upsertVisit } from './profileRepository';
+import { deleteVisitsUntil, findVisitors, upsertVisit } from './visitRepository';
 
 function getRetentionStart({ clock }: ServerContext): Date {
   return getTimeFromNow(clock, -VISIT_RETENTION_DAY_COUNT * DAY_MS);

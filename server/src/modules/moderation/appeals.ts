@@ -1,13 +1,12 @@
 import type { Appeal, Input, Output, Paged, PagingQuery, QueuedAppeal } from '@carnation/contract';
 import { requireAccess } from '../../access/accountState';
-import { publishEvent } from '../../core/context';
 import type { RequestContext } from '../../core/context';
 import { ApiError, requireFound } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
-import { lockMemberStatus } from '../account/photoRepository';
+import { lockMemberStatus } from '../account/repository';
 import { withReportLock } from '../reports/repository';
-import { recordAuditEntry } from './auditLog';
+import { recordAuditEntry } from './auditRepository';
 import { findAppeal, findQueuedAppeals, insertAppeal, updateDeclineReason } from './banRepository';
 import type { AppealRow } from './banRepository';
 import { liftBan } from './bans';
@@ -40,7 +39,6 @@ export function createAppeal(
     if (!appeal) {
       throw new ApiError('already_appealed', 'a ban allows one appeal');
     }
-    await publishEvent(transaction, 'appeal.created', { memberId });
     return toAppeal(appeal);
   });
 }

@@ -1,23 +1,22 @@
-import type { AuditAction } from '@carnation/contract';
-import type { AccountContext } from '../../core/context';
-import { auditEntries } from '../../db/schema';
+import type { AuditEntry, Input, Paged } from '@carnation/contract';
+import type { RequestContext } from '../../core/context';
+import { mapPage } from '../../db/paging';
+import { findAuditEntries } from './auditRepository';
 
-export interface NewAuditEntry {
-  action: AuditAction;
-  /** The id or code of what was changed. */
-  targetId?: string;
-  /** The affected member. Deleting that account erases `details`. */
-  memberId?: string | null;
-  /** A reason or a title, shown as it is. */
-  details?: string;
-}
-
-/** Records an action of the viewer. Call it in the transaction of the action. */
-export async function recordAuditEntry(
-  { db, clock, viewer }: AccountContext,
-  entry: NewAuditEntry,
-): Promise<void> {
-  await db
-    .insert(auditEntries)
-    .values({ ...entry, moderatorId: viewer.id, createdAt: clock.now() });
+export async function listAuditEntries(
+  context: RequestContext,
+  input: Input<'listAuditEntries'>,
+): Promise<Paged<AuditEntry>> {
+  return mapPage(
+    await findAuditEntries(context, input),
+    ({ entry, moderator, member, pageName }) => ({
+      id: entry.id,
+      action: entry.action,
+      moderator,
+      member,
+      targetId: entry.targetId,
+      details: pageName ?? entry.details,
+      createdAt: entry.createdAt.toISOString(),
+    }),
+  );
 }

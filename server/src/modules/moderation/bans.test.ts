@@ -31,7 +31,7 @@ test('closes the sockets of a banned member and delivers no further message', as
   });
 });
 
-test('a ban from a report removes the content for good and publishes its events', async () => {
+test('a ban from a report deletes the content permanently and publishes its events', async () => {
   const [author, reporter] = await createMembers(2);
   const post = await createPost(author);
   const events = [];

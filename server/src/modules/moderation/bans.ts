@@ -1,12 +1,12 @@
 import type { Input } from '@carnation/contract';
+import { requireOtherMember } from '../../access/viewer';
 import type { RequestContext } from '../../core/context';
-import { ApiError, InvalidFieldError } from '../../core/errors';
+import { ApiError } from '../../core/errors';
 import { disconnectAccount } from '../../realtime/emit';
-import { lockMemberStatus } from '../account/photoRepository';
-import { getAccountRows } from '../account/repository';
+import { getAccountRows, lockMemberStatus } from '../account/repository';
 import { withReportLock } from '../reports/repository';
 import { closeReports } from '../reports/service';
-import { recordAuditEntry } from './auditLog';
+import { recordAuditEntry } from './auditRepository';
 import { deleteBan, upsertBan } from './banRepository';
 import { findOpenProfileCaseId } from './caseRepository';
 import { closeCase } from './reportCases';
@@ -47,9 +47,7 @@ export function banMember(
   context: RequestContext,
   { memberId, reason }: Input<'banMember'>,
 ): Promise<void> {
-  if (memberId === context.viewer.id) {
-    throw new InvalidFieldError('memberId', "must not be the viewer's id");
-  }
+  requireOtherMember(context.viewer, 'memberId', memberId);
   return withReportLock(context, async transaction => {
     if ((await lockMemberStatus(transaction, memberId)) === 'banned') {
       throw new ApiError('already_decided', `memberId ${memberId} is already banned`);

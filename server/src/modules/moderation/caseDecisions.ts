@@ -3,7 +3,7 @@ import type { RequestContext } from '../../core/context';
 import { ApiError, requireFound } from '../../core/errors';
 import { withReportLock } from '../reports/repository';
 import type { DecidedState, ReportCaseRow } from '../reports/repository';
-import { recordAuditEntry } from './auditLog';
+import { recordAuditEntry } from './auditRepository';
 import { applyBan } from './bans';
 import { requireVisibleCase } from './caseRepository';
 import { removeTarget } from './removal';

@@ -8,11 +8,12 @@ import {
   getOwnAppeal,
   listQueuedAppeals,
 } from './appeals';
+import { listAuditEntries } from './auditLog';
 import { banMember, unbanMember } from './bans';
 import { banReportedMember, dismissReportCase, removeReportedTarget } from './caseDecisions';
 import { eraseModerationTexts } from './erasureRepository';
+import { getModeratedMember, lookUpMembers } from './memberLookup';
 import { listModeratedPages, setPageVerified } from './pageVerification';
-import { getModeratedMember, listAuditEntries, lookUpMembers } from './records';
 import { getReportCase, listMemberReportCases, listReportCases } from './reportCases';
 import { decidePhoto, decideProfile, listQueuedPhotos, listQueuedProfiles } from './reviews';
 import { getQueueSummary } from './summaryRepository';

@@ -5,8 +5,8 @@ import { ApiError } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
 import { getCity } from '../cities/directory';
-import { recordAuditEntry } from './auditLog';
-import { findModeratedPages, updatePageVerified } from './recordRepository';
+import { recordAuditEntry } from './auditRepository';
+import { findModeratedPages, updatePageVerified } from './pageRepository';
 
 export async function listModeratedPages(
   context: RequestContext,

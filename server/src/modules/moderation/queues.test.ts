@@ -148,13 +148,13 @@ test('accepts exactly one of two concurrent decisions on an item of each queue',
 
 test('finds members by name or id, never by address, and keeps blurred photos blurred', async () => {
   const member = await server.createMember({ displayName: 'Zoë 100%', blurPhotos: true });
-  const lookUp = query => moderator.api.listAll(endpoints.lookUpMembers, { query });
+  const lookUpMembers = query => moderator.api.listAll(endpoints.lookUpMembers, { query });
   for (const query of [' ZOE ', 'z', '%', member.id.toUpperCase()]) {
-    expect(await lookUp(query), query).toMatchObject([
+    expect(await lookUpMembers(query), query).toMatchObject([
       { id: member.id, photo: { isBlurred: true } },
     ]);
   }
-  expect(await lookUp(member.email)).toEqual([]);
+  expect(await lookUpMembers(member.email)).toEqual([]);
 });
 
 test('sends moderators no e-mail address, birth date or member position', async () => {

@@ -6,14 +6,18 @@ import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
 import { emitToAccount } from '../../realtime/emit';
 import { toPhoto } from '../../storage/photoUrls';
-import { deleteProfilePhotos, lockMemberStatus } from '../account/photoRepository';
-import { findProfilePhotos, updateMember } from '../account/repository';
-import type { MemberRow, ProfilePhotoRows } from '../account/repository';
+import {
+  deleteProfilePhotos,
+  findProfilePhoto,
+  findProfilePhotos,
+} from '../account/photoRepository';
+import type { ProfilePhotoRows } from '../account/photoRepository';
+import { lockMemberStatus, updateMember } from '../account/repository';
+import type { MemberRow } from '../account/repository';
 import { getCity } from '../cities/directory';
 import { announceVisibilityChange } from '../reports/autoHiding';
-import { findProfilePhoto } from '../reports/targetRepository';
 import { deleteUnusedUploads } from '../uploads/cleanup';
-import { recordAuditEntry } from './auditLog';
+import { recordAuditEntry } from './auditRepository';
 import { toModeratedMember } from './moderatedMember';
 import { findQueuedPhotos, findQueuedProfiles, updatePhotoReview } from './reviewRepository';
 

@@ -1,8 +1,8 @@
 import { endpoints } from '@carnation/contract';
 import type { ServerModule } from '../../core/serverModule';
 import { defineRoute } from '../../http/route';
+import { upsertDeviceToken } from './deviceRepository';
 import { jobs } from './jobs';
-import { upsertDeviceToken } from './preferenceRepository';
 import {
   countUnreadNotifications,
   getPushMessage,

@@ -1,5 +1,6 @@
 import { DAY_MS, PREFERENCE_TYPE_BY_NOTIFICATION, QUEUE_NAMES } from '@carnation/contract';
 import { createViewerParams } from '../../access/viewer';
+import { getTimeFromNow } from '../../core/clock';
 import type { ServerContext } from '../../core/context';
 import { withTransaction } from '../../db/transaction';
 import { enqueueJob } from '../../jobs/job';
@@ -88,8 +89,7 @@ const remindModeratorsJob: Job = {
 const deleteExpiredJob: Job = {
   name: 'delete_expired_notifications',
   schedule: '17 * * * *',
-  run: context =>
-    deleteNotificationsBefore(context, new Date(context.clock.now().getTime() - RETENTION_MS)),
+  run: context => deleteNotificationsBefore(context, getTimeFromNow(context.clock, -RETENTION_MS)),
 };
 
 export const jobs = [

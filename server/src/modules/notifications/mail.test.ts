@@ -18,7 +18,7 @@ async function listEnabledTypes(member, channel) {
   return items.filter(item => item[channel]).map(item => item.type);
 }
 
-test('sends one discreet e-mail per conversation after two minutes', async () => {
+test('sends one e-mail without names or text per conversation after two minutes', async () => {
   const [sender, reader] = await createChatPair(server);
   await sender.sendText('Secret');
   expect(await deliverMails(server, reader, MINUTE_MS)).toEqual([]);

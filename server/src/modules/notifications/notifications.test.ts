@@ -11,7 +11,9 @@ import {
   registerDevice,
 } from '../../../../dev/testing/notificationActions';
 import { setUpTestServer } from '../../../../dev/testing/setUpTestServer';
-import { accounts, deviceTokens, members, notifications } from '../../db/schema';
+import { deviceTokens, notifications } from '../../db/schema';
+import { updateMember } from '../account/repository';
+import { runAdminCommand } from '../admin/commands';
 
 const server = await setUpTestServer();
 const { db } = server.context;
@@ -122,14 +124,11 @@ test("notifies of another member's comment while it exists", async () => {
   expect(await listNotifications(author)).toEqual([]);
 });
 
-const updateMember = (member, changes) =>
-  db.update(members).set(changes).where(eq(members.id, member.id));
-
 test.each([
   ['is blocked', (actor, reader) => reader.api.call(endpoints.blockMember, { memberId: actor.id })],
   ['blocks', (actor, reader) => actor.api.call(endpoints.blockMember, { memberId: reader.id })],
   ['deletes the account', actor => deleteAccount(actor)],
-  ['is banned', actor => updateMember(actor, { status: 'banned' })],
+  ['is banned', actor => updateMember(server.context, actor.id, { status: 'banned' })],
 ])('withholds list, count, push and e-mail when the actor %s', async (_name, hideActor) => {
   const [actor, reader] = await createChatPair(server);
   await registerDevice(reader);
@@ -168,13 +167,13 @@ test('reminds moderators of waiting queues at most hourly, and reports the revie
 test('notifies other moderators of an urgent report, and the reporter of the decision', async () => {
   const [reporter, spammer] = await createMembers(2);
   const reported = await server.createMember({ role: 'moderator' });
-  const colleague = await server.createMember({ role: 'moderator' });
+  const otherModerator = await server.createMember({ role: 'moderator' });
   await sendReport(reporter, 'user', spammer, { reason: 'spam' });
   await sendReport(reporter, 'user', reported, { reason: 'blackmail' });
-  expect(await listTypes(colleague)).toEqual(['urgent_report']);
+  expect(await listTypes(otherModerator)).toEqual(['urgent_report']);
   expect(await listTypes(reported)).toEqual([]);
-  await db.update(accounts).set({ role: 'member' }).where(eq(accounts.id, colleague.id));
-  expect(await listTypes(colleague)).toEqual([]);
+  await runAdminCommand(server.context, ['revoke-moderator', otherModerator.email]);
+  expect(await listTypes(otherModerator)).toEqual([]);
 
   await moderator.api.call(endpoints.banReportedMember, {
     id: (await findCase(reported)).id,

@@ -1,9 +1,9 @@
 import type { Input, Language, NotificationPreference, PreferenceType } from '@carnation/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
-import type { AccountContext, ServerContext } from '../../core/context';
+import type { ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
-import { accounts, deviceTokens, notificationPreferences } from '../../db/schema';
+import { accounts, notificationPreferences } from '../../db/schema';
 
 /** A subquery for one row `(push, email)`: the member's choices, or else the defaults. */
 export function selectChannels(memberId: SQLWrapper | string, preferenceType: SQLWrapper): SQL {
@@ -60,14 +60,4 @@ export async function findMailSubscription(
     .innerJoin(accounts, eq(accounts.id, memberId))
     .where(eq(notificationPreferences.unsubscribeToken, unsubscribeToken));
   return row;
-}
-
-export async function upsertDeviceToken(
-  { db, viewer }: AccountContext,
-  device: Input<'setDeviceToken'>,
-): Promise<void> {
-  await db
-    .insert(deviceTokens)
-    .values({ sessionId: viewer.sessionId, ...device })
-    .onConflictDoUpdate({ target: deviceTokens.sessionId, set: device });
 }

@@ -5,18 +5,18 @@ import { comments, follows, notifications, postLikes, posts, visits } from '../.
 import { withTransaction } from '../../db/transaction';
 import { definePurgeJob } from '../../jobs/batchedJob';
 import { disconnectAccount, disconnectSession } from '../../realtime/emit';
+import { lockAccount } from '../account/repository';
 import { hashEmail } from '../auth/codes';
+import { deleteAllSessions } from '../auth/sessionRepository';
 import { detachConversationBatch, eraseMessageBatch } from '../chat/removal';
 import { deleteUnusedUploads } from '../uploads/cleanup';
 import {
   closeAccountRows,
   deleteAccountRow,
-  deleteAccountSessions,
-  deleteSignInCode,
+  deleteCodeOfAddress,
   findUploadIds,
   insertBannedAddress,
-  lockAccount,
-  lockAccountBatches,
+  lockAccountForDeletion,
 } from './deletionRepository';
 
 /**
@@ -24,7 +24,7 @@ import {
  * the commit. One cascade over a large account would block all of those members' writes.
  */
 export const purgeAccountJob = definePurgeJob('purge_account', {
-  lockRow: lockAccountBatches,
+  lockRow: lockAccount,
   steps: [
     eraseMessageBatch,
     detachConversationBatch,
@@ -41,7 +41,7 @@ export const purgeAccountJob = definePurgeJob('purge_account', {
     ].map(createDeletionStep),
   ],
   async deleteRow(transaction, accountId) {
-    if (await lockAccount(transaction, accountId)) {
+    if (await lockAccountForDeletion(transaction, accountId)) {
       await publishEvent(transaction, 'account.deleting', { accountId });
       const uploadIds = await findUploadIds(transaction, accountId);
       await deleteAccountRow(transaction, accountId);
@@ -61,7 +61,7 @@ export async function deleteAccount(
   requestSessionId?: string,
 ): Promise<void> {
   await withTransaction(context, async transaction => {
-    const account = await lockAccount(transaction, accountId);
+    const account = await lockAccountForDeletion(transaction, accountId);
     if (!account) {
       return;
     }
@@ -69,14 +69,14 @@ export async function deleteAccount(
     if (account.isBanned) {
       await insertBannedAddress(transaction, emailHash);
     }
-    await deleteSignInCode(transaction, emailHash);
-    for (const sessionId of await deleteAccountSessions(transaction, accountId)) {
+    await deleteCodeOfAddress(transaction, emailHash);
+    for (const { id: sessionId } of await deleteAllSessions(transaction, accountId)) {
       if (sessionId !== requestSessionId) {
         disconnectSession(transaction, sessionId);
       }
     }
     await purgeAccountJob.run(transaction, { id: accountId });
-    if (await lockAccount(transaction, accountId)) {
+    if (await lockAccountForDeletion(transaction, accountId)) {
       await publishEvent(transaction, 'account.closing', { accountId });
       await closeAccountRows(transaction, accountId);
       await publishEvent(transaction, 'member.visibilityChanged', { memberId: accountId });

@@ -1,23 +1,16 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../core/context';
-import {
-  accounts,
-  bannedAddresses,
-  members,
-  sessions,
-  signInCodes,
-  uploads,
-} from '../../db/schema';
-
-const DELETION_LOCK_KEY = 3_353_846;
+import { acquireAdvisoryLock } from '../../db/advisoryLocks';
+import { accounts, bannedAddresses, members, signInCodes, uploads } from '../../db/schema';
 
 /** The locks make a concurrent insert that refers to the account wait, and then fail. */
-export async function lockAccount(
-  { db }: ServerContext,
+export async function lockAccountForDeletion(
+  context: ServerContext,
   id: string,
 ): Promise<{ email: string; isBanned: boolean } | undefined> {
   // The cascades of two related accounts would deadlock, and so would their retries.
-  await db.execute(sql`select pg_advisory_xact_lock(${DELETION_LOCK_KEY})`);
+  await acquireAdvisoryLock(context, 'accountDeletion');
+  const { db } = context;
   const [account] = await db
     .select({ email: accounts.email })
     .from(accounts)
@@ -39,26 +32,6 @@ export async function findUploadIds({ db }: ServerContext, ownerId: string): Pro
   return rows.map(row => row.id);
 }
 
-/** Returns the ids of the deleted sessions. */
-export async function deleteAccountSessions(
-  { db }: ServerContext,
-  accountId: string,
-): Promise<string[]> {
-  const rows = await db
-    .delete(sessions)
-    .where(eq(sessions.accountId, accountId))
-    .returning({ id: sessions.id });
-  return rows.map(row => row.id);
-}
-
-export async function lockAccountBatches({ db }: ServerContext, id: string): Promise<void> {
-  await db
-    .select({ id: accounts.id })
-    .from(accounts)
-    .where(eq(accounts.id, id))
-    .for('no key update');
-}
-
 /** Frees the address, and gives the member a status in which nobody sees them or their content. */
 export async function closeAccountRows({ db }: ServerContext, id: string): Promise<void> {
   await db
@@ -71,7 +44,7 @@ export async function closeAccountRows({ db }: ServerContext, id: string): Promi
     .where(eq(members.id, id));
 }
 
-export async function deleteSignInCode({ db }: ServerContext, emailHash: string): Promise<void> {
+export async function deleteCodeOfAddress({ db }: ServerContext, emailHash: string): Promise<void> {
   await db.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
 }
 

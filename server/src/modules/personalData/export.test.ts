@@ -12,7 +12,7 @@ import { getPhotoKey } from '../../storage/photoUrls';
 import { exportAccount } from './export';
 import { EXPORT_BATCH_SIZE } from './exportRepository';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ environment: { RATE_LIMIT_EXPORTS: '2' } });
 const { createMembers, createPost, createGroup, followSource } = createPostFixtures(server);
 
 const downloadExport = async member => readExport(await member.api.call(endpoints.exportAccount));
@@ -128,4 +128,17 @@ test('aborts the download when the storage fails, and skips a missing file', asy
   read.mockResolvedValueOnce(null);
   expect((await downloadExport(member)).records['profile-photos']).toHaveLength(1);
   read.mockRestore();
+});
+
+test('checkExportLimit counts no export, and gives the limit and the retry time once it is reached', async () => {
+  const member = await server.createMember();
+  for (let exportCount = 0; exportCount < 2; exportCount += 1) {
+    await member.api.call(endpoints.checkExportLimit);
+    await downloadExport(member);
+  }
+
+  expect(await member.api.send(endpoints.checkExportLimit)).toMatchObject({
+    status: 429,
+    body: { details: { name: 'exports', limit: 2, retryAfterSeconds: expect.any(Number) } },
+  });
 });

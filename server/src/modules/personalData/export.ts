@@ -85,3 +85,9 @@ export function exportAccount(context: AccountContext): Download {
     content: createZipStream(generateEntries(context), context.clock.now()),
   };
 }
+
+/** Counts nothing, so that the export that follows is not counted twice. */
+export async function checkExportLimit({ rateLimiter, viewer }: AccountContext): Promise<void> {
+  await rateLimiter.consume('exports', viewer.id);
+  await rateLimiter.refund('exports', viewer.id);
+}

@@ -1,9 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
-import { getTableConfig } from 'drizzle-orm/pg-core';
 import type { AccountContext } from '../../core/context';
 import { withIndexOrder } from '../../db/indexOrder';
-import { uploads } from '../../db/schema';
+import { getUploadReferences } from '../uploads/repository';
 import type { ExportRule } from './exportRule';
 
 export const EXPORT_BATCH_SIZE = 500;
@@ -12,9 +11,7 @@ type ExportedRow = Record<string, unknown>;
 
 /** Returns the names of the exported fields that are foreign keys to `uploads`. */
 export function getPhotoFieldNames({ ownerColumn, fields }: ExportRule): string[] {
-  const photoColumns: unknown[] = getTableConfig(ownerColumn.table)
-    .foreignKeys.map(foreignKey => foreignKey.reference())
-    .flatMap(reference => (reference.foreignTable === uploads ? reference.columns : []));
+  const photoColumns: unknown[] = getUploadReferences(ownerColumn.table);
   return Object.keys(fields).filter(name => photoColumns.includes(fields[name]));
 }
 

@@ -2,7 +2,7 @@ import { endpoints } from '@carnation/contract';
 import type { ServerModule } from '../../core/serverModule';
 import { defineRoute } from '../../http/route';
 import { deleteAccount, purgeAccountJob } from './deletion';
-import { exportAccount } from './export';
+import { checkExportLimit, exportAccount } from './export';
 
 export const personalDataModule: ServerModule = {
   routes: [
@@ -10,6 +10,7 @@ export const personalDataModule: ServerModule = {
       deleteAccount(context, context.viewer.id, context.viewer.sessionId),
     ),
     defineRoute(endpoints.exportAccount, exportAccount),
+    defineRoute(endpoints.checkExportLimit, checkExportLimit),
   ],
   jobs: [purgeAccountJob],
 };

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../core/context';
 import type { DomainEvents } from '../../core/domainEvents';
-import { deleteUncommentedUpdates, findHostedEvent, insertPost } from './writeRepository';
+import { deleteUncommentedUpdates, findHostedEvent } from './announcementRepository';
+import { insertPost } from './writeRepository';
 
 /** Posts one announcement, for the first affected date, in the feed of the hosting group or page. */
 export async function announceEventChange(

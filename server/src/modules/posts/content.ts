@@ -1,8 +1,8 @@
-import { roundPinPosition } from '@carnation/contract';
 import type { PostContent } from '@carnation/contract';
 import type { RequestContext } from '../../core/context';
 import { InvalidFieldError } from '../../core/errors';
 import { getNearestCity } from '../cities/directory';
+import { parsePinPosition } from '../cities/position';
 import { requireOwnUpload } from '../uploads/service';
 import type { StoredPost } from './writeRepository';
 
@@ -13,15 +13,9 @@ const EMPTY_BODY: BodyColumns = { text: '', photoId: null, photoDescription: '' 
 
 /** A post with a position belongs to the nearest city, so that the rules of that country apply. */
 function toPositionColumns({ lat, lng }: PostContent): PositionColumns {
-  if (typeof lat === 'number' && typeof lng === 'number') {
-    const position = roundPinPosition({ lat, lng });
+  const position = parsePinPosition({ lat, lng });
+  if (position) {
     return { ...position, cityId: getNearestCity(position).id };
-  }
-  if (typeof lat === 'number' || typeof lng === 'number') {
-    throw new InvalidFieldError(
-      typeof lat === 'number' ? 'lng' : 'lat',
-      'must be given with the other coordinate',
-    );
   }
   return lat === null || lng === null ? { lat: null, lng: null } : {};
 }

@@ -14,7 +14,7 @@ import {
   updatePost,
 } from './posts';
 import { createStory, listStories, pinStory, unpinStory } from './stories';
-import { insertComingOutGroup } from './writeRepository';
+import { insertComingOutGroup } from './storyRepository';
 
 export const postsModule: ServerModule = {
   routes: [

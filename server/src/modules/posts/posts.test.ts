@@ -44,7 +44,7 @@ test('a post stores a rounded position, and an edit changes only the given field
   expect((await fetch(photo.url)).status).toBe(404);
 });
 
-test('refuses invalid content by field, and counts perceived characters', async () => {
+test('refuses invalid content by field, and counts grapheme clusters', async () => {
   const [author, other] = await createMembers(2);
   for (const [input, fieldName] of [
     [{ text: ' \n ' }, 'text'],

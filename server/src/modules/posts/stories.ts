@@ -5,7 +5,8 @@ import { NotFoundError } from '../../core/errors';
 import { withTransaction } from '../../db/transaction';
 import { listGroupPosts } from './feeds';
 import { getPost, requireOwnPost } from './posts';
-import { deletePin, insertPost, upsertPin } from './writeRepository';
+import { deletePinnedStory, upsertPinnedStory } from './storyRepository';
+import { insertPost } from './writeRepository';
 
 async function requireOwnStory(context: RequestContext, id: string): Promise<void> {
   if (!(await requireOwnPost(context, id)).isComingOutStory) {
@@ -30,7 +31,7 @@ export async function createStory(
       text,
       isComingOutStory: true,
     });
-    await upsertPin(transaction, postId);
+    await upsertPinnedStory(transaction, postId);
     return postId;
   });
   return getPost(context, { id });
@@ -38,7 +39,7 @@ export async function createStory(
 
 export async function pinStory(context: RequestContext, { id }: Input<'pinStory'>): Promise<void> {
   await requireOwnStory(context, id);
-  await withTransaction(context, transaction => upsertPin(transaction, id));
+  await withTransaction(context, transaction => upsertPinnedStory(transaction, id));
 }
 
 export async function unpinStory(
@@ -46,5 +47,5 @@ export async function unpinStory(
   { id }: Input<'unpinStory'>,
 ): Promise<void> {
   await requireOwnStory(context, id);
-  await withTransaction(context, transaction => deletePin(transaction, id));
+  await withTransaction(context, transaction => deletePinnedStory(transaction, id));
 }

@@ -8,8 +8,8 @@ import { enqueueJob } from '../../jobs/job';
 import type { Job } from '../../jobs/job';
 import { emitToAccount } from '../../realtime/emit';
 import { relocateMember } from '../account/location';
-import { updateAccount } from '../account/repository';
-import { findLatestSubscription, lockAccount, updateSubscription } from './repository';
+import { lockAccount, updateAccount } from '../account/repository';
+import { findLatestSubscription, updateSubscription } from './repository';
 import type { SubscriptionRow } from './repository';
 import { isEnvironmentAllowed, queryStore, toStateColumns } from './storeState';
 

@@ -5,13 +5,12 @@ import type { SubscriptionState } from '../../billing/receiptVerifier';
 import type { RequestContext } from '../../core/context';
 import { ApiError, requireFound } from '../../core/errors';
 import { withTransaction } from '../../db/transaction';
-import { getAccountRows } from '../account/repository';
+import { getAccountRows, lockAccount } from '../account/repository';
 import { recalculatePremium } from './entitlement';
 import {
   endSubscription,
   findLatestSubscription,
   insertOrLockSubscription,
-  lockAccount,
   updateSubscription,
 } from './repository';
 import type { SubscriptionValues } from './repository';

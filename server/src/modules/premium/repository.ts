@@ -2,27 +2,13 @@ import type { Store } from '@carnation/contract';
 import { and, desc, eq, gt, inArray, lte } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../core/context';
-import { accounts, storeSubscriptions } from '../../db/schema';
+import { storeSubscriptions } from '../../db/schema';
 
 export type SubscriptionRow = typeof storeSubscriptions.$inferSelect;
 export type SubscriptionValues = Omit<SubscriptionRow, 'id'>;
-type AccountRow = typeof accounts.$inferSelect;
 
-function matchExternalId(store: Store, externalId: string): SQL | undefined {
+function matchesExternalId(store: Store, externalId: string): SQL | undefined {
   return and(eq(storeSubscriptions.store, store), eq(storeSubscriptions.externalId, externalId));
-}
-
-/** Serialises the changes to one account's premium until the transaction ends. */
-export async function lockAccount(
-  { db }: ServerContext,
-  accountId: string,
-): Promise<AccountRow | undefined> {
-  const [account] = await db
-    .select()
-    .from(accounts)
-    .where(eq(accounts.id, accountId))
-    .for('no key update');
-  return account;
 }
 
 /** Returns the member's subscription with the greatest `expiresAt`. */
@@ -85,7 +71,7 @@ export async function endSubscription(
   const [row] = await db
     .update(storeSubscriptions)
     .set({ expiresAt: now, isAutoRenewing: false, checkedAt: now, nextCheckAt: null })
-    .where(and(matchExternalId(store, externalId), gt(storeSubscriptions.expiresAt, now)))
+    .where(and(matchesExternalId(store, externalId), gt(storeSubscriptions.expiresAt, now)))
     .returning({ memberId: storeSubscriptions.memberId });
   return row?.memberId;
 }

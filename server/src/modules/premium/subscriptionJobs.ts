@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@carnation/contract';
+import { getTimeFromNow } from '../../core/clock';
 import type { ServerContext } from '../../core/context';
 import { withTransaction } from '../../db/transaction';
 import { enqueueJob } from '../../jobs/job';
@@ -32,7 +33,7 @@ export const enqueueDueSubscriptionChecksJob: Job = {
   schedule: '* * * * *',
   run: context =>
     withTransaction(context, async transaction => {
-      const retryAt = new Date(context.clock.now().getTime() + HOUR_MS);
+      const retryAt = getTimeFromNow(context.clock, HOUR_MS);
       for (const id of await claimDueSubscriptions(transaction, retryAt, MAX_CHECKS_PER_MINUTE)) {
         await enqueueSubscriptionCheck(transaction, id);
       }

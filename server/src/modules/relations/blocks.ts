@@ -2,28 +2,21 @@ import type { BlockedMember, Input, Paged, PagingQuery } from '@carnation/contra
 import { isConversationPartner } from '../../access/chatVisibility';
 import { findVisibleMember } from '../../access/memberVisibility';
 import { hasReportedMember } from '../../access/reportVisibility';
+import { requireOtherMember } from '../../access/viewer';
 import { publishEvent } from '../../core/context';
 import type { RequestContext } from '../../core/context';
-import { InvalidFieldError, NotFoundError } from '../../core/errors';
+import { NotFoundError } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
-import {
-  deleteBlock,
-  deleteFollow,
-  findBlocks,
-  hasBlock,
-  insertBlock,
-  lockMemberPair,
-} from './repository';
+import { deleteBlock, findBlocks, hasBlock, insertBlock } from './blockRepository';
+import { deleteFollow, lockMemberPair } from './followRepository';
 
 export async function blockMember(
   context: RequestContext,
   { memberId: blockedId }: Input<'blockMember'>,
 ): Promise<void> {
   const blockerId = context.viewer.id;
-  if (blockedId === blockerId) {
-    throw new InvalidFieldError('memberId', "must not be the viewer's id");
-  }
+  requireOtherMember(context.viewer, 'memberId', blockedId);
   await withTransaction(context, async transaction => {
     await lockMemberPair(transaction, blockerId, blockedId);
     if (await hasBlock(transaction, blockerId, blockedId)) {

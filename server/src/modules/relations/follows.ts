@@ -2,19 +2,17 @@ import type { FollowTarget, Input, MemberSummary, Paged } from '@carnation/contr
 import { requireVisibleGroup, requireVisiblePage } from '../../access/contentVisibility';
 import { toMemberSummary } from '../../access/memberSummary';
 import { requireVisibleMember } from '../../access/memberVisibility';
+import { requireOtherMember } from '../../access/viewer';
 import { publishEvent } from '../../core/context';
 import type { RequestContext } from '../../core/context';
-import { InvalidFieldError } from '../../core/errors';
 import { EMPTY_PAGE, mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
-import { deleteFollow, findFollowList, insertFollow, lockMemberPair } from './repository';
-import type { FollowDirection } from './repository';
+import { deleteFollow, findFollowList, insertFollow, lockMemberPair } from './followRepository';
+import type { FollowDirection } from './followRepository';
 
 async function followMember(context: RequestContext, memberId: string): Promise<void> {
   const followerId = context.viewer.id;
-  if (memberId === followerId) {
-    throw new InvalidFieldError('targetId', "must not be the viewer's id");
-  }
+  requireOtherMember(context.viewer, 'targetId', memberId);
   await withTransaction(context, async transaction => {
     await lockMemberPair(transaction, followerId, memberId);
     await requireVisibleMember(transaction, memberId);

@@ -4,6 +4,7 @@ import { and, countDistinct, eq, inArray, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { AccountContext, ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
+import { acquireAdvisoryLock } from '../../db/advisoryLocks';
 import { reportCases, reportEvidence, reports } from '../../db/schema';
 import { isAnyId } from '../../db/sqlFragments';
 import { withTransaction } from '../../db/transaction';
@@ -25,7 +26,7 @@ export function withReportLock<Context extends ServerContext, Result>(
   operation: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
   return withTransaction(context, async transaction => {
-    await transaction.db.execute(sql`select pg_advisory_xact_lock(hashtext('reports'))`);
+    await acquireAdvisoryLock(transaction, 'reports');
     return operation(transaction);
   });
 }

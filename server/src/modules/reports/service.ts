@@ -6,7 +6,7 @@ import { publishEvent } from '../../core/context';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { InvalidFieldError, requireFound } from '../../core/errors';
 import { getAccountRows } from '../account/repository';
-import { hasBlock } from '../relations/repository';
+import { hasBlock } from '../relations/blockRepository';
 import { deleteUnusedUploads } from '../uploads/cleanup';
 import { hideAtThreshold, restoreBelowThreshold } from './autoHiding';
 import {
@@ -69,12 +69,7 @@ async function fileReport(
     evidence,
   );
   await hideAtThreshold(transaction, subject);
-  await publishEvent(transaction, 'report.created', {
-    reportId: report.id,
-    caseId: reportCase.id,
-    isUrgent,
-    ownerId,
-  });
+  await publishEvent(transaction, 'report.created', { caseId: reportCase.id, isUrgent, ownerId });
   return { report, reportCase };
 }
 

@@ -1,3 +1,4 @@
+import { getMaxPhotoCount } from '@carnation/contract';
 import type { ReportTarget, ReportTargetType } from '@carnation/contract';
 import { findReportableMessage, isConversationPartner } from '../../access/chatVisibility';
 import {
@@ -11,9 +12,10 @@ import { requireVisibleMember } from '../../access/memberVisibility';
 import { isPremiumActive } from '../../access/premium';
 import type { RequestContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
-import { findProfilePhotos, getAccountRows } from '../account/repository';
+import { findProfilePhoto, findProfilePhotos } from '../account/photoRepository';
+import { getAccountRows } from '../account/repository';
 import type { NewEvidence } from './repository';
-import { findEarlierMessages, findProfilePhoto, isConversationActive } from './targetRepository';
+import { findEarlierMessages, isConversationActive } from './targetRepository';
 
 export interface TargetSnapshot {
   ownerId: string | null;
@@ -36,9 +38,8 @@ async function findPublishedPhotoIds(context: RequestContext, memberId: string):
   const photoIds = (await findProfilePhotos(context, memberId))
     .filter(({ photo }) => photo.review === 'approved' && !photo.isHidden)
     .map(({ photo }) => photo.id);
-  return isPremiumActive(account.premiumUntil, context.clock.now())
-    ? photoIds
-    : photoIds.slice(0, 1);
+  const isPremium = isPremiumActive(account.premiumUntil, context.clock.now());
+  return photoIds.slice(0, getMaxPhotoCount(isPremium));
 }
 
 const SNAPSHOT_READERS: Record<ReportTargetType, SnapshotReader> = {

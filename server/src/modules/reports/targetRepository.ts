@@ -58,14 +58,6 @@ export async function isSubjectHidden(
   return (await db.$count(table, sql`${table.id} = ${subjectId} and ${table.isHidden}`)) > 0;
 }
 
-export async function findProfilePhoto(
-  { db }: ServerContext,
-  photoId: string,
-): Promise<typeof profilePhotos.$inferSelect | undefined> {
-  const [photo] = await db.select().from(profilePhotos).where(eq(profilePhotos.id, photoId));
-  return photo;
-}
-
 export async function isConversationActive(
   { db, viewerParams }: AccountContext,
   conversationId: string,

@@ -4,7 +4,7 @@ import { rightsFactsSchema } from '@carnation/contract';
 import type { RightsFacts } from '@carnation/contract';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-import { requireFound } from '../../core/errors';
+import { InvalidFieldError, requireFound } from '../../core/errors';
 import { DATA_DIRECTORY } from '../../paths';
 
 /** The day on which the files in data/rights were compiled. */
@@ -70,4 +70,11 @@ export const RIGHTS_REFERENCES: ReadonlyMap<string, RightsReference> = new Map(
 /** Throws 404 when `countryCode` names no country. */
 export function getRightsReference(countryCode: string): RightsReference {
   return requireFound(RIGHTS_REFERENCES.get(countryCode));
+}
+
+/** Throws 400 when the optional field `countryCode` names no country. */
+export function requireKnownCountry(countryCode: string | null): void {
+  if (countryCode !== null && !RIGHTS_REFERENCES.has(countryCode)) {
+    throw new InvalidFieldError('countryCode', `must name a country, received "${countryCode}"`);
+  }
 }

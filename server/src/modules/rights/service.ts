@@ -15,9 +15,9 @@ import type {
 import type { RequestContext, ServerContext } from '../../core/context';
 import { withTransaction } from '../../db/transaction';
 import { emitToAccount } from '../../realtime/emit';
+import { getCountryName } from '../cities/countries';
 import { setHighRiskCountries } from '../cities/repository';
-import { getCountryName } from '../cities/service';
-import { recordAuditEntry } from '../moderation/auditLog';
+import { recordAuditEntry } from '../moderation/auditRepository';
 import { getRightsReference, REFERENCE_DATE, RIGHTS_REFERENCES } from './referenceData';
 import { findAllOverrides, findOverride, lockOverrides, upsertOverride } from './repository';
 import { getSources } from './sources';

@@ -1,15 +1,12 @@
 import { DAY_MS } from '@carnation/contract';
-import { lt } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
 import { getTimeFromNow } from '../../core/clock';
 import type { ServerContext } from '../../core/context';
-import { uploads } from '../../db/schema';
-import { isAnyId } from '../../db/sqlFragments';
 import { runAfterCommit, withTransaction } from '../../db/transaction';
 import { enqueueJob } from '../../jobs/job';
 import type { Job } from '../../jobs/job';
 import { getPhotoKey, PHOTO_VARIANTS } from '../../storage/photoUrls';
 import { deleteUnreferencedUploads } from './repository';
+import type { UploadFilter } from './repository';
 
 /** Long enough for a message that waits in the outbox of an offline phone. */
 const UNUSED_UPLOAD_LIFETIME_MS = 7 * DAY_MS;
@@ -28,9 +25,9 @@ export const deletePhotoFilesJob: Job<{ uploadIds: string[] }> = {
   run: deletePhotoFiles,
 };
 
-function deleteMatchingUploads(context: ServerContext, condition: SQL): Promise<void> {
+function deleteMatchingUploads(context: ServerContext, filter: UploadFilter): Promise<void> {
   return withTransaction(context, async transaction => {
-    const uploadIds = await deleteUnreferencedUploads(transaction, condition);
+    const uploadIds = await deleteUnreferencedUploads(transaction, filter);
     if (uploadIds.length > 0) {
       runAfterCommit(transaction, committed => deletePhotoFiles(committed, { uploadIds }));
       // The job covers a crash or a storage failure after the commit.
@@ -46,7 +43,7 @@ export async function deleteUnusedUploads(
 ): Promise<void> {
   const ids = uploadIds.filter(id => id !== null);
   if (ids.length > 0) {
-    await deleteMatchingUploads(context, isAnyId(uploads.id, ids));
+    await deleteMatchingUploads(context, { ids });
   }
 }
 
@@ -54,8 +51,7 @@ export const deleteAbandonedUploadsJob: Job = {
   name: 'delete_abandoned_uploads',
   schedule: '17 3 * * *',
   run: context =>
-    deleteMatchingUploads(
-      context,
-      lt(uploads.createdAt, getTimeFromNow(context.clock, -UNUSED_UPLOAD_LIFETIME_MS)),
-    ),
+    deleteMatchingUploads(context, {
+      createdBefore: getTimeFromNow(context.clock, -UNUSED_UPLOAD_LIFETIME_MS),
+    }),
 };

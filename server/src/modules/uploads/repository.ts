@@ -1,18 +1,23 @@
-import { and, eq, is, sql } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
+import { and, eq, is, lt, sql } from 'drizzle-orm';
 import { getTableConfig, PgTable } from 'drizzle-orm/pg-core';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../core/context';
 import * as schema from '../../db/schema';
+import { isAnyId } from '../../db/sqlFragments';
 import type { StoredPhoto } from '../../storage/photoUrls';
 
 const { uploads } = schema;
 
+export function getUploadReferences(table: PgTable): AnyPgColumn[] {
+  return getTableConfig(table)
+    .foreignKeys.map(foreignKey => foreignKey.reference())
+    .flatMap(({ foreignTable, columns }) => (foreignTable === uploads ? columns : []));
+}
+
 /** Derived from the schema, so that a new table that refers to uploads is covered. */
 const isUnreferenced = and(
   ...Object.values<unknown>(schema)
-    .flatMap(table => (is(table, PgTable) ? getTableConfig(table).foreignKeys : []))
-    .map(foreignKey => foreignKey.reference())
-    .flatMap(({ foreignTable, columns }) => (foreignTable === uploads ? columns : []))
+    .flatMap(table => (is(table, PgTable) ? getUploadReferences(table) : []))
     .map(column => sql`not exists (select from ${column.table} where ${column} = ${uploads.id})`),
 );
 
@@ -36,11 +41,15 @@ export async function findOwnUpload(
   return upload;
 }
 
-/** Deletes the uploads that match `condition` and that no row refers to, and returns their ids. */
+export type UploadFilter = { ids: string[] } | { createdBefore: Date };
+
+/** Deletes the uploads that match `filter` and that no row refers to, and returns their ids. */
 export async function deleteUnreferencedUploads(
   { db }: ServerContext,
-  condition: SQL,
+  filter: UploadFilter,
 ): Promise<string[]> {
+  const condition =
+    'ids' in filter ? isAnyId(uploads.id, filter.ids) : lt(uploads.createdAt, filter.createdBefore);
   const rows = await db
     .delete(uploads)
     .where(and(condition, isUnreferenced))

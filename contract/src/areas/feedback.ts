@@ -4,8 +4,6 @@ import { idParamsSchema, timestampSchema } from '../core/primitives';
 import { booleanQuerySchema, createPagedSchema, pagingQuerySchema } from '../core/query';
 import { createNameSchema, createTextSchema } from '../core/validation';
 
-/** Does not name the app, because others may see the file. */
-export const EXPORT_FILE_NAME = 'my-data.zip';
 export const MAX_FEEDBACK_LENGTH = 2000;
 export const MAX_DIAGNOSTIC_LENGTH = 200;
 export const MAX_RECENT_ERROR_COUNT = 10;
@@ -32,46 +30,7 @@ const feedbackSchema = z.object({
 });
 export type Feedback = z.infer<typeof feedbackSchema>;
 
-const dailyUsageSchema = z.object({
-  /** A UTC day. */
-  date: z.string(),
-  activeMemberCount: z.number(),
-  signUpCount: z.number(),
-  postCount: z.number(),
-  messageCount: z.number(),
-});
-export type DailyUsage = z.infer<typeof dailyUsageSchema>;
-
-const operatorSchema = z.object({
-  name: z.string().nullable(),
-  contactEmail: z.string().nullable(),
-});
-export type Operator = z.infer<typeof operatorSchema>;
-
-export const settingsEndpoints = {
-  deleteAccount: defineEndpoint({
-    summary: 'Delete the account with its content, files and sessions',
-    method: 'DELETE',
-    path: '/me',
-    access: 'signedIn',
-    response: z.void(),
-  }),
-  exportAccount: defineEndpoint({
-    summary: "Download the account's data and photos as a ZIP archive",
-    method: 'GET',
-    path: '/me/export',
-    access: 'signedIn',
-    rateLimit: 'exports',
-    downloadType: 'application/zip',
-    response: z.unknown(),
-  }),
-  getOperator: defineEndpoint({
-    summary: 'Get the name and contact address of the operator of this server',
-    method: 'GET',
-    path: '/operator',
-    access: 'public',
-    response: operatorSchema,
-  }),
+export const feedbackEndpoints = {
   createFeedback: defineEndpoint({
     summary: 'Send feedback to the moderators',
     method: 'POST',
@@ -98,13 +57,5 @@ export const settingsEndpoints = {
     params: idParamsSchema,
     body: z.object({ isResolved: z.boolean() }),
     response: feedbackSchema,
-  }),
-  listDailyUsage: defineEndpoint({
-    summary: 'List the usage totals per UTC day, newest first',
-    method: 'GET',
-    path: '/moderation/usage',
-    access: 'moderator',
-    query: pagingQuerySchema,
-    response: createPagedSchema(dailyUsageSchema),
   }),
 };

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { readConfig } from './config';
-import { createLogger } from './logger';
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://127.0.0.1/carnation',
@@ -59,18 +58,4 @@ test('docs/configuration.md names every variable that readConfig reads', () => {
   const manual = readFileSync('docs/configuration.md', 'utf8');
   expect(readNames).toContain('S3_REGION');
   expect(readNames.filter(name => !manual.includes(`\`${name}\``))).toEqual([]);
-});
-
-test('the logger writes the type and frames of an error and never its message', () => {
-  const lines = [];
-  const error = new TypeError('params:\n    at sam@example.com', {
-    cause: new Error('sam@example.com'),
-  });
-  createLogger('info', { write: line => lines.push(line) }).error({ error }, 'request failed');
-
-  expect(lines.join()).not.toContain('sam@');
-  expect(JSON.parse(lines[0]).error).toMatchObject({
-    type: 'TypeError',
-    frames: expect.arrayContaining([expect.stringContaining('core.test')]),
-  });
 });

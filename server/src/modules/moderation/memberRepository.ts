@@ -1,16 +1,13 @@
 import { idSchema } from '@carnation/contract';
 import type { Input, Paged, PagingQuery } from '@carnation/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { z } from 'zod';
-import { isPageVisible } from '../../access/contentVisibility';
-import type { AccountContext, ServerContext } from '../../core/context';
+import type { AccountContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
-import { matchesName, matchesNameSuffix } from '../../db/nameSearch';
+import { matchesNameSuffix } from '../../db/nameSearch';
 import { createKeyset, createPage, decodeCursor, NIL_UUID } from '../../db/paging';
-import { auditEntries, MAX_SUFFIX_LENGTH, members, nameSuffixes, pages } from '../../db/schema';
-import { nestSql } from '../../db/sqlFragments';
-import { moderatedMemberColumns, selectNamedMember } from './moderatedMember';
+import { MAX_SUFFIX_LENGTH, members, nameSuffixes } from '../../db/schema';
+import { moderatedMemberColumns } from './moderatedMember';
 import type { ModeratedMemberRow } from './moderatedMember';
 
 const suffixCursorSchema = z.tuple([z.string().regex(/^[^\0]*$/), idSchema]);
@@ -72,61 +69,4 @@ export async function requireModeratedMember(
     .where(eq(members.id, memberId))
     .execute(viewerParams);
   return requireFound(row);
-}
-
-const auditKeyset = createKeyset(auditEntries.createdAt, auditEntries.id);
-const auditColumns = {
-  ...auditKeyset.columns,
-  entry: auditEntries,
-  moderator: selectNamedMember(auditEntries.moderatorId),
-  member: selectNamedMember(auditEntries.memberId),
-  pageName: nestSql(sql<string | null>`select page.name from pages page where page.id = case
-    when ${auditEntries.action} in ('page_verified', 'page_unverified') then ${auditEntries.targetId}::uuid end`),
-};
-
-export function findAuditEntries(
-  { db }: ServerContext,
-  { memberId, ...paging }: Input<'listAuditEntries'>,
-): Promise<Paged<SelectResultFields<typeof auditColumns>>> {
-  const concernsMember = memberId ? eq(auditEntries.memberId, memberId) : undefined;
-  return auditKeyset.readPage(paging, keysetParams =>
-    db
-      .select(auditColumns)
-      .from(auditEntries)
-      .where(and(concernsMember, auditKeyset.condition))
-      .orderBy(...auditKeyset.order)
-      .limit(auditKeyset.limit)
-      .execute(keysetParams),
-  );
-}
-
-const pageKeyset = createKeyset(pages.createdAt, pages.id);
-
-export function findModeratedPages(
-  { db, viewerParams }: AccountContext,
-  { query, ...paging }: Input<'listModeratedPages'>,
-): Promise<Paged<{ page: typeof pages.$inferSelect }>> {
-  const matchesQuery = query ? matchesName(pages.searchName, query) : undefined;
-  return pageKeyset.readPage(paging, keysetParams =>
-    db
-      .select({ page: pages, ...pageKeyset.columns })
-      .from(pages)
-      .where(and(isPageVisible, matchesQuery, pageKeyset.condition))
-      .orderBy(...pageKeyset.order)
-      .limit(pageKeyset.limit)
-      .execute({ ...viewerParams, ...keysetParams }),
-  );
-}
-
-/** Resolves to false when the page already has that value. */
-export async function updatePageVerified(
-  { db }: ServerContext,
-  pageId: string,
-  verified: boolean,
-): Promise<boolean> {
-  const result = await db
-    .update(pages)
-    .set({ verified })
-    .where(and(eq(pages.id, pageId), eq(pages.verified, !verified)));
-  return result.rowCount === 1;
 }

@@ -5,11 +5,10 @@ import type { MemberSummaryRow } from '../../access/memberSummary';
 import { areFollowListsHidden, isMemberListed } from '../../access/memberVisibility';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { createKeyset } from '../../db/paging';
-import { blocks, follows, members } from '../../db/schema';
+import { follows, members } from '../../db/schema';
 import { isAnyId } from '../../db/sqlFragments';
 
 export type FollowDirection = 'followers' | 'following';
-type BlockRow = typeof blocks.$inferSelect;
 
 /** Serialises the follows and blocks between two members until the transaction ends. */
 export async function lockMemberPair(
@@ -70,57 +69,5 @@ export function findFollowList(
       .orderBy(...keyset.order)
       .limit(keyset.limit)
       .execute({ ...viewerParams, ...keysetParams }),
-  );
-}
-
-export async function hasBlock(
-  { db }: ServerContext,
-  blockerId: string,
-  blockedId: string,
-): Promise<boolean> {
-  return (
-    (await db.$count(
-      blocks,
-      and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)),
-    )) > 0
-  );
-}
-
-export async function insertBlock(
-  { db, clock }: ServerContext,
-  block: Omit<BlockRow, 'createdAt'>,
-): Promise<void> {
-  await db.insert(blocks).values({ ...block, createdAt: clock.now() });
-}
-
-/** Resolves to false when there was no such block. */
-export async function deleteBlock(
-  { db }: ServerContext,
-  blockerId: string,
-  blockedId: string,
-): Promise<boolean> {
-  return (
-    (
-      await db
-        .delete(blocks)
-        .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)))
-    ).rowCount === 1
-  );
-}
-
-const blockKeyset = createKeyset(blocks.createdAt, blocks.blockedId);
-
-export function findBlocks(
-  { db, viewer }: RequestContext,
-  paging: PagingQuery,
-): Promise<Paged<{ block: BlockRow }>> {
-  return blockKeyset.readPage(paging, keysetParams =>
-    db
-      .select({ block: blocks, ...blockKeyset.columns })
-      .from(blocks)
-      .where(and(eq(blocks.blockerId, viewer.id), blockKeyset.condition))
-      .orderBy(...blockKeyset.order)
-      .limit(blockKeyset.limit)
-      .execute(keysetParams),
   );
 }
