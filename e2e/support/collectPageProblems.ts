@@ -1,25 +1,38 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 
 const FOREIGN_URL_PATTERN = /^(http|ws)s?:\/\/(?!127\.0\.0\.1[:/])/;
+const FAILED_REQUEST_PATTERN =
+  /^Failed to load resource: (net::|the server responded with a status of 4)/;
+/** A machine without a GPU renders the map in software. */
+const SOFTWARE_WEBGL_PATTERN = /GL Driver Message .*GPU stall due to ReadPixels/;
 
-/** Chromium itself logs each refused or offline request. The app handles these. */
-const HANDLED_NETWORK_FAILURE_PATTERN =
-  /^Failed to load resource: (net::|the server responded with a status of 4)|^WebSocket connection to/;
-const SOFTWARE_WEBGL_PATTERN = /GL Driver Message|GPU stall/;
-/** react-native-actions-sheet subscribes to Android's back button on every platform. */
-const BACK_HANDLER_MESSAGE = 'BackHandler is not supported on web and should not be used.';
+/**
+ * Chromium itself, not the app, logs these: they have no `console` arguments. Tests make the API at
+ * `apiHost` refuse or drop requests on purpose. A 5xx status or a missing asset is still a problem.
+ */
+function isExpectedBrowserLog(message: ConsoleMessage, apiHost: string) {
+  const text = message.text();
+  return (
+    message.args().length === 0 &&
+    ((FAILED_REQUEST_PATTERN.test(text) && message.location().url.includes(`//${apiHost}/`)) ||
+      text.startsWith(`WebSocket connection to 'ws://${apiHost}/`) ||
+      SOFTWARE_WEBGL_PATTERN.test(text))
+  );
+}
 
 /** Appends console errors and warnings, uncaught errors and foreign requests to `problems`. */
-export async function collectPageProblems(context: BrowserContext, problems: string[]) {
+export async function collectPageProblems(
+  context: BrowserContext,
+  apiUrl: string,
+  problems: string[],
+) {
+  const apiHost = new URL(apiUrl).host;
   context.on('console', message => {
-    const text = message.text();
     if (
-      ['error', 'warning'].includes(message.type()) &&
-      !HANDLED_NETWORK_FAILURE_PATTERN.test(text) &&
-      !SOFTWARE_WEBGL_PATTERN.test(text) &&
-      text !== BACK_HANDLER_MESSAGE
+      ['error', 'warning', 'assert'].includes(message.type()) &&
+      !isExpectedBrowserLog(message, apiHost)
     ) {
-      problems.push(`console ${message.type()}: ${text}`);
+      problems.push(`console ${message.type()}: ${message.text()} (${message.location().url})`);
     }
   });
   context.on('weberror', event => {

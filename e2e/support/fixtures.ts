@@ -31,14 +31,14 @@ export const test = base.extend<TestFixtures>({
     preview.close();
   },
 
-  openApp: async ({ browser, previewUrl }, provide) => {
+  openApp: async ({ browser, previewUrl, server }, provide) => {
     const contexts: BrowserContext[] = [];
     const problems: string[] = [];
 
     await provide(async (member, { link, ...phoneOptions } = {}) => {
       const context = await createPhoneContext(browser, member, phoneOptions);
       contexts.push(context);
-      await collectPageProblems(context, problems);
+      await collectPageProblems(context, server.url, problems);
       const page = await context.newPage();
       await page.goto(`${previewUrl}&app${link ? `&link=carnation://${link}` : ''}`);
       return page;
