@@ -4,5 +4,5 @@ import testConfig from './playwright.config';
 export default defineConfig(testConfig, {
   testMatch: '*.capture.ts',
   workers: 1,
-  timeout: 600_000,
+  timeout: 1_800_000,
 });

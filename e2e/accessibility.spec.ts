@@ -19,6 +19,9 @@ for (const { account, views } of VIEWS_BY_ACCOUNT) {
   }) => {
     test.slow();
     const page = await openAccount(account);
+    page.on('response', response =>
+      expect.soft(response.status(), response.url()).toBeLessThan(400),
+    );
     await injectAxe(page);
     // Polling outlasts an animation that a busy machine has paused midway.
     const expectNoProblems = (message: string, findProblems: () => Promise<string[]>) =>

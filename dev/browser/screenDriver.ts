@@ -1,12 +1,51 @@
 import { endpoints } from '@carnation/contract';
 import { matchQuery } from '@tanstack/react-query';
+import type { ParseKeys } from 'i18next';
 import { queryClient } from '@/api/queryClient';
 import { getQueryKey } from '@/api/queryKeys';
 import { resolveConfirmation } from '@/components/confirmAction';
 import { hideNotice } from '@/components/notices';
+import { getActiveLanguage, i18n } from '@/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { RouteTarget } from '@/navigation/parseLink';
+import { useAppLock } from '@/stores/appLock';
 import { usePreferencesStore } from '@/stores/preferences';
+import { ApiError } from '@/utils/apiError';
+
+const ACCOUNT_FILTER = { queryKey: getQueryKey(endpoints.getMe) };
+
+/** Each opens a screen that has no route. */
+const actions = {
+  lockApp(): void {
+    useAppLock.setState({ isLocked: true });
+  },
+
+  makeSignInNeutral(): void {
+    useAppLock.setState({ isSignInNeutral: true });
+  },
+
+  /** Opens a route without its required params, and discards React's one report of the error. */
+  crashScreen(): void {
+    const logError = console.error;
+    console.error = () => {
+      console.error = logError;
+    };
+    navigationRef.resetRoot({ routes: [{ name: 'LegalDocument' }] });
+  },
+
+  failAccountQuery(): void {
+    const error = new ApiError('unreachable', { message: 'failAccountQuery was called' });
+    for (const query of queryClient.getQueryCache().findAll(ACCOUNT_FILTER)) {
+      query.setState({ data: undefined, status: 'error', error });
+    }
+  },
+
+  resetArrivalWarning(): void {
+    queryClient.setQueryData(['acknowledgedCountries.arrival'], []);
+  },
+};
+
+export type DriverAction = keyof typeof actions;
 
 /** Lets the screen tests and `npm run screenshots` open any route without reloading the app. */
 export const screenDriver = {
@@ -14,18 +53,24 @@ export const screenDriver = {
   showRoute(route: RouteTarget): void {
     hideNotice();
     resolveConfirmation(false);
+    useAppLock.setState({ isLocked: false, isSignInNeutral: false });
     navigationRef.resetRoot({ routes: [route] });
   },
 
-  getRouteName: (): string | undefined => navigationRef.getCurrentRoute()?.name,
+  runAction: (action: DriverAction): void => actions[action](),
 
-  isIdle: (): boolean =>
-    navigationRef.isReady() && queryClient.isFetching() + queryClient.isMutating() === 0,
+  /** Returns the text of `key` in the active language, with its placeholders. */
+  getTemplate: (key: ParseKeys): string =>
+    i18n.getResource(getActiveLanguage(), 'translation', key),
+
+  getRouteName: (): string | undefined =>
+    navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined,
+
+  isIdle: (): boolean => queryClient.isFetching() + queryClient.isMutating() === 0,
 
   /** Removes every cached response except the account's, which the navigator needs. */
   clearCache(): void {
-    const accountFilter = { queryKey: getQueryKey(endpoints.getMe) };
-    queryClient.removeQueries({ predicate: query => !matchQuery(accountFilter, query) });
+    queryClient.removeQueries({ predicate: query => !matchQuery(ACCOUNT_FILTER, query) });
   },
 
   setTheme: usePreferencesStore.getState().setTheme,

@@ -5,7 +5,15 @@ import { setPreviewControls } from '../support/actions';
 export const DATA_STATES = ['content', 'empty', 'error', 'offline'] as const;
 export type DataState = (typeof DATA_STATES)[number];
 
+const NON_EMPTY_LIST_PATHS: string[] = [
+  endpoints.listCountries.path,
+  endpoints.listNotificationPreferences.path,
+];
+
 async function removeListItems(route: Route) {
+  if (NON_EMPTY_LIST_PATHS.includes(new URL(route.request().url()).pathname)) {
+    return route.fallback();
+  }
   const response = await route.fetch();
   const body = await response.json();
   await route.fulfill({

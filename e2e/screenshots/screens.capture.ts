@@ -1,6 +1,9 @@
+import type { Language } from '@carnation/contract';
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { VIEWS_BY_ACCOUNT, type ScreenView } from '../../dev/testing/screens/screenViews';
+import { findBrokenWords, findHorizontalOverflows } from '../support/auditScreen';
+import { expect } from '../support/fixtures';
 import {
   LARGE_PHONE,
   setTheme,
@@ -14,6 +17,15 @@ import { scaleText } from './scaleText';
 import { applyDataState, DATA_STATES, type DataState } from './screenStates';
 
 const LARGE_TEXT_PHONE = { width: 360, height: 800 };
+/** As narrow as the small phone, and tall enough to show most of a screen's texts. */
+const TRANSLATION_PHONE = { width: SMALL_PHONE.width, height: 800 };
+const DEVICE_LOCALES: Record<Exclude<Language, 'en'>, string> = {
+  es: 'es-MX',
+  pt: 'pt-BR',
+  fr: 'fr-FR',
+  de: 'de-DE',
+  ar: 'ar-EG',
+};
 
 function listCaptures(views: ScreenView[], state: DataState) {
   // A step taps content, which the other states do not have.
@@ -61,6 +73,30 @@ for (const { account, views } of VIEWS_BY_ACCOUNT) {
           }
         }
         await page.unrouteAll({ behavior: 'ignoreErrors' });
+      });
+    }
+  }
+
+  for (const [language, locale] of Object.entries(DEVICE_LOCALES)) {
+    const getName = (view: ScreenView) => `languages/${language}/${view.name}`;
+    const translatedViews = views.filter(view => NAME_FILTER.test(getName(view)));
+    if (translatedViews.length > 0) {
+      test(`captures account "${account}" in locale ${locale}`, async ({
+        openAccount,
+        showView,
+      }) => {
+        const page = await openAccount(account, locale);
+        await page.setViewportSize(TRANSLATION_PHONE);
+        for (const view of translatedViews) {
+          await showView(page, view);
+          await saveScreenshot(page, getName(view));
+          expect
+            .soft(
+              [...(await findHorizontalOverflows(page)), ...(await findBrokenWords(page))],
+              getName(view),
+            )
+            .toEqual([]);
+        }
       });
     }
   }

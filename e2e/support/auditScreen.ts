@@ -71,3 +71,22 @@ export function findHorizontalOverflows(page: Page) {
     });
   });
 }
+
+/** Returns the words that are wider than their container, and so continue on a second line. */
+export function findBrokenWords(page: Page) {
+  return page.evaluate(() => {
+    const problems: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      for (const { 0: word, index } of (node as Text).data.matchAll(/\p{L}+/gu)) {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) {
+          problems.push(`word "${word}" is broken across lines`);
+        }
+      }
+    }
+    return problems;
+  });
+}

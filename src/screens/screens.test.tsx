@@ -19,10 +19,12 @@ import { screenDriver } from '../../dev/browser/screenDriver';
 import { SCREEN_CATALOGUE } from '../../dev/testing/screens/screenCatalogue';
 import { createScreenServices } from '../../dev/testing/screens/screenServices';
 import { VIEWS_BY_ACCOUNT } from '../../dev/testing/screens/screenViews';
+import { createNamePattern } from '../../dev/testing/screens/viewSteps';
 
 // Jest has no XMLHttpRequest, so requests go through the Node.js build.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 jest.mock('@react-native-community/datetimepicker', () => 'SystemDateTimePicker');
+jest.mock('@/services/face/countFaces', () => ({ countFaces: async () => 1 }));
 jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'MapLibreMap',
   Camera: 'MapLibreCamera',
@@ -74,6 +76,28 @@ async function waitUntilLoaded() {
   expect(consoleMessages.splice(0)).toEqual([]);
 }
 
+async function waitForNavigator() {
+  await waitFor(() => expect(screenDriver.getRouteName()).toBeDefined());
+  await waitUntilLoaded();
+}
+
+function getNamePattern(name) {
+  return name instanceof RegExp ? name : createNamePattern(screenDriver.getTemplate(name));
+}
+
+async function runStep(step) {
+  if ('action' in step) {
+    await act(async () => screenDriver.runAction(step.action));
+  } else if ('label' in step) {
+    const field = await screen.findByLabelText(getNamePattern(step.label));
+    fireEvent(field, field.type === 'TextInput' ? 'changeText' : 'change', step.text);
+  } else {
+    const [control] = await screen.findAllByRole(step.role, { name: getNamePattern(step.name) });
+    fireEvent.press(control);
+  }
+  await waitUntilLoaded();
+}
+
 test('the catalogue has an entry for every registered screen and tab', () => {
   const routeNames = AREAS.flatMap(area => Object.keys({ ...area.screens, ...area.tabs }));
   expect(routeNames.filter(name => !(name in SCREEN_CATALOGUE))).toEqual([]);
@@ -92,7 +116,7 @@ describe.each(VIEWS_BY_ACCOUNT)('account $account', ({ account, views }) => {
     if (!navigationRef.isReady()) {
       app?.unmount();
       app = render(<App services={services} />);
-      await waitUntilLoaded();
+      await waitForNavigator();
     }
   });
 
@@ -105,18 +129,20 @@ describe.each(VIEWS_BY_ACCOUNT)('account $account', ({ account, views }) => {
   test.each(views)('renders $name with native components only', async view => {
     await act(async () => screenDriver.showRoute(view.getRoute(server.fixtures)));
     await waitUntilLoaded();
+    expect(screenDriver.getRouteName()).toBe(view.routeName);
     for (const step of view.steps) {
-      if ('label' in step) {
-        const field = await screen.findByLabelText(step.label, { exact: false });
-        fireEvent(field, field.type === 'TextInput' ? 'changeText' : 'change', step.text);
-      } else {
-        fireEvent.press(await screen.findByRole(step.role, { name: step.name }));
-      }
-      await waitUntilLoaded();
+      await runStep(step);
     }
 
-    expect(screenDriver.getRouteName()).toBe(view.routeName);
-    expect(screen.queryByText(i18n.t('common.loadFailed'))).toBeNull();
+    if (view.exitStep) {
+      await screen.findByRole('button', { name: getNamePattern(view.exitStep.name) });
+    } else {
+      expect(screen.queryByText(i18n.t('common.loadFailed'))).toBeNull();
+    }
     expect([screen.toJSON()].flat().flatMap(root => findInvalidNodes(root))).toEqual([]);
+    if (view.exitStep) {
+      await runStep(view.exitStep);
+      await waitForNavigator();
+    }
   });
 });

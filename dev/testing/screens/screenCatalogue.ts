@@ -1,15 +1,10 @@
-import type { QueueName } from '@carnation/contract';
+import { COMING_OUT_GROUP_ID, type QueueName } from '@carnation/contract';
 import type { RootStackParamList, TabParamList } from '@/navigation/types';
+import type { StepName } from '@/screens/onboarding/onboardingSchema';
 import type { AccountName, ScreenFixtures } from './screenFixtures';
+import type { StepDefinition } from './viewSteps';
 
 type ParamList = Omit<RootStackParamList, 'Tabs'> & TabParamList;
-
-/** The name of a button to tap, another control to tap, or a field to fill in. */
-export type ViewStep =
-  | string
-  | RegExp
-  | { role: 'radio' | 'tab'; name: string | RegExp }
-  | { label: string; text: string };
 
 /** One way to open a route. */
 export type ViewDefinition<Params> = {
@@ -18,7 +13,9 @@ export type ViewDefinition<Params> = {
   /** Defaults to `free`. */
   account?: AccountName;
   /** Opens a sheet or a later step, and must not change anything on the server. */
-  steps?: ViewStep[];
+  steps?: StepDefinition[];
+  /** Leaves a view that a change of route does not replace. */
+  exitStep?: StepDefinition;
   /** True when `steps` end in a sheet or a confirmation. */
   isDialog?: boolean;
 } & (undefined extends Params ? Partial<ParamsSource<Params>> : ParamsSource<Params>);
@@ -29,95 +26,153 @@ interface ParamsSource<Params> {
 
 type NonEmptyArray<Item> = [Item, ...Item[]];
 
-const STEPS_TO_IDENTITY: ViewStep[] = [
-  { label: 'Display name', text: 'Robin' },
-  'Continue',
-  { label: 'Birth date', text: '1996-01-01' },
-  'Continue',
-];
-const STEPS_TO_PHOTO: ViewStep[] = [
-  ...STEPS_TO_IDENTITY,
-  { role: 'radio', name: 'Non-binary' },
-  'Continue',
-  /^Home city/,
-  { label: 'Search for a country or city', text: 'Montevideo' },
-  /^Montevideo/,
-  'Continue',
-];
+/** The steps that lead to each onboarding step from the one before it. */
+const ONBOARDING_STEPS: Record<Exclude<StepName, 'name'>, StepDefinition[]> = {
+  birthDate: [{ label: 'profile.fields.displayName', text: 'Robin' }, 'common.continue'],
+  identity: [{ label: 'profile.fields.birthDate', text: '1996-01-01' }, 'common.continue'],
+  city: [{ role: 'radio', name: 'members.identities.non-binary' }, 'common.continue'],
+  photo: [
+    'profile.fields.homeCity',
+    { label: 'navigation.cityPicker.searchAll', text: 'Montevideo' },
+    /^\W*Montevideo/,
+    'common.continue',
+  ],
+  consent: ['onboarding.photo.choose', 'profile.picker.gallery', 'common.continue'],
+};
 
 const email = 'sam@example.com';
 const getConversationParams = ({ conversation }: ScreenFixtures) => ({
   conversationId: conversation.id,
 });
 const getProfileParams = ({ memberIds }: ScreenFixtures) => ({ memberId: memberIds.premium });
+const getPostParams = ({ post }: ScreenFixtures) => ({ postId: post.id });
 const getGroupParams = ({ group }: ScreenFixtures) => ({ groupId: group.id });
 const getPageParams = ({ page }: ScreenFixtures) => ({ pageId: page.id });
 const getEventParams = ({ event }: ScreenFixtures) => ({ eventId: event.id });
+const getCountryParams = () => ({ countryCode: 'ES' });
 const getArticleParams = ({ article }: ScreenFixtures) => ({ articleId: article.id });
 
 /** Every route and tab. A route without an entry is a type error. */
 export const SCREEN_CATALOGUE: {
   [Name in keyof ParamList]: NonEmptyArray<ViewDefinition<ParamList[Name]>>;
 } = {
-  Welcome: [{ account: 'signedOut' }],
+  Welcome: [
+    { account: 'signedOut' },
+    {
+      variant: 'language',
+      isDialog: true,
+      account: 'signedOut',
+      steps: ['settings.language.title'],
+    },
+    { variant: 'neutral', account: 'signedOut', steps: [{ action: 'makeSignInNeutral' }] },
+  ],
   SignInEmail: [{ account: 'signedOut' }],
   SignInCode: [{ account: 'signedOut', getParams: () => ({ email }) }],
   SignInPin: [{ account: 'signedOut', getParams: () => ({ email, code: '042917' }) }],
-  Onboarding: [
-    { account: 'new' },
-    { variant: 'identity', account: 'new', steps: STEPS_TO_IDENTITY },
-    { variant: 'photo', account: 'new', steps: STEPS_TO_PHOTO },
-  ],
+  Onboarding: [{ account: 'new' }, ...Object.keys(ONBOARDING_STEPS).map(createOnboardingView)],
   PendingReview: [{ account: 'pending' }],
   Rejected: [{ account: 'rejected' }],
   Banned: [{ account: 'banned' }],
 
   Home: [
     {},
-    { variant: 'drawer', steps: ['Open menu'] },
+    { variant: 'drawer', steps: ['navigation.openMenu'] },
     { variant: 'pending', account: 'pending' },
+    { variant: 'locked', steps: [{ action: 'lockApp' }] },
+    { variant: 'forgottenPin', steps: [{ action: 'lockApp' }, 'safety.lock.forgot'] },
+    { variant: 'crash', steps: [{ action: 'crashScreen' }], exitStep: 'settings.crash.restart' },
+    { variant: 'accountError', steps: [{ action: 'failAccountQuery' }], exitStep: 'common.retry' },
+    {
+      variant: 'arrivalWarning',
+      isDialog: true,
+      account: 'highRisk',
+      steps: [{ action: 'resetArrivalWarning' }],
+      exitStep: 'rights.warning.acknowledge',
+    },
   ],
   Map: [
     {},
-    { variant: 'showMe', isDialog: true, steps: ['Show me'] },
-    { variant: 'travelGuide', isDialog: true, steps: ['Travel guide'] },
+    { variant: 'showMe', isDialog: true, steps: ['map.showMe.title'] },
+    { variant: 'travelGuide', isDialog: true, steps: ['map.guide.open'] },
+    { variant: 'list', steps: ['map.showList'] },
   ],
-  Members: [{}, { variant: 'filters', isDialog: true, steps: ['Filters'] }],
+  Members: [{}, { variant: 'filters', isDialog: true, steps: ['members.filters.title'] }],
   Chats: [{}],
   Profile: [{}],
 
   Conversation: [
     { getParams: getConversationParams },
-    { variant: 'menu', isDialog: true, getParams: getConversationParams, steps: ['More options'] },
+    {
+      variant: 'menu',
+      isDialog: true,
+      getParams: getConversationParams,
+      steps: ['common.moreOptions'],
+    },
+    {
+      variant: 'lifetime',
+      isDialog: true,
+      getParams: getConversationParams,
+      steps: ['common.moreOptions', 'chat.lifetime.title'],
+    },
   ],
   MemberProfile: [
     { getParams: getProfileParams },
     { variant: 'longName', getParams: ({ memberIds }) => ({ memberId: memberIds.longName }) },
     {
+      variant: 'photoViewer',
+      isDialog: true,
+      getParams: getProfileParams,
+      steps: ['members.profile.photoLabel'],
+    },
+    {
       variant: 'report',
       isDialog: true,
       getParams: getProfileParams,
-      steps: ['More options', 'Report profile'],
+      steps: ['common.moreOptions', 'members.profile.report'],
     },
   ],
   FollowList: [
     { getParams: ({ memberIds }) => ({ memberId: memberIds.free, direction: 'followers' }) },
   ],
-  EditProfile: [{}],
+  EditProfile: [
+    {},
+    { variant: 'photoMenu', isDialog: true, account: 'premium', steps: ['profile.photos.tile'] },
+  ],
   Visitors: [{}],
   BlockedMembers: [{}],
-  PostDetail: [{ getParams: ({ post }) => ({ postId: post.id }) }],
-  PostComposer: [{}],
+  PostDetail: [
+    { getParams: getPostParams },
+    { variant: 'menu', isDialog: true, getParams: getPostParams, steps: ['feed.post.options'] },
+  ],
+  PostComposer: [
+    {},
+    { variant: 'destination', isDialog: true, steps: ['feed.composer.destination'] },
+    { variant: 'story', getParams: () => ({ scope: 'group', scopeId: COMING_OUT_GROUP_ID }) },
+  ],
   Stories: [{}],
-  Challenge: [{}],
+  Challenge: [{}, { variant: 'answered', account: 'premium' }],
   Notifications: [{}],
   Premium: [{}, { variant: 'active', account: 'premium' }],
-  Rights: [{}, { variant: 'highRisk', getParams: () => ({ countryCode: 'UG' }) }],
+  Rights: [
+    {},
+    { variant: 'highRisk', getParams: () => ({ countryCode: 'UG' }) },
+    { variant: 'guides', steps: [{ role: 'radio', name: 'rights.sections.guide' }] },
+    { variant: 'countryPicker', isDialog: true, steps: ['rights.country'] },
+  ],
   Article: [{ getParams: getArticleParams }],
 
   Groups: [{}],
-  GroupDetail: [{ getParams: getGroupParams }],
-  GroupForm: [{}, { variant: 'cityPicker', isDialog: true, steps: [/^City/] }],
+  GroupDetail: [
+    { getParams: getGroupParams },
+    {
+      variant: 'ownerMenu',
+      isDialog: true,
+      account: 'premium',
+      getParams: getGroupParams,
+      steps: ['common.moreOptions'],
+    },
+  ],
+  GroupForm: [{}, { variant: 'cityPicker', isDialog: true, steps: ['communities.city'] }],
   GroupMembers: [{ account: 'premium', getParams: getGroupParams }],
   GroupRemovals: [{ account: 'premium', getParams: getGroupParams }],
   Pages: [{}],
@@ -126,7 +181,7 @@ export const SCREEN_CATALOGUE: {
     { variant: 'owner', account: 'pageOwner', getParams: getPageParams },
   ],
   PageForm: [{ account: 'pageOwner', getParams: ({ page }) => ({ page }) }],
-  Events: [{}, { variant: 'dateFilter', isDialog: true, steps: ['Any date'] }],
+  Events: [{}, { variant: 'dateFilter', isDialog: true, steps: ['events.dates.any'] }],
   EventDetail: [
     { getParams: getEventParams },
     {
@@ -134,14 +189,18 @@ export const SCREEN_CATALOGUE: {
       isDialog: true,
       account: 'pageOwner',
       getParams: getEventParams,
-      steps: ['More options'],
+      steps: ['common.moreOptions'],
     },
   ],
-  EventForm: [{}, { variant: 'invalid', steps: ['Create event'] }],
+  EventForm: [
+    {},
+    { variant: 'invalid', steps: ['events.form.submit'] },
+    { variant: 'position', isDialog: true, steps: ['events.form.position'] },
+  ],
   EventAttendees: [{ account: 'pageOwner', getParams: getEventParams }],
   EventInvite: [{ account: 'pageOwner', getParams: getEventParams }],
 
-  Settings: [{}, { variant: 'signOut', isDialog: true, steps: ['Sign out'] }],
+  Settings: [{}, { variant: 'signOut', isDialog: true, steps: ['auth.signOut'] }],
   NotificationSettings: [{}],
   PrivacySettings: [{}],
   PhoneProtection: [{}],
@@ -150,7 +209,13 @@ export const SCREEN_CATALOGUE: {
   AppIcon: [{}],
   Devices: [{}],
   ChangeEmail: [{}],
-  Feedback: [{}],
+  Feedback: [
+    {},
+    {
+      variant: 'diagnostics',
+      steps: [{ role: 'switch', name: 'settings.feedback.attachDiagnostics' }],
+    },
+  ],
   LegalDocument: [{ getParams: () => ({ documentId: 'privacy' }) }],
   Licenses: [{}],
   DataExport: [{}],
@@ -162,9 +227,9 @@ export const SCREEN_CATALOGUE: {
     createQueueView('profiles'),
     createQueueView('photos'),
     createQueueView('appeals'),
-    { ...createQueueView('profiles'), variant: 'profile', steps: [/^Luca/] },
-    { ...createQueueView('photos'), variant: 'photo', steps: [/^Kenji/] },
-    { ...createQueueView('appeals'), variant: 'appeal', steps: [/^Grant/] },
+    { ...createQueueView('profiles'), variant: 'profile', steps: [/^\W*Luca/] },
+    { ...createQueueView('photos'), variant: 'photo', steps: [/^\W*Kenji/] },
+    { ...createQueueView('appeals'), variant: 'appeal', steps: [/^\W*Grant/] },
   ],
   ReportCase: [
     { account: 'moderator', getParams: ({ reportCase }) => ({ caseId: reportCase.id }) },
@@ -177,7 +242,7 @@ export const SCREEN_CATALOGUE: {
       isDialog: true,
       account: 'moderator',
       getParams: getProfileParams,
-      steps: ['Ban'],
+      steps: ['moderation.members.ban'],
     },
   ],
   PageVerification: [{ account: 'moderator' }],
@@ -187,12 +252,31 @@ export const SCREEN_CATALOGUE: {
   ChallengeSchedule: [{ account: 'moderator' }],
   ChallengeForm: [{ account: 'moderator' }],
   RightsCountries: [{ account: 'moderator' }],
-  RightsForm: [{ account: 'moderator', getParams: () => ({ countryCode: 'ES' }) }],
+  RightsForm: [
+    { account: 'moderator', getParams: getCountryParams },
+    {
+      variant: 'event',
+      isDialog: true,
+      account: 'moderator',
+      getParams: getCountryParams,
+      steps: ['rights.editor.addEvent'],
+    },
+  ],
   Articles: [{ account: 'moderator' }],
   ArticleForm: [{ account: 'moderator', getParams: getArticleParams }],
   FeedbackInbox: [{ account: 'moderator' }],
   Usage: [{ account: 'moderator' }],
 };
+
+function createOnboardingView(variant: string, index: number): ViewDefinition<undefined> {
+  return {
+    variant,
+    account: 'new',
+    steps: Object.values(ONBOARDING_STEPS)
+      .slice(0, index + 1)
+      .flat(),
+  };
+}
 
 function createQueueView(queueName: QueueName): ViewDefinition<ParamList['ModerationQueue']> {
   return { variant: queueName, account: 'moderator', getParams: () => ({ queueName }) };

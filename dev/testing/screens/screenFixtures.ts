@@ -57,6 +57,7 @@ export async function createScreenFixtures(server: TestServer) {
       pending: (await signIn('theo')).token,
       rejected: rejected.token,
       banned: banned.token,
+      highRisk: (await server.createMember({ cityId: CITY_IDS.kampala, isPaused: true })).token,
       free: free.token,
       premium: premium.token,
       pageOwner: pageOwner.token,

@@ -33,6 +33,10 @@ export async function createScreenServices(
       getCurrentPosition: async () => ({ lat: 41.9214, lng: -87.6513 }),
       openSystemSettings: resolveVoid,
     },
+    photoPicker: {
+      ...services.photoPicker,
+      pickPhoto: async () => ({ uri: 'file:///photo.jpg', width: 600, height: 800 }),
+    },
     push: {
       register: async () => crypto.randomUUID(),
       unregister: resolveVoid,

@@ -1,14 +1,16 @@
 import type { RouteTarget } from '@/navigation/parseLink';
 import type { TabName } from '@/navigation/types';
-import { SCREEN_CATALOGUE, type ViewDefinition, type ViewStep } from './screenCatalogue';
+import { SCREEN_CATALOGUE, type ViewDefinition } from './screenCatalogue';
 import type { AccountName, ScreenFixtures } from './screenFixtures';
+import { toViewStep, type ViewStep } from './viewSteps';
 
 export interface ScreenView {
   /** Such as `Members` or `Members-filters`. */
   name: string;
   routeName: string;
   account: AccountName;
-  steps: (Exclude<ViewStep, string | RegExp> | { role: 'button'; name: string | RegExp })[];
+  steps: ViewStep[];
+  exitStep?: ViewStep;
   isDialog: boolean;
   getRoute(fixtures: ScreenFixtures): RouteTarget;
 }
@@ -25,14 +27,20 @@ export const SCREEN_VIEWS = Object.entries<ViewDefinition<object | undefined>[]>
   SCREEN_CATALOGUE,
 ).flatMap(([routeName, definitions]) =>
   definitions.map(
-    ({ variant, account = 'free', steps = [], isDialog = false, getParams }): ScreenView => ({
+    ({
+      variant,
+      account = 'free',
+      steps = [],
+      exitStep,
+      isDialog = false,
+      getParams,
+    }): ScreenView => ({
       name: variant ? `${routeName}-${variant}` : routeName,
       routeName,
       account,
       isDialog,
-      steps: steps.map(step =>
-        typeof step === 'string' || step instanceof RegExp ? { role: 'button', name: step } : step,
-      ),
+      steps: steps.map(toViewStep),
+      exitStep: exitStep && toViewStep(exitStep),
       getRoute: fixtures =>
         routeName in TABS
           ? { name: 'Tabs', params: { screen: routeName } }
