@@ -41,6 +41,13 @@ describe('date formatters', () => {
     expect(formatDayLabel(new Date(2026, 2, 20), now)).toBe('20 Mar 2026');
   });
 
+  it('pads the hour on a 24-hour clock only', () => {
+    expect(formatTime(now)).toBe('00:30');
+    expect(
+      createDateFormatters(t, 'en-US', false).formatTime(new Date(2027, 2, 20, 1, 22)),
+    ).toMatch(/^1:22\sAM$/);
+  });
+
   it('applies the daylight saving rules of timeZone', () => {
     expect(formatTime('2027-03-26T21:00:00Z', 'Europe/Berlin')).toBe('22:00');
     expect(formatTime('2027-04-02T20:00:00Z', 'Europe/Berlin')).toBe('22:00');

@@ -47,6 +47,8 @@ export function createDateFormatters(
 ): DateFormatters {
   const clockOptions: Intl.DateTimeFormatOptions =
     uses24HourClock === null ? {} : { hourCycle: uses24HourClock ? 'h23' : 'h12' };
+  // Without a leading zero, "1:22" could be read as a time in the afternoon.
+  const hourOptions: Intl.DateTimeFormatOptions = uses24HourClock ? { hour: '2-digit' } : {};
   // Constructing an Intl.DateTimeFormat is too slow to repeat for every list row.
   const formatCache = new Map<string, Intl.DateTimeFormat>();
 
@@ -60,7 +62,12 @@ export function createDateFormatters(
     const cacheKey = `${style}:${timeZone}`;
     const format =
       formatCache.get(cacheKey) ??
-      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], ...clockOptions, timeZone });
+      new Intl.DateTimeFormat(locale, {
+        ...DATE_STYLES[style],
+        ...('hour' in DATE_STYLES[style] && hourOptions),
+        ...clockOptions,
+        timeZone,
+      });
     formatCache.set(cacheKey, format);
     return format.format(new Date(date));
   }

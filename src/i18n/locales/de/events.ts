@@ -51,7 +51,7 @@ export const events = {
       group: 'Veranstaltende Gruppe',
       page: 'Veranstaltende Seite',
     },
-    organiser: 'Organisation',
+    organiser: 'Organisiert von',
     about: 'Infos',
     where: 'Wo',
     join: 'Zusagen',

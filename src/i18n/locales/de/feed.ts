@@ -107,7 +107,7 @@ export const feed = {
     editTitle: 'Story bearbeiten',
     audienceTitle: 'Wer das sieht',
     audienceMessage:
-      'Jedes freigegebene Mitglied kann sie lesen, mit deinem Namen und Foto. Sie erscheint in den Coming-out-Storys und im Feed deiner Follower und wird in deinem Profil angeheftet. Du kannst sie jederzeit lösen oder löschen.',
+      'Jedes freigegebene Mitglied kann sie lesen, mit deinem Namen und Foto. Sie erscheint in den Coming-out-Storys und im Feed deiner Follower und wird in deinem Profil angeheftet. Du kannst sie jederzeit vom Profil nehmen oder löschen.',
     text: 'Deine Story',
     placeholder: 'Fang an, wo du magst.',
     hint: 'Lass Namen und Details weg, die andere outen könnten.',

@@ -35,7 +35,7 @@ export const map = {
     duration: 'Wie lange',
     hours_one: '{{count}} Stunde',
     hours_other: '{{count}} Stunden',
-    spot: 'Dein Punkt',
+    spot: 'Dein Treffpunkt',
     spotHint:
       'Mitglieder sehen diesen Punkt, gerundet auf etwa 100 m. Wähle einen öffentlichen Ort, nicht dein Zuhause.',
     active: 'Du bist auf der Karte',
@@ -43,7 +43,7 @@ export const map = {
     stop: 'Beenden',
     locationDenied: '„Zeig mich“ braucht deinen Standort, der für Carnation ausgeschaltet ist.',
     allowLocation: 'Standort erlauben',
-    riskTitle: 'In diesem Land zeigen ({{country}})?',
+    riskTitle: 'Dich in diesem Land zeigen ({{country}})?',
     riskMessage:
       'Hier erkannt zu werden, kann gefährlich sein. Jedes freigegebene Mitglied sieht deinen Namen und deinen Punkt, und nicht alle sind, wer sie zu sein vorgeben.',
     riskConfirm: 'Trotzdem zeigen',

@@ -187,7 +187,7 @@ export const moderation = {
     submit: 'Einspruch senden',
     openTitle: 'Dein Einspruch ist angekommen',
     openMessage: 'Die Moderation sieht ihn sich an. Die Antwort erscheint hier.',
-    checkAgain: 'Nach Antwort sehen',
+    checkAgain: 'Auf Antwort prüfen',
     noAnswer: 'Noch keine Antwort',
     declinedTitle: 'Dein Einspruch wurde abgelehnt',
   },

@@ -35,7 +35,7 @@ export const notifications = {
     action: 'Handy-Einstellungen öffnen',
   },
   settings: {
-    title: 'Mitteilungen einstellen',
+    title: 'Mitteilungen',
     heading: 'Benachrichtige mich über',
     channels: { push: 'Push', email: 'E-Mail' },
     switchLabel: '{{type}}: {{channel}}',

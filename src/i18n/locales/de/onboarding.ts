@@ -38,7 +38,7 @@ export const onboarding = {
     },
   },
   consent: {
-    title: 'Nur noch <em>eins</em>',
+    title: 'Fast <em>geschafft</em>',
     message: 'Der Standort ist freiwillig. Die beiden Häkchen unten brauchst du zum Mitmachen.',
     hasAcceptedTerms: 'Ich akzeptiere die Nutzungsbedingungen und die Community-Regeln.',
     hasConsentedToProcessing:

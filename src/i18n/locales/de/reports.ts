@@ -35,7 +35,7 @@ export const reports = {
     urgent:
       'Das prüfen wir zuerst. Ist gerade jemand in Gefahr, wende dich an eine Vertrauensperson oder eine LGBTQ+-Organisation vor Ort.',
     blackmail:
-      'Das prüfen wir zuerst. Es ist nicht deine Schuld. Zahlen beendet es selten. Bewahre die Nachrichten auf und sprich mit einer Vertrauensperson oder einer LGBTQ+-Organisation vor Ort.',
+      'Das prüfen wir zuerst. Es ist nicht deine Schuld. Wer zahlt, wird meist weiter erpresst. Bewahre die Nachrichten auf und sprich mit einer Vertrauensperson oder einer LGBTQ+-Organisation vor Ort.',
     blockHint:
       'Wenn du dieses Mitglied blockierst, seht ihr euch nirgends mehr auf Carnation. Wir sagen der Person nichts davon.',
     block: 'Mitglied blockieren',

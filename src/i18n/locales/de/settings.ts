@@ -21,7 +21,7 @@ export const settings = {
     footnote: 'Auch unsere E-Mails an dich nutzen diese Sprache.',
     restartHint: 'Beim Wechsel zu oder von Arabisch startet die App neu.',
   },
-  systemDefault: 'Wie das Handy',
+  systemDefault: 'Wie auf dem Handy',
   version: 'Version {{version}}',
   licenses: {
     title: 'Lizenzen',

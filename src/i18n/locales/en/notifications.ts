@@ -3,7 +3,7 @@ export const notifications = {
   markAllRead: 'Mark all as read',
   unread: 'Unread',
   empty: {
-    title: "You're all caught up",
+    title: 'You’re all caught up',
     message: 'New messages, invitations, followers and comments will appear here.',
   },
   // Shown on the lock screen, so these name nobody and do not reveal whom the app is for.
@@ -17,7 +17,7 @@ export const notifications = {
     profile_approved: 'Your profile is approved',
     profile_rejected: 'Your profile needs a change',
     photo_approved: 'Your photo is approved',
-    photo_rejected: "Your photo wasn't approved",
+    photo_rejected: 'Your photo wasn’t approved',
     report_handled: 'Your report was handled',
     urgent_report: 'An urgent report needs your review',
     queue_waiting: 'Items are waiting for your review',
@@ -31,7 +31,7 @@ export const notifications = {
   reportThanks: 'A moderator has looked into it. Thank you for telling us.',
   permission: {
     title: 'Notifications are off',
-    message: "This phone won't alert you. E-mails still follow your settings.",
+    message: 'This phone won’t alert you. E-mails still follow your settings.',
     action: 'Open phone settings',
   },
   settings: {
@@ -49,7 +49,7 @@ export const notifications = {
       moderation: 'Moderation queues',
     },
     footnote:
-      "E-mails never include names or messages, and we only send one if you haven't opened the notification within two minutes. While the app is closed, push notifications can be late, sometimes by hours.",
+      'E-mails never include names or messages, and we only send one if you haven’t opened the notification within two minutes. While the app is closed, push notifications can be late, sometimes by hours.',
     previews: 'Show previews',
     previewsHint:
       'Names and messages appear in push notifications, where anyone near your phone could read them.',

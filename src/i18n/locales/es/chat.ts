@@ -6,7 +6,7 @@ export const chat = {
     message: 'Abre un perfil y toca Mensaje para saludar. Chatear siempre es gratis.',
   },
   underReview: {
-    title: 'Los chats se abren tras tu revisión',
+    title: 'Los chats se abren al aprobarse tu perfil',
     message: 'Podrás escribir a otros miembros en cuanto se apruebe tu perfil.',
   },
   names: { unavailable: 'No disponible', deleted: 'Cuenta eliminada', withheld: 'esta persona' },

@@ -46,7 +46,7 @@ export const events = {
     timeRange: '{{start}} – {{end}}, hora de {{city}}',
     weekly: 'Se repite cada semana',
     hostTypes: { user: 'Organiza', group: 'Grupo organizador', page: 'Página organizadora' },
-    organiser: 'A cargo',
+    organiser: 'Responsable',
     about: 'Detalles',
     where: 'Dónde',
     join: 'Asistir al evento',

@@ -104,7 +104,7 @@ export const members = {
   blocked: {
     title: 'Miembros bloqueados',
     unnamed: 'Miembro',
-    since: 'Bloqueo: {{date}}',
+    since: 'Desde el {{date}}',
     emptyTitle: 'No has bloqueado a nadie',
     emptyMessage: 'Puedes bloquear a alguien desde el menú de su perfil o de un chat.',
     unblock: 'Desbloquear',

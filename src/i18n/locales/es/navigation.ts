@@ -8,7 +8,7 @@ export const navigation = {
     Groups: 'Grupos',
     Events: 'Eventos',
     Pages: 'Páginas',
-    Stories: 'Salidas del clóset',
+    Stories: 'Salir del clóset',
     Challenge: 'Reto diario',
     Rights: 'Derechos',
     Visitors: 'Visitantes',

@@ -20,7 +20,7 @@ export const rights = {
     expressionRestricted: 'Límites a la expresión',
   },
   values: { yes: 'Sí', no: 'No', varies_by_region: 'Según la región', unknown: 'Sin datos' },
-  sections: { history: 'Historia', news: 'Noticias', guide: 'Guías' },
+  sections: { history: 'Cronología', news: 'Noticias', guide: 'Guías' },
   history: {
     empty: 'No tenemos cambios con fecha para este país.',
     incomplete: 'Esta cronología puede estar incompleta.',
@@ -70,7 +70,7 @@ export const rights = {
       maximumPenalty: 'Pena máxima',
       warning: 'Advertencia',
       note: 'Nota para miembros',
-      events: 'Historia',
+      events: 'Cronología',
     },
     statuses: {
       legal: 'Legales',

@@ -14,7 +14,7 @@ export const safety = {
       'En un país de alto riesgo ocultamos tu distancia y tus listas de seguidores y seguidos, y difuminamos tus fotos, salvo que lo hayas configurado tú.',
   },
   switches: {
-    hideDistance: { title: 'Mostrar mi distancia', subtitle: 'Nunca más precisa que 1 km' },
+    hideDistance: { title: 'Mostrar mi distancia', subtitle: 'Con una precisión máxima de 1 km' },
     blurPhotos: { title: 'Difuminar mis fotos', subtitle: 'Salvo para quienes sigo' },
     hideFollowLists: { title: 'Mostrar mis listas', subtitle: 'A quién sigo y quién me sigue' },
     hideOnlineState: { title: 'Mostrar si estoy en línea', subtitle: 'Un punto verde en mi foto' },
@@ -117,7 +117,7 @@ export const safety = {
       'También cambia el nombre en tu pantalla de inicio, y puede que la app se cierre. Los ajustes del teléfono y la tienda de apps siguen mostrando Carnation.',
   },
   devices: {
-    title: 'Dispositivos con sesión',
+    title: 'Sesiones abiertas',
     subtitle: 'Mira dónde tienes sesión abierta',
     onlyCurrent: 'Solo este teléfono',
     summary_one: 'Este teléfono y {{count}} más',

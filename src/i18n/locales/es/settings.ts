@@ -2,7 +2,7 @@ export const settings = {
   title: 'Ajustes',
   groups: {
     account: 'Cuenta',
-    display: 'Pantalla',
+    display: 'Apariencia',
     about: 'Ayuda e información',
     data: 'Tus datos',
   },
@@ -25,7 +25,7 @@ export const settings = {
   version: 'Versión {{version}}',
   licenses: {
     title: 'Licencias',
-    introduction: 'Carnation existe gracias al trabajo de mucha gente. Gracias.',
+    introduction: 'Carnation se apoya en el trabajo de mucha gente. Gracias.',
     credits: 'Datos, tipografías y modelos',
     footnote: 'En Derechos, la página de cada país cita todas sus fuentes.',
     packages: 'Software de código abierto',

@@ -1,13 +1,13 @@
 export const chat = {
-  title: 'Chats',
+  title: 'Messages',
   findMembers: 'Trouver des membres',
   empty: {
-    title: 'Pas encore de chats',
+    title: 'Pas encore de conversations',
     message:
       'Ouvre un profil et appuie sur Message pour dire bonjour. Discuter est toujours gratuit.',
   },
   underReview: {
-    title: 'Les chats s’ouvrent après validation',
+    title: 'Les conversations s’ouvrent après validation',
     message: 'Tu pourras écrire aux membres dès que ton profil sera validé.',
   },
   names: { unavailable: 'Indisponible', deleted: 'Compte supprimé', withheld: 'cette personne' },
@@ -62,7 +62,7 @@ export const chat = {
   },
   status: { pending: 'En attente', failed: 'Non envoyé', read: 'Lu', disappearing: 'Éphémère' },
   failures: {
-    spam: 'Tu as envoyé ce même texte dans {{limit}} nouveaux chats depuis une heure. Écris autre chose ou réessaie plus tard.',
+    spam: 'Tu as envoyé ce même texte dans {{limit}} nouvelles conversations depuis une heure. Écris autre chose ou réessaie plus tard.',
     conversation_unavailable: 'Cette conversation est indisponible.',
     photo_unavailable: 'Impossible d’envoyer cette photo. Réessaie ou sélectionne-la de nouveau.',
   },

@@ -29,7 +29,7 @@ export const map = {
   emptyMessage: 'Montre-toi, ajoute un lieu à une publication ou regarde une autre ville.',
   setAsLocation: 'En faire ma position',
   locationSet: 'Les membres te trouvent maintenant ici : {{cityName}}.',
-  resetLocation: 'Finir la visite',
+  resetLocation: 'Terminer la visite',
   showMe: {
     title: 'Me montrer',
     submit: 'Me montrer sur la carte',

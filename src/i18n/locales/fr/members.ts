@@ -107,9 +107,9 @@ export const members = {
   blocked: {
     title: 'Membres bloqués',
     unnamed: 'Membre',
-    since: 'Blocage le {{date}}',
+    since: 'Depuis le {{date}}',
     emptyTitle: 'Tu n’as bloqué personne',
-    emptyMessage: 'Tu peux bloquer un membre depuis le menu de son profil ou d’un chat.',
+    emptyMessage: 'Tu peux bloquer un membre depuis le menu de son profil ou d’une conversation.',
     unblock: 'Débloquer',
     unblockName: 'Débloquer {{name}}',
     unblockTitle: 'Débloquer {{name}} ?',

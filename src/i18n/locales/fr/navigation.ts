@@ -1,5 +1,5 @@
 export const navigation = {
-  tabs: { Home: 'Accueil', Map: 'Carte', Members: 'Membres', Chats: 'Chats', Profile: 'Profil' },
+  tabs: { Home: 'Accueil', Map: 'Carte', Members: 'Membres', Chats: 'Messages', Profile: 'Profil' },
   menu: 'Menu',
   openMenu: 'Ouvrir le menu',
   closeMenu: 'Fermer le menu',

@@ -34,7 +34,7 @@ export const notifications = {
     action: 'Réglages du téléphone',
   },
   settings: {
-    title: 'Régler les notifications',
+    title: 'Notifications',
     heading: 'Me prévenir pour',
     channels: { push: 'Push', email: 'E-mail' },
     switchLabel: '{{type}} : {{channel}}',

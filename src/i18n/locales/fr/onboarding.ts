@@ -17,7 +17,7 @@ export const onboarding = {
       'Choisis ce qui te correspond le mieux aujourd’hui. C’est affiché sur ton profil, et tu peux le changer à tout moment.',
   },
   city: {
-    title: 'Où est-ce que tu <em>vis</em> ?',
+    title: 'Où <em>habites-tu</em> ?',
     message:
       'Pour commencer, nous te montrerons les personnes, les groupes et les événements du coin.',
     hint: 'Pas dans la liste ? Choisis la grande ville la plus proche.',
@@ -74,7 +74,7 @@ export const onboarding = {
     },
   },
   pending: {
-    title: 'Ton profil est en <em>examen</em>',
+    title: 'Ton profil est en cours <em>d’examen</em>',
     message:
       'Merci de nous rejoindre. Une personne de la modération examine chaque nouveau profil.',
     hidden: {
@@ -116,7 +116,7 @@ export const onboarding = {
     hidden: {
       title: 'Ton profil est masqué pour l’instant',
       message:
-        'Il a été signalé, et la modération l’examine. Tu peux poursuivre tes chats, mais pas en commencer d’autres.',
+        'Il a été signalé, et la modération l’examine. Tu peux poursuivre tes conversations, mais pas en commencer d’autres.',
     },
   },
 };

@@ -40,7 +40,7 @@ export const premium = {
   restore: 'Restaurer',
   checkAgain: 'Revérifier',
   termsSummary:
-    'Le chat et toutes les fonctions de sécurité sont toujours gratuits. Pour éviter le prochain paiement, résilie dans ton compte du store au moins 24 heures avant le renouvellement.',
+    'La messagerie et toutes les fonctions de sécurité sont toujours gratuites. Pour éviter le prochain paiement, résilie dans ton compte du store au moins 24 heures avant le renouvellement.',
   documents: { terms: 'Conditions', privacy: 'Confidentialité' },
   underReview: 'Tu pourras prendre Premium dès que ton profil sera validé.',
   purchaseHistoryWarning:

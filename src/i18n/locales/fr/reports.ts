@@ -26,7 +26,7 @@ export const reports = {
   evidenceHint:
     'La modération reçoit une copie de ce que tu signales, même si c’est modifié ou supprimé ensuite.',
   messageEvidenceHint:
-    'La modération reçoit une copie de ce message. Si le chat n’est plus disponible, elle reçoit aussi jusqu’à 10 messages précédents de cette personne, et aucun des tiens.',
+    'La modération reçoit une copie de ce message. Si la conversation n’est plus disponible, elle reçoit aussi jusqu’à 10 messages précédents de cette personne, et aucun des tiens.',
   submit: 'Envoyer le signalement',
   sent: {
     title: 'Signalement envoyé',

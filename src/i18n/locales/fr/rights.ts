@@ -20,7 +20,7 @@ export const rights = {
     expressionRestricted: 'Limites à l’expression',
   },
   values: { yes: 'Oui', no: 'Non', varies_by_region: 'Selon la région', unknown: 'Aucune donnée' },
-  sections: { history: 'Histoire', news: 'Actus', guide: 'Guides' },
+  sections: { history: 'Chronologie', news: 'Actus', guide: 'Guides' },
   history: {
     empty: 'Nous n’avons aucun changement daté pour ce pays.',
     incomplete: 'Cette chronologie peut être incomplète.',
@@ -71,7 +71,7 @@ export const rights = {
       maximumPenalty: 'Peine maximale',
       warning: 'Avertissement',
       note: 'Note pour les membres',
-      events: 'Histoire',
+      events: 'Chronologie',
     },
     statuses: {
       legal: 'Légaux',

@@ -2,7 +2,7 @@ export const safety = {
   title: 'Vie privée et sécurité',
   groups: {
     visibility: 'Ce que voient les autres',
-    chats: 'Chats',
+    chats: 'Messages',
     phone: 'Sur ce téléphone',
     account: 'Ton compte',
   },
@@ -15,7 +15,7 @@ export const safety = {
   },
   switches: {
     hideDistance: { title: 'Afficher ma distance', subtitle: 'Jamais plus précise que 1 km' },
-    blurPhotos: { title: 'Flouter mes photos', subtitle: 'Sauf pour les profils que je suis' },
+    blurPhotos: { title: 'Flouter mes photos', subtitle: 'Sauf pour mes suivis' },
     hideFollowLists: { title: 'Afficher mes listes', subtitle: 'Mes abonnés et mes suivis' },
     hideOnlineState: {
       title: 'Afficher si je suis en ligne',
@@ -31,7 +31,8 @@ export const safety = {
     },
     isPaused: {
       title: 'Mettre mon profil en pause',
-      subtitle: 'Te masque dans la recherche, la carte et les listes. Les chats continuent.',
+      subtitle:
+        'Te masque dans la recherche, la carte et les listes. Les conversations continuent.',
     },
     showNotificationPreviews: {
       title: 'Aperçus des notifications',
@@ -39,14 +40,14 @@ export const safety = {
     },
   },
   lifetimeFootnote:
-    'Le délai s’applique aux nouveaux messages de tes nouveaux chats, et des chats existants qui n’en ont pas. Chaque personne peut le modifier dans le chat. Le désactiver ne change rien aux chats existants.',
+    'Le délai s’applique aux nouveaux messages de tes nouvelles conversations, et de celles qui n’en ont pas encore. Chaque personne peut le modifier dans la conversation. Le désactiver ne change rien aux conversations existantes.',
   appSwitcherFootnote:
     'Avec un PIN, une icône neutre ou la protection automatique, le contenu de l’app est masqué dans le sélecteur d’apps.',
   blocked: { title: 'Membres bloqués', subtitle: 'Vous ne pouvez ni vous voir ni vous écrire' },
   paused: {
     title: 'Ton profil est en pause',
     message:
-      'Tu n’apparais ni dans la recherche, ni sur la carte, ni dans les listes. Tes chats continuent.',
+      'Tu n’apparais ni dans la recherche, ni sur la carte, ni dans les listes. Tes conversations continuent.',
     resume: 'Réafficher mon profil',
   },
   offer: {
@@ -94,7 +95,7 @@ export const safety = {
     title: 'Second PIN',
     heading: 'Si on te <em>force</em> à déverrouiller',
     effect:
-      'Saisis ton second PIN à la place du vrai. Sans aucun message, l’app te déconnecte, efface ses données de ce téléphone et affiche un écran de connexion neutre. Tu retrouveras ton compte et tes chats en te reconnectant.',
+      'Saisis ton second PIN à la place du vrai. Sans aucun message, l’app te déconnecte, efface ses données de ce téléphone et affiche un écran de connexion neutre. Tu retrouveras ton compte et tes conversations en te reconnectant.',
     scope:
       'Il ne fonctionne que sur ce téléphone, jusqu’à ta déconnexion ou un changement de PIN. Cet écran est identique, que tu en aies un ou non.',
     warning:

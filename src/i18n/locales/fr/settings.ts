@@ -14,7 +14,7 @@ export const settings = {
   language: {
     title: 'Langue',
     footnote: 'Nos e-mails utilisent aussi cette langue.',
-    restartHint: 'Passer à l’arabe ou le quitter redémarre l’app.',
+    restartHint: 'L’app redémarre si tu actives ou désactives l’arabe.',
   },
   systemDefault: 'Comme le téléphone',
   version: 'Version {{version}}',
@@ -120,7 +120,7 @@ export const settings = {
       'Si tu paies Premium, supprimer ton compte n’arrête pas les paiements. Résilie dans l’App Store ou sur Google Play.',
     alternatives: 'Autres options',
     pause: 'Plutôt faire une pause',
-    pauseHint: 'Sors de la recherche et garde tes chats',
+    pauseHint: 'Sors de la recherche et garde tes conversations',
     exportFirst: 'Exporter d’abord mes données',
     submit: 'Supprimer mon compte',
     confirmTitle: 'Supprimer ton compte pour de bon ?',

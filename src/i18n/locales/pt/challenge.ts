@@ -12,7 +12,7 @@ export const challenge = {
   pointCount_one: '{{count}} ponto',
   pointCount_many: '{{count}} de pontos',
   pointCount_other: '{{count}} pontos',
-  doneForToday: 'Feito por hoje',
+  doneForToday: 'Concluído por hoje',
   streak: 'Sequência',
   points: 'Pontos',
   nextIn: 'Próximo em',

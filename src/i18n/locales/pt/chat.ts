@@ -47,7 +47,7 @@ export const chat = {
   message: {
     ownLabel: 'Opções da sua mensagem',
     receivedLabel: 'Opções da mensagem recebida',
-    unsent: 'Envio anulado',
+    unsent: 'Envio cancelado',
     erased: 'Mensagem apagada',
     coveredPhoto: 'Foto de uma pessoa nova',
     coveredPhotoHint: 'Toque para ver',
@@ -65,8 +65,8 @@ export const chat = {
       'Não foi possível enviar esta foto. Tente de novo ou escolha a foto outra vez.',
   },
   unsend: {
-    action: 'Anular envio',
-    title: 'Anular o envio desta mensagem?',
+    action: 'Cancelar envio',
+    title: 'Cancelar o envio desta mensagem?',
     message: 'Ela é removida dos dois lados do chat. A outra pessoa pode já ter visto.',
   },
   clear: {

@@ -29,7 +29,7 @@ export const events = {
   empty: {
     all: {
       title: 'Nenhum evento por aqui ainda',
-      message: 'Tente outra data ou cidade, ou organize algo você.',
+      message: 'Tente outra data ou cidade, ou organize o seu.',
     },
     going: {
       title: 'Sem planos ainda',
@@ -48,7 +48,7 @@ export const events = {
     title: 'Evento',
     timeRange: '{{start}} – {{end}}, horário local ({{city}})',
     weekly: 'Repete toda semana',
-    hostTypes: { user: 'Organização', group: 'Grupo organizador', page: 'Página organizadora' },
+    hostTypes: { user: 'Organizado por', group: 'Grupo organizador', page: 'Página organizadora' },
     organiser: 'Responsável',
     about: 'Sobre',
     where: 'Onde',
@@ -102,7 +102,7 @@ export const events = {
     created: 'Seu evento está no ar.',
     saved: 'Alterações salvas.',
     incomplete: 'Confira os campos marcados e tente de novo.',
-    destination: 'Organização',
+    destination: 'Organizado por',
     ownProfile: 'Eu',
     audiences: {
       profile: 'Os membros veem que você organiza este evento.',

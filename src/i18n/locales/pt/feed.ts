@@ -47,7 +47,7 @@ export const feed = {
     pinHint: 'Substitui a história fixada agora.',
     pinDone: 'Sua história está fixada no seu perfil.',
     unpin: 'Desafixar do meu perfil',
-    unpinHint: 'Ela continua em Saídas do armário.',
+    unpinHint: 'Ela continua em “Saindo do armário”.',
     unpinDone: 'Sua história não está mais no seu perfil.',
     report: 'Denunciar publicação',
     deleteTitle: 'Excluir esta publicação?',
@@ -97,7 +97,7 @@ export const feed = {
       'Aqui, pode ser perigoso se encontrarem você. Qualquer membro aprovado verá este ponto, com precisão de cerca de 100 m, até você removê-lo.',
   },
   stories: {
-    title: 'Saídas do armário',
+    title: 'Saindo do armário',
     introTitle: 'Cada história é única',
     introMessage:
       'Leia como foi para outras pessoas. Compartilhe a sua se e quando quiser. Não há prazo.',
@@ -109,7 +109,7 @@ export const feed = {
     editTitle: 'Editar sua história',
     audienceTitle: 'Quem vai ver',
     audienceMessage:
-      'Qualquer membro aprovado pode ler, com seu nome e sua foto. Ela aparece em Saídas do armário e no feed dos seus seguidores, e fica fixada no seu perfil. Você pode desafixar ou excluir quando quiser.',
+      'Qualquer membro aprovado pode ler, com seu nome e sua foto. Ela aparece em “Saindo do armário” e no feed dos seus seguidores, e fica fixada no seu perfil. Você pode desafixar ou excluir quando quiser.',
     text: 'Sua história',
     placeholder: 'Comece por onde quiser.',
     hint: 'Evite nomes e detalhes que possam tirar outra pessoa do armário.',

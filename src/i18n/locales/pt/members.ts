@@ -106,7 +106,7 @@ export const members = {
   blocked: {
     title: 'Membros bloqueados',
     unnamed: 'Membro',
-    since: 'Bloqueio em {{date}}',
+    since: 'Desde {{date}}',
     emptyTitle: 'Você não bloqueou ninguém',
     emptyMessage: 'Você pode bloquear alguém pelo menu do perfil ou de um chat.',
     unblock: 'Desbloquear',

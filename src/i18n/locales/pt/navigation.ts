@@ -8,7 +8,7 @@ export const navigation = {
     Groups: 'Grupos',
     Events: 'Eventos',
     Pages: 'Páginas',
-    Stories: 'Saídas do armário',
+    Stories: 'Saindo do armário',
     Challenge: 'Desafio diário',
     Rights: 'Direitos',
     Visitors: 'Visitantes',

@@ -49,7 +49,7 @@ export const profile = {
   interests: {
     label: 'Interesses',
     hint: 'Você escolheu {{selectedCount}} de {{limit}}',
-    draft: 'Adicione outro interesse',
+    draft: 'Outro interesse',
     add: 'Adicionar',
     suggestions: {
       travel: 'Viagens',

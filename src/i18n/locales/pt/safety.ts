@@ -14,7 +14,7 @@ export const safety = {
       'Em um país de alto risco, ocultamos sua distância e suas listas de seguidores e seguidos e desfocamos suas fotos, a menos que você já tenha configurado isso.',
   },
   switches: {
-    hideDistance: { title: 'Mostrar minha distância', subtitle: 'Nunca mais precisa que 1 km' },
+    hideDistance: { title: 'Mostrar minha distância', subtitle: 'Com precisão máxima de 1 km' },
     blurPhotos: { title: 'Desfocar minhas fotos', subtitle: 'Exceto para quem eu sigo' },
     hideFollowLists: { title: 'Mostrar minhas listas', subtitle: 'Quem eu sigo e quem me segue' },
     hideOnlineState: { title: 'Mostrar se estou online', subtitle: 'Um ponto verde na minha foto' },
@@ -89,7 +89,7 @@ export const safety = {
     effect:
       'Digite seu segundo PIN no lugar do verdadeiro. Sem nenhum aviso, o app sai da conta, apaga os dados dele deste celular e mostra uma tela de acesso neutra. Sua conta e seus chats estarão lá quando você entrar de novo.',
     scope:
-      'Funciona só neste celular, até você sair da conta ou alterar o PIN. Esta tela é igual, tendo você um ou não.',
+      'Funciona só neste celular, até você sair da conta ou alterar o PIN. Esta tela é igual com ou sem um segundo PIN.',
     warning:
       'Quem estiver olhando pode notar que o app saiu da conta, e em alguns lugares apagar dados durante uma revista é crime. Só você pode avaliar o que é mais seguro.',
     set: 'Criar um segundo PIN',
@@ -127,7 +127,7 @@ export const safety = {
       'Desconecte um dispositivo que você perdeu ou não reconhece. Crie também um PIN, para que só o seu e-mail não baste para entrar de novo.',
     current: 'Este celular',
     unknown: 'Dispositivo desconhecido',
-    signedIn: 'Entrada: {{date}}',
+    signedIn: 'Conectado: {{date}}',
     lastUsed: 'Último uso: {{date}}',
     signOut: 'Desconectar {{name}}',
     confirmTitle: 'Desconectar {{name}}?',

@@ -25,8 +25,7 @@ export const settings = {
   version: 'Versão {{version}}',
   licenses: {
     title: 'Licenças',
-    introduction:
-      'O Carnation existe graças ao trabalho de muita gente. Fica o nosso agradecimento.',
+    introduction: 'O Carnation existe graças ao trabalho de muita gente. Agradecemos!',
     credits: 'Dados, fontes e modelos',
     footnote: 'Em Direitos, a página de cada país cita todas as suas fontes.',
     packages: 'Software de código aberto',
