@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '@/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { IconTile } from './IconTile';
+
+/** In a shorter window, the regular size would push the action out of view. */
+const MIN_REGULAR_WINDOW_HEIGHT = 680;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -16,9 +19,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} size={80} isRound />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconTile icon={icon} size={isCompact ? 56 : 80} isRound />
       <View style={styles.texts}>
         <AppText role="heading" aria-level={2} variant="heading" isCentered>
           {title}
@@ -43,5 +47,6 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.xl,
     paddingVertical: 48,
   },
+  compact: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.lg },
   texts: { gap: 6, width: '100%', maxWidth: 300 },
 }));

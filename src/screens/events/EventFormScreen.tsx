@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useEvent } from '@/api/events';
 import { useMe } from '@/api/me';
 import { QueryFallback } from '@/components/QueryView';
@@ -9,6 +10,7 @@ import { EventForm } from './EventForm';
 
 export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactElement {
   const { eventId, hostType = 'user', hostId, city } = route.params ?? {};
+  const { t } = useTranslation();
   const { currentCity } = useMe();
   const query = useEvent(eventId);
   const initialCity = eventId ? query.data?.city : (city ?? currentCity);
@@ -19,7 +21,7 @@ export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactEleme
       initialHost={{ scope: hostType === 'user' ? 'profile' : hostType, scopeId: hostId }}
     />
   ) : (
-    <Screen header={<ScreenHeader />}>
+    <Screen header={<ScreenHeader title={t('events.form.editTitle')} />}>
       <QueryFallback query={query} skeleton="text" />
     </Screen>
   );

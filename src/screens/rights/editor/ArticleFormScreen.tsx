@@ -36,11 +36,12 @@ export function ArticleFormScreen({ route }: ScreenProps<'ArticleForm'>): ReactE
 }
 
 function ExistingArticleForm({ articleId }: { articleId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useArticle(articleId);
   return query.data ? (
     <ArticleForm article={query.data} />
   ) : (
-    <Screen header={<ScreenHeader />}>
+    <Screen header={<ScreenHeader title={t('rights.articleEditor.edit')} />}>
       <QueryFallback query={query} skeleton="text" />
     </Screen>
   );
