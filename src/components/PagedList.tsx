@@ -1,13 +1,12 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useInsertedKeys } from '@/hooks/useInsertedKeys';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { createStyles, useTheme } from '@/theme';
+import { AnimatedList } from './AnimatedList';
 import { Button } from './Button';
-import { EnteringItem } from './EnteringItem';
 import { QueryFallback } from './QueryView';
 
 type PagedQuery<Item> = UseInfiniteQueryResult<
@@ -56,7 +55,6 @@ export function PagedList<Item>({
     const entries = pages?.flatMap(page => page.items.map(item => [getKey(item), item] as const));
     return [...new Map(entries).values()];
   }, [pages, getKey]);
-  const insertedKeys = useInsertedKeys(items.map(getKey));
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchNextPageError) {
@@ -65,19 +63,17 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
+    <AnimatedList
       data={items}
       keyExtractor={getKey}
       numColumns={columnCount}
-      renderItem={({ item, index }) => (
-        <EnteringItem
-          itemKey={getKey(item)}
-          insertedKeys={insertedKeys}
-          style={hasGutter && styles.cell}
-        >
-          {renderItem(item, index)}
-        </EnteringItem>
-      )}
+      renderItem={({ item, index }) =>
+        hasGutter ? (
+          <View style={styles.cell}>{renderItem(item, index)}</View>
+        ) : (
+          renderItem(item, index)
+        )
+      }
       contentContainerStyle={hasGutter ? styles.gutter : undefined}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={hasGutter && styles.outset}

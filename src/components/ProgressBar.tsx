@@ -1,20 +1,33 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { createStyles } from '@/theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
+  /** The value that the bar animates from when it mounts. */
+  initialProgress?: number;
   /** The accessible name. */
   label: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ progress, label, style }: ProgressBarProps): ReactElement {
+function toPercentage(progress: number): number {
+  return Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+}
+
+export function ProgressBar({
+  progress,
+  initialProgress = progress,
+  label,
+  style,
+}: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const percentage = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
-  const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percentage}%` as const) }));
+  const percentage = toPercentage(progress);
+  const width = useSharedValue(toPercentage(initialProgress));
+  const fillStyle = useAnimatedStyle(() => ({ width: `${width.get()}%` as const }));
+  useEffect(() => width.set(withTiming(percentage)), [width, percentage]);
   return (
     <View
       accessible

@@ -2,12 +2,22 @@ import { PIN_LENGTH } from '@carnation/contract';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsRtl } from '@/hooks/useIsRtl';
 import { createStyles } from '@/theme';
 import { getUnbrandedErrorMessage } from '@/utils/errorMessage';
 import { AppText } from '../AppText';
 import { PinKeypad } from './PinKeypad';
+
+const SHAKE_DISTANCE = 14;
+const SHAKE_CONFIG = { mass: 1, stiffness: 1600, damping: 16 };
 
 /** Resolves to the message that refuses `pin`, or to null. A rejection is shown as a message too. */
 export type PinHandler = (pin: string) => Promise<string | null>;
@@ -33,6 +43,8 @@ export function PinPrompt({
   const digits = useRef('');
   const [digitCount, setDigitCount] = useState(0);
   const [error, setError] = useState<string | null>(null);
+  const shakeOffset = useSharedValue(0);
+  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: shakeOffset.get() }] }));
   useAnnouncement(title);
   useAnnouncement(error ?? undefined);
 
@@ -48,7 +60,13 @@ export function PinPrompt({
     setError(null);
     setDigits(nextDigits);
     if (nextDigits.length === PIN_LENGTH) {
-      setError(await onSubmit(nextDigits).catch(getUnbrandedErrorMessage));
+      const refusal = await onSubmit(nextDigits).catch(getUnbrandedErrorMessage);
+      if (refusal !== null) {
+        shakeOffset.set(
+          withSequence(withTiming(SHAKE_DISTANCE, { duration: 40 }), withSpring(0, SHAKE_CONFIG)),
+        );
+      }
+      setError(refusal);
       setDigits('');
     }
   }
@@ -64,16 +82,16 @@ export function PinPrompt({
             {message}
           </AppText>
         )}
-        <View
+        <Animated.View
           accessible
           role="img"
           aria-label={t('safety.pin.progress', { digitCount, total: PIN_LENGTH })}
-          style={[styles.dots, isRtl && styles.reversed]}
+          style={[styles.dots, isRtl && styles.reversed, shakeStyle]}
         >
           {Array.from({ length: PIN_LENGTH }, (_, index) => (
             <View key={index} style={[styles.dot, index < digitCount && styles.filledDot]} />
           ))}
-        </View>
+        </Animated.View>
         <AppText
           role={disabledReason ? 'timer' : 'alert'}
           variant="label"

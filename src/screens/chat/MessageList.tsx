@@ -1,5 +1,4 @@
 import type { Conversation, Photo, ReportTarget } from '@carnation/contract';
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Hand from 'lucide-react-native/icons/hand';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
@@ -7,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMe } from '@/api/me';
+import { AnimatedList } from '@/components/AnimatedList';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { EnteringItem } from '@/components/EnteringItem';
 import { IconButton } from '@/components/IconButton';
 import { PhotoViewer } from '@/components/PhotoViewer';
-import { useInsertedKeys } from '@/hooks/useInsertedKeys';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ChatClient } from '@/services/chat/chatClient';
 import type { Thread } from '@/services/chat/types';
@@ -54,7 +52,6 @@ export function MessageList({
       ),
     [thread?.messages, outbox, id],
   );
-  const insertedKeys = useInsertedKeys(items.map(getItemKey).reverse());
   const { listProps, isAtEnd, scrollToEnd } = useThreadScroll(items);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const [openedPhoto, setOpenedPhoto] = useState<Photo | null>(null);
@@ -83,24 +80,23 @@ export function MessageList({
   }
   return (
     <View style={styles.list}>
-      <FlashList
+      <AnimatedList
         {...listProps}
+        isThread
         data={items}
         keyExtractor={getItemKey}
         renderItem={({ item, index }) => {
           const isOwn = !isMessage(item) || item.senderId === me.id;
           return (
-            <EnteringItem itemKey={getItemKey(item)} insertedKeys={insertedKeys}>
-              <MessageRow
-                item={item}
-                isOwn={isOwn}
-                isRead={isOwn && me.isPremium && isMessage(item) && item.readAt !== null}
-                isPhotoCovered={!isOwn && arePhotosCovered}
-                hasDaySeparator={isFirstOfDay(item, items[index - 1])}
-                onSelect={setSelectedKey}
-                onOpenPhoto={setOpenedPhoto}
-              />
-            </EnteringItem>
+            <MessageRow
+              item={item}
+              isOwn={isOwn}
+              isRead={isOwn && me.isPremium && isMessage(item) && item.readAt !== null}
+              isPhotoCovered={!isOwn && arePhotosCovered}
+              hasDaySeparator={isFirstOfDay(item, items[index - 1])}
+              onSelect={setSelectedKey}
+              onOpenPhoto={setOpenedPhoto}
+            />
           );
         }}
         ListHeaderComponent={

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
@@ -32,6 +32,11 @@ export function OnboardingScreen(): ReactElement {
   const stepNumber = STEP_NAMES.indexOf(stepName) + 1;
   const progressLabel = t('onboarding.progress', { stepNumber, stepCount: STEP_NAMES.length });
   const goBack = stepNumber === 1 ? null : openPreviousStep;
+  const progress = stepNumber / STEP_NAMES.length;
+  const previousProgress = useRef(0);
+  useEffect(() => {
+    previousProgress.current = progress;
+  }, [progress]);
   useHardwareBack(goBack);
   useAnnouncement(progressLabel);
 
@@ -75,7 +80,11 @@ export function OnboardingScreen(): ReactElement {
           )
         }
       >
-        <ProgressBar progress={stepNumber / STEP_NAMES.length} label={progressLabel} />
+        <ProgressBar
+          progress={progress}
+          initialProgress={previousProgress.current}
+          label={progressLabel}
+        />
         <TwoToneTitle>{t(`onboarding.${stepName}.title`)}</TwoToneTitle>
         <AppText>{t(`onboarding.${stepName}.message`)}</AppText>
         {steps[stepName]}
