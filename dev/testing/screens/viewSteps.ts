@@ -23,6 +23,7 @@ export function createNamePattern(template: string): RegExp {
   const fragments = template
     .split(/{{.*?}}/)
     .map(text => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
-  // Right-to-left texts can start with direction marks.
-  return new RegExp(`^\\p{Cf}*${fragments.join('.+')}(?!\\p{Ll})`, 'u');
+  // Accessible names normalise no-break spaces, and can start with direction marks.
+  const source = fragments.join('.+').replace(/\s/g, '\\s');
+  return new RegExp(`^\\p{Cf}*${source}(?!\\p{Ll})`, 'u');
 }
