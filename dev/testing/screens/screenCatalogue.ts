@@ -134,10 +134,7 @@ export const SCREEN_CATALOGUE: {
   FollowList: [
     { getParams: ({ memberIds }) => ({ memberId: memberIds.free, direction: 'followers' }) },
   ],
-  EditProfile: [
-    {},
-    { variant: 'photoMenu', isDialog: true, account: 'premium', steps: ['profile.photos.tile'] },
-  ],
+  EditProfile: [{}],
   Visitors: [{}],
   BlockedMembers: [{}],
   PostDetail: [
