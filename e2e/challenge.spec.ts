@@ -1,5 +1,5 @@
 import { DAY_MS, getChallengeDate } from '@carnation/contract';
-import { openDrawerEntry, tapButton } from './support/actions';
+import { openDrawerEntry, selectRadio, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 8: after answering, the submit button is disabled and the score is unchanged', async ({
@@ -20,14 +20,14 @@ test('acceptance 8: after answering, the submit button is disabled and the score
   for (const [name, value] of Object.entries(fieldValues)) {
     await consolePage.getByRole('textbox', { name }).fill(value);
   }
-  await consolePage.getByRole('radio', { name: 'New York' }).click();
+  await selectRadio(consolePage, 'New York');
   await tapButton(consolePage, 'Save');
   await expect(consolePage.getByText('Challenge scheduled')).toBeVisible();
 
   server.clock.set(`${date}T00:00:00Z`);
   const page = await openApp(await server.createMember({ displayName: 'Quentin' }));
   await tapButton(page, 'Play');
-  await page.getByRole('radio', { name: 'New York' }).click();
+  await selectRadio(page, 'New York');
   await tapButton(page, 'Submit answer');
   await expect(page.getByText('That’s right!')).toBeVisible();
 

@@ -2,13 +2,22 @@ import { DAY_MS, endpoints, MINUTE_MS } from '@carnation/contract';
 import type { Page } from '@playwright/test';
 import { createChatPair } from '../dev/testing/chatActions';
 import type { ChatSide } from '../dev/testing/chatActions';
-import { openTab, setPreviewControls, tapButton, waitForPersistedText } from './support/actions';
+import {
+  confirmDialog,
+  getVisibleText,
+  openTab,
+  readStorage,
+  selectRadio,
+  sendSpamReport,
+  setPreviewControls,
+  tapButton,
+  waitForPersistedText,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
+import { pickPhoto } from './support/pickPhoto';
 import { togglePrivacySwitch } from './support/safetyActions';
 
 const getComposer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
-const getText = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 const getChatRow = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name}, `) });
 
@@ -20,13 +29,6 @@ async function openThread(page: Page, partner: Pick<ChatSide, 'displayName'>) {
 async function sendText(page: Page, text: string) {
   await getComposer(page).fill(text);
   await tapButton(page, 'Send');
-}
-
-async function confirmDialog(page: Page, title: RegExp, label: string) {
-  await page
-    .getByRole('dialog', { name: title })
-    .getByRole('button', { name: label, exact: true })
-    .click();
 }
 
 async function searchMember(page: Page, { displayName }: Pick<ChatSide, 'displayName'>) {
@@ -45,7 +47,9 @@ test('acceptance 3: a pending member who taps Message is told that the profile i
   const page = await openApp(await server.createMember({ status: 'pending' }));
   await (await searchMember(page, member)).click();
   await tapButton(page, 'Message');
-  await expect(getText(page, /^Your profile is under review\. You can do this/)).toBeVisible();
+  await expect(
+    getVisibleText(page, /^Your profile is under review\. You can do this/),
+  ).toBeVisible();
   await expect(getComposer(page)).toHaveCount(0);
 });
 
@@ -70,10 +74,10 @@ test('acceptance 7: a premium sender sees a read tick until the reader turns rec
   await openThread(readerPage, sender);
   await expect.poll(async () => (await reader.listMessages())[1]?.readAt).toBeTruthy();
   await sendText(readerPage, 'Reply');
-  await expect(getText(senderPage, 'Reply')).toBeVisible();
-  await expect(getText(senderPage, 'Second message').locator('../..').getByRole('img')).toHaveCount(
-    0,
-  );
+  await expect(getVisibleText(senderPage, 'Reply')).toBeVisible();
+  await expect(
+    getVisibleText(senderPage, 'Second message').locator('../..').getByRole('img'),
+  ).toHaveCount(0);
   expect((await sender.listMessages())[1]?.readAt).toBeNull();
 });
 
@@ -95,12 +99,11 @@ test('acceptance 9: a blocked member cannot find the blocker, and their chat is 
     blockedPage.getByRole('heading', { name: 'This conversation is unavailable' }),
   ).toBeVisible();
   await expect(getComposer(blockedPage)).toHaveCount(0);
-  await expect(getText(blockedPage, blocker.displayName)).toHaveCount(0);
-  for (const label of ['Report', 'Spam or scam', 'Send report', 'Done', 'Back']) {
-    await tapButton(blockedPage, label);
-  }
+  await expect(getVisibleText(blockedPage, blocker.displayName)).toHaveCount(0);
+  await sendSpamReport(blockedPage, 'Report');
+  await tapButton(blockedPage, 'Back');
   await searchMember(blockedPage, blocker);
-  await expect(getText(blockedPage, 'No members found')).toBeVisible();
+  await expect(getVisibleText(blockedPage, 'No members found')).toBeVisible();
 });
 
 test('acceptance 11: a message sent offline is pending, and is delivered on reconnect', async ({
@@ -116,22 +119,22 @@ test('acceptance 11: a message sent offline is pending, and is delivered on reco
     Object.keys(sessionStorage).some(key => key.includes('.thread.')),
   );
   await setPreviewControls(page, { isOffline: true });
-  await expect(getText(page, 'You’re offline. Messages will send later.')).toBeVisible();
+  await expect(getVisibleText(page, 'You’re offline. Messages will send later.')).toBeVisible();
   await sendText(page, 'In the tunnel');
-  await expect(getText(page, 'Pending')).toBeVisible();
+  await expect(getVisibleText(page, 'Pending')).toBeVisible();
   await getComposer(page).fill('Almost th');
 
   await page.reload();
   await openThread(page, malik);
-  await expect(getText(page, 'Where are you?')).toBeVisible();
-  await expect(getText(page, 'Pending')).toBeVisible();
+  await expect(getVisibleText(page, 'Where are you?')).toBeVisible();
+  await expect(getVisibleText(page, 'Pending')).toBeVisible();
   await expect(getComposer(page)).toHaveValue('Almost th');
   expect(await malik.listMessages()).toHaveLength(1);
 
   await setPreviewControls(page, { isOffline: false });
   expect((await malik.client.waitForEvent('message.new')).text).toBe('In the tunnel');
-  await expect(getText(page, 'Pending')).toHaveCount(0);
-  await expect(getText(page, 'In the tunnel')).toHaveCount(1);
+  await expect(getVisibleText(page, 'Pending')).toHaveCount(0);
+  await expect(getVisibleText(page, 'In the tunnel')).toHaveCount(1);
 });
 
 test('two members exchange texts and a photo, unsend, set a lifetime and clear', async ({
@@ -147,9 +150,7 @@ test('two members exchange texts and a photo, unsend, set a lifetime and clear',
   await expect(getComposer(samPage)).toHaveValue('x'.repeat(4001));
 
   await tapButton(samPage, 'Add a photo');
-  const chooser = samPage.waitForEvent('filechooser');
-  await tapButton(samPage, 'Choose from gallery');
-  await (await chooser).setFiles('dev/fixtures/faces/no-face.jpg');
+  await pickPhoto(samPage, 'faces/no-face.jpg');
   await expect(samPage.getByRole('button', { name: 'Remove the photo' })).toBeVisible();
   await sendText(samPage, 'Menu at https://cafe.example/menu');
 
@@ -160,23 +161,23 @@ test('two members exchange texts and a photo, unsend, set a lifetime and clear',
   await tapButton(malikPage, 'Open the photo');
   await tapButton(malikPage, 'Close');
   await sendText(malikPage, 'Wrong chat');
-  await expect(getText(samPage, 'Wrong chat')).toBeVisible();
+  await expect(getVisibleText(samPage, 'Wrong chat')).toBeVisible();
 
-  await getText(malikPage, 'Wrong chat').click();
+  await getVisibleText(malikPage, 'Wrong chat').click();
   await tapButton(malikPage, 'Unsend');
   await confirmDialog(malikPage, /^Unsend/, 'Unsend');
-  await expect(getText(samPage, 'Message unsent')).toBeVisible();
-  await expect(getText(samPage, 'Wrong chat')).toHaveCount(0);
+  await expect(getVisibleText(samPage, 'Message unsent')).toBeVisible();
+  await expect(getVisibleText(samPage, 'Wrong chat')).toHaveCount(0);
 
   await tapButton(samPage, 'More options');
   await tapButton(samPage, /^Disappearing messages/);
-  await samPage.getByRole('radio', { name: '24 hours' }).click();
-  await expect(getText(malikPage, 'New messages disappear after 24 hours.')).toBeVisible();
+  await selectRadio(samPage, '24 hours');
+  await expect(getVisibleText(malikPage, 'New messages disappear after 24 hours.')).toBeVisible();
 
   await tapButton(malikPage, 'More options');
   await tapButton(malikPage, 'Clear chat');
   await confirmDialog(malikPage, /^Clear/, 'Clear chat');
-  await expect(getText(malikPage, 'No chats yet')).toBeVisible();
+  await expect(getVisibleText(malikPage, 'No chats yet')).toBeVisible();
   await expect(malikPage.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
   await expect(samPage.getByRole('button', { name: 'Open the photo' })).toBeVisible();
 });
@@ -195,9 +196,7 @@ test('an expired message leaves the stored chat list of a phone that is offline'
   await page.reload();
   await openTab(page, 'Chats');
   await expect(getChatRow(page, malik.displayName)).toContainText('No messages');
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(sessionStorage)))
-    .not.toContain('Door code');
+  await expect.poll(() => readStorage(page)).not.toContain('Door code');
 });
 
 test('a long thread opens at its end, follows new messages and pages back to its start', async ({
@@ -210,16 +209,16 @@ test('a long thread opens at its end, follows new messages and pages back to its
   }
   const page = await openApp(sam);
   await openThread(page, malik);
-  await expect(getText(page, 'Message 109')).toBeInViewport();
+  await expect(getVisibleText(page, 'Message 109')).toBeInViewport();
   await malik.sendText('Newest');
-  await expect(getText(page, 'Newest')).toBeInViewport();
-  await getText(page, 'Newest').hover();
+  await expect(getVisibleText(page, 'Newest')).toBeInViewport();
+  await getVisibleText(page, 'Newest').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -3000);
-    await expect(getText(page, 'Message 0')).toBeInViewport({ timeout: 200 });
+    await expect(getVisibleText(page, 'Message 0')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
   await tapButton(page, 'Go to the latest message');
-  await expect(getText(page, 'Newest')).toBeInViewport();
+  await expect(getVisibleText(page, 'Newest')).toBeInViewport();
 });
 
 test('a reply from a phone that is 10 minutes slow follows the question, also for a screen reader', async ({
@@ -231,8 +230,8 @@ test('a reply from a phone that is 10 minutes slow follows the question, also fo
   const page = await openApp(member);
   await page.clock.setSystemTime(server.clock.now().getTime() - 10 * MINUTE_MS);
   await openThread(page, partner);
-  await expect(getText(page, 'Order: question')).toBeVisible();
+  await expect(getVisibleText(page, 'Order: question')).toBeVisible();
   await sendText(page, 'Order: reply');
   await partner.client.waitForEvent('message.new');
-  await expect(getText(page, /^Order: /)).toHaveText(['Order: question', 'Order: reply']);
+  await expect(getVisibleText(page, /^Order: /)).toHaveText(['Order: question', 'Order: reply']);
 });

@@ -1,10 +1,13 @@
 import { endpoints } from '@carnation/contract';
-import { openDrawerEntry, tapButton } from './support/actions';
+import {
+  confirmDialog,
+  getVisibleText,
+  openDrawerEntry,
+  selectRadio,
+  sendSpamReport,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
-
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
-const confirmDialog = (page, title, name) =>
-  page.getByRole('dialog', { name: title }).getByRole('button', { name, exact: true }).click();
 
 async function publishPost(page, buttonName, text) {
   await tapButton(page, buttonName);
@@ -23,7 +26,7 @@ test('a group is created, found, joined, managed, handed over and left', async (
   await openDrawerEntry(ownerPage, 'Groups');
   await ownerPage.getByRole('button', { name: 'New group' }).first().click();
   await ownerPage.getByRole('textbox', { name: 'Name' }).fill('Café Cyclists');
-  await ownerPage.getByRole('radio', { name: 'Support' }).click();
+  await selectRadio(ownerPage, 'Support');
   await tapButton(ownerPage, /^Meeting point/);
   await tapButton(ownerPage, 'Use my location');
   await tapButton(ownerPage, 'Use this spot');
@@ -75,7 +78,7 @@ test('a page is created, followed, reported, renamed and deleted', async ({ open
   await openDrawerEntry(ownerPage, 'Pages');
   await ownerPage.getByRole('button', { name: 'New page' }).first().click();
   await ownerPage.getByRole('textbox', { name: 'Name' }).fill('Violet Hour');
-  await ownerPage.getByRole('radio', { name: 'Bar' }).click();
+  await selectRadio(ownerPage, 'Bar');
   await tapButton(ownerPage, 'Create page');
   await publishPost(ownerPage, 'Post as this page', 'Doors open at five');
   const [createdPage] = await owner.api.listAll(endpoints.listPages, { relation: 'owned' });
@@ -89,17 +92,10 @@ test('a page is created, followed, reported, renamed and deleted', async ({ open
   await tapButton(followerPage, /Violet Hour.*Verified/);
   await tapButton(followerPage, 'Follow');
   await expect(getVisibleText(followerPage, 'Bar · Chicago · 1 follower')).toBeVisible();
-  for (const name of [
-    'More options',
-    'Report page',
-    'Spam or scam',
-    'Send report',
-    'Done',
-    'Back',
-    'Back',
-  ]) {
-    await tapButton(followerPage, name);
-  }
+  await tapButton(followerPage, 'More options');
+  await sendSpamReport(followerPage, 'Report page');
+  await tapButton(followerPage, 'Back');
+  await tapButton(followerPage, 'Back');
   await expect(followerPage.getByRole('article')).toContainText(/Violet Hour.*Doors open at five/);
   await expect(followerPage.getByRole('article')).not.toContainText(owner.displayName);
 

@@ -2,7 +2,15 @@ import { readFile } from 'node:fs/promises';
 import { endpoints } from '@carnation/contract';
 import { createEventFixtures } from '../dev/testing/eventFixtures';
 import { createPostFixtures } from '../dev/testing/postFixtures';
-import { openDrawerEntry, setPreviewControls, tapButton } from './support/actions';
+import {
+  confirmDialog,
+  getVisibleText,
+  openDrawerEntry,
+  selectRadio,
+  sendSpamReport,
+  setPreviewControls,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a host creates a weekly event, invites a follower who joins, edits it and cancels it', async ({
@@ -17,7 +25,7 @@ test('a host creates a weekly event, invites a follower who joins, edits it and 
   const hostPage = await openApp(host, { timeZone: 'Asia/Tokyo' });
   await openDrawerEntry(hostPage, 'Events');
   await tapButton(hostPage, 'Any date');
-  await hostPage.getByRole('radio', { name: 'Tomorrow' }).click();
+  await selectRadio(hostPage, 'Tomorrow');
   await hostPage.getByRole('button', { name: 'New event' }).first().click();
   await hostPage.getByRole('textbox', { name: 'Title' }).fill('Brunch, then a walk');
   await hostPage.getByRole('textbox', { name: 'Venue' }).fill('Café Viola');
@@ -62,18 +70,15 @@ test('a host creates a weekly event, invites a follower who joins, edits it and 
 
   await tapButton(hostPage, 'More options');
   await tapButton(hostPage, 'Edit event');
-  await hostPage.getByRole('radio', { name: 'This and later dates' }).click();
+  await selectRadio(hostPage, 'This and later dates');
   await hostPage.getByRole('textbox', { name: 'Venue' }).fill('Café Iris');
   await tapButton(hostPage, 'Save');
-  await expect(hostPage.getByText('Café Iris').filter({ visible: true })).toBeVisible();
+  await expect(getVisibleText(hostPage, 'Café Iris')).toBeVisible();
   expect((await listDates()).map(event => event.venue)).toEqual(Array(4).fill('Café Iris'));
 
   await tapButton(hostPage, 'More options');
   await tapButton(hostPage, 'Cancel this date');
-  await hostPage
-    .getByRole('dialog', { name: /Brunch/ })
-    .getByRole('button', { name: 'Cancel this date' })
-    .click();
+  await confirmDialog(hostPage, /Brunch/, 'Cancel this date');
   await expect(hostPage.getByText('This event was cancelled.')).toBeVisible();
   expect(await listDates()).toHaveLength(3);
 
@@ -111,8 +116,5 @@ test("an announcement opens a page's event, whose Join rolls back while offline"
 
   await tapButton(page, 'Back');
   await tapButton(page, 'More options');
-  await tapButton(page, 'Report event');
-  await tapButton(page, 'Spam or scam');
-  await tapButton(page, 'Send report');
-  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
+  await sendSpamReport(page, 'Report event');
 });

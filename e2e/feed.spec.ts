@@ -2,7 +2,9 @@ import { endpoints } from '@carnation/contract';
 import { CITY_IDS } from '../dev/seed/cityIds';
 import { createPostFixtures } from '../dev/testing/postFixtures';
 import {
+  confirmDialog,
   openDrawerEntry,
+  selectRadio,
   setPreviewControls,
   tapButton,
   waitForPersistedText,
@@ -45,10 +47,7 @@ test('a post is published, liked, commented on, edited and deleted', async ({
   await tapButton(authorPage, 'Morning walk');
   await tapButton(authorPage, 'Comment options');
   await tapButton(authorPage, 'Delete');
-  await authorPage
-    .getByRole('dialog', { name: 'Delete this comment?' })
-    .getByRole('button', { name: 'Delete' })
-    .click();
+  await confirmDialog(authorPage, 'Delete this comment?', 'Delete');
   await expect(authorPage.getByText('No comments yet.')).toBeVisible();
   await tapButton(authorPage, 'Post options');
   await tapButton(authorPage, 'Edit');
@@ -57,10 +56,7 @@ test('a post is published, liked, commented on, edited and deleted', async ({
   await expect(authorPage.getByRole('article')).toContainText(/Edited.*Evening walk/);
   await tapButton(authorPage, 'Post options');
   await tapButton(authorPage, 'Delete');
-  await authorPage
-    .getByRole('dialog', { name: 'Delete this post?' })
-    .getByRole('button', { name: 'Delete' })
-    .click();
+  await confirmDialog(authorPage, 'Delete this post?', 'Delete');
   await expect(authorPage.getByText('Make this feed yours')).toBeVisible();
 });
 
@@ -71,7 +67,7 @@ test('an empty feed suggests members, and a follow fills it', async ({ openApp, 
   const page = await openApp(await server.createMember(options));
   await tapButton(page, 'See posts in Montevideo');
   await expect(page.getByText('Hola a todos')).toBeVisible();
-  await page.getByRole('radio', { name: 'Following' }).click();
+  await selectRadio(page, 'Following');
   await expect(page.getByText('Hola a todos')).toBeHidden();
   await tapButton(page, new RegExp(`^Follow.*${author.displayName}`));
   await expect(page.getByText('Hola a todos')).toBeVisible();
@@ -99,8 +95,8 @@ test('an ad follows every 8th post across pages, and the feed is cached offline'
   server,
 }) => {
   const member = await server.createMember();
-  for (let position = 25; position > 0; position -= 1) {
-    await member.api.call(endpoints.createPost, { scope: 'profile', text: `Entry ${position}.` });
+  for (let index = 25; index > 0; index -= 1) {
+    await member.api.call(endpoints.createPost, { scope: 'profile', text: `Entry ${index}.` });
   }
   const page = await openApp(member, { size: { width: 390, height: 5000 } });
   await expect(page.getByRole('article')).toHaveCount(25);
@@ -132,6 +128,6 @@ test('a moderator previews, saves and deletes an ad', async ({ openApp, server }
   await tapButton(page, 'Save');
   await tapButton(page, /Winter sale.*Running/);
   await tapButton(page, 'Delete');
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await confirmDialog(page, /^Delete/, 'Delete');
   await expect(page.getByText('No ads yet')).toBeVisible();
 });

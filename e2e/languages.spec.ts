@@ -1,12 +1,12 @@
 import { endpoints } from '@carnation/contract';
 import type { Locator, Page } from '@playwright/test';
 import { CITY_IDS } from '../dev/seed/cityIds';
-import { openDrawerEntry, tapButton } from './support/actions';
+import { openDrawerEntry, selectRadio, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function chooseLanguage(page: Page, pickerName: RegExp, languageName: string) {
   await tapButton(page, pickerName);
-  await page.getByRole('radio', { name: languageName }).click();
+  await selectRadio(page, languageName);
 }
 
 async function getLeftEdge(locator: Locator) {

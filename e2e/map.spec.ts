@@ -1,6 +1,6 @@
 import { endpoints, HOUR_MS } from '@carnation/contract';
 import { CITY_IDS } from '../dev/seed/cityIds';
-import { advancePageClock, openTab, tapButton } from './support/actions';
+import { advancePageClock, openTab, selectRadio, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const MONTEVIDEO_POSITION = { lat: -34.9058, lng: -56.1813 };
@@ -16,8 +16,7 @@ test('acceptance 4: another member sees a coffee pin, and it is gone after 1 hou
   server,
 }) => {
   const cityId = CITY_IDS.montevideo;
-  const viewerPage = await openApp(await server.createMember({ cityId }));
-  await viewerPage.clock.install();
+  const viewerPage = await openApp(await server.createMember({ cityId }), { hasFakeClock: true });
   const tileResponse = viewerPage.waitForResponse(new RegExp(`/streets-${cityId}/`));
   await openTab(viewerPage, 'Map');
   expect((await tileResponse).status()).toBe(200);
@@ -28,7 +27,7 @@ test('acceptance 4: another member sees a coffee pin, and it is gone after 1 hou
   });
   await openTab(page, 'Map');
   await tapButton(page, 'Show me');
-  await page.getByRole('radio', { name: 'Coffee' }).click();
+  await selectRadio(page, 'Coffee');
   await expect(page.getByText('1 hour', { exact: true })).toBeVisible();
   await tapButton(page, 'Show me on the map');
   await expect(page.getByText('Coffee · 1 h 0 min left')).toBeVisible();

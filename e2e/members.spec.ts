@@ -2,7 +2,14 @@ import { DAY_MS, endpoints } from '@carnation/contract';
 import type { Page } from '@playwright/test';
 import { CITY_IDS } from '../dev/seed/cityIds';
 import { PREMIUM_DAY_COUNT } from '../dev/testing/memberFactory';
-import { openDrawerEntry, openTab, setPreviewControls, tapButton } from './support/actions';
+import {
+  confirmDialog,
+  openDrawerEntry,
+  openTab,
+  sendSpamReport,
+  setPreviewControls,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { togglePrivacySwitch } from './support/safetyActions';
 
@@ -13,13 +20,6 @@ function getMemberButton(page: Page, name: string) {
 async function searchMembers(page: Page, query: string) {
   await openTab(page, 'Members');
   await page.getByRole('searchbox', { name: 'Search by name' }).fill(query);
-}
-
-async function tapDialogButton(page: Page, title: RegExp, name: string) {
-  await page
-    .getByRole('dialog', { name: title })
-    .getByRole('button', { name, exact: true })
-    .click();
 }
 
 test('acceptance 6: an invisible premium visit adds no entry to Visitors', async ({
@@ -62,24 +62,23 @@ test('searches, filters, follows, blocks and unblocks a member', async ({ openAp
   await getMemberButton(page, 'Zoë Quill').click();
   await expect(page.locator('body[data-screenshots-blocked]')).toBeAttached();
   await tapButton(page, 'Follow');
-  await tapDialogButton(page, /^Show your photos/, 'Follow and show photos');
+  await confirmDialog(page, /^Show your photos/, 'Follow and show photos');
   await tapButton(page, 'Followers: 1');
   await expect(getMemberButton(page, viewer.displayName)).toBeVisible();
   await tapButton(page, 'Back');
 
-  for (const name of ['More options', 'Report profile', 'Spam or scam', 'Send report', 'Done']) {
-    await tapButton(page, name);
-  }
+  await tapButton(page, 'More options');
+  await sendSpamReport(page, 'Report profile');
   await tapButton(page, 'More options');
   await tapButton(page, 'Block');
-  await tapDialogButton(page, /^Block/, 'Block');
+  await confirmDialog(page, /^Block/, 'Block');
   await expect(page.getByRole('heading', { name: 'No members found' })).toBeVisible();
   await expect(page.locator('body[data-screenshots-blocked]')).not.toBeAttached();
 
   await openDrawerEntry(page, 'Settings');
   await tapButton(page, /^Blocked/);
   await tapButton(page, 'Unblock Zoë Quill');
-  await tapDialogButton(page, /^Unblock/, 'Unblock');
+  await confirmDialog(page, /^Unblock/, 'Unblock');
   await expect(page.getByRole('heading', { name: 'You haven’t blocked anyone' })).toBeVisible();
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
@@ -115,6 +114,7 @@ test('offline, a follow rolls back and search shows a notice', async ({ openApp,
 
   await setPreviewControls(page, { isOffline: true });
   await tapButton(page, 'Follow');
+  await expect(page.getByText(/Try again when you’re connected/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Followers: 0' })).toBeVisible();
   await tapButton(page, 'Back');
   await expect(page.getByText('You’re offline. Reconnect to search.')).toBeVisible();

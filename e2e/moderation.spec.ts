@@ -1,15 +1,11 @@
 import { endpoints } from '@carnation/contract';
 import type { Page } from '@playwright/test';
 import { sendReports } from '../dev/testing/moderationFixtures';
-import { openDrawerEntry, tapButton } from './support/actions';
+import { confirmDialog, openDrawerEntry, selectRadio, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { pickPhoto } from './support/pickPhoto';
 
 const WIDE_SCREEN = { width: 1100, height: 800 };
-
-async function tapDialogButton(page: Page, name: string) {
-  await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}
 
 test('acceptance 10: three reports hide a post and put it in the moderator queue', async ({
   openApp,
@@ -69,7 +65,7 @@ test('a member sees a rejection and then the approval live, and the next profile
   await tapButton(consolePage, /^Profiles, /);
   await tapButton(consolePage, /Applicant Abe.*Chicago/);
   await tapButton(consolePage, 'Reject');
-  await consolePage.getByRole('radio', { name: /face isn’t clearly visible/ }).click();
+  await selectRadio(consolePage, /face isn’t clearly visible/);
   await tapButton(consolePage, 'Reject profile');
   await expect(consolePage.getByRole('heading', { name: /Applicant Bo/ })).toBeVisible();
 
@@ -109,7 +105,7 @@ test('a banned member reads the reason, appeals and returns', async ({ openApp, 
   await tapButton(consolePage, /^Appeals, /);
   await tapButton(consolePage, /Appellant Ürs.*My phone was stolen/);
   await tapButton(consolePage, 'Lift ban');
-  await tapDialogButton(consolePage, 'Lift ban');
+  await confirmDialog(consolePage, /^Lift/, 'Lift ban');
   await expect(consolePage.getByText('Ban lifted')).toBeVisible();
 
   await tapButton(memberPage, 'Check for an answer');

@@ -1,11 +1,12 @@
 import { endpoints } from '@carnation/contract';
 import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import type { TrayNotification } from '@/services/notificationTray';
 import { openChat } from '../dev/testing/chatActions';
 import { listPushNotifications } from '../dev/testing/notificationActions';
 import { deviceTokens, sessions } from '../server/src/db/schema';
-import { openDrawerEntry, tapButton } from './support/actions';
+import { confirmDialog, getVisibleText, openDrawerEntry, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 function readTray(page: Page): Promise<TrayNotification[]> {
@@ -42,22 +43,24 @@ test('follows notifications from the tray and the bell to their targets, until s
     detail => window.dispatchEvent(new CustomEvent('pressNotification', { detail })),
     notification?.target,
   );
-  await expect(page.getByText('Coffee on Sunday?')).toBeVisible();
+  await expect(getVisibleText(page, 'Coffee on Sunday?')).toBeVisible();
   await expect.poll(() => listPushNotifications(member)).toEqual([]);
 
-  // Only the second one is displayed, because the first belongs to the open conversation.
-  // It repeats because a concurrent fetch withdraws notifications that the server does not list.
-  await expect(async () => {
-    for (const targetId of [sender.conversationId, 'other']) {
-      await page.evaluate(
-        detail => window.dispatchEvent(new CustomEvent('emitNotification', { detail })),
-        { id: crypto.randomUUID(), type: 'message', targetId, actorName: null, text: null },
-      );
-    }
-    await expect
-      .poll(() => readTray(page), { timeout: 3000 })
-      .toMatchObject([{ target: { targetId: 'other' } }]);
-  }).toPass({ timeout: 30_000 });
+  // The open conversation's notification is never displayed. The server would withdraw it on
+  // reading, which has the same effect, so the response is mocked.
+  const notifications = [randomUUID(), sender.conversationId].map(targetId => ({
+    id: randomUUID(),
+    type: 'message',
+    targetId,
+    actorName: null,
+    text: null,
+  }));
+  const pushUrl = server.url + endpoints.getPushMessage.path;
+  await page.route(pushUrl, route => route.fulfill({ json: { notifications } }));
+  await sender.sendText('Or on Monday?');
+  await expectTray([{ target: { id: notifications[0]?.id } }]);
+  await expect.poll(() => listPushNotifications(member)).toEqual([]);
+  await page.unroute(pushUrl);
   await tapButton(page, 'Back');
 
   await sender.api.call(endpoints.followTarget, { targetType: 'user', targetId: member.id });
@@ -84,7 +87,7 @@ test('follows notifications from the tray and the bell to their targets, until s
   await tapButton(page, 'Back');
   await openDrawerEntry(page, 'Settings');
   await tapButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await confirmDialog(page, /^Sign out/, 'Sign out');
   await expectTray([]);
 });
 

@@ -3,14 +3,18 @@ import type { Page } from '@playwright/test';
 import { addDays, format, subYears } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 import type { TestServer } from '../dev/testing/testServer';
-import { openTab, setPreviewControls, tapButton } from './support/actions';
+import {
+  confirmDialog,
+  getVisibleText,
+  openTab,
+  selectRadio,
+  setPreviewControls,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { pickPhoto } from './support/pickPhoto';
 
 const BERLIN_POSITION = { lat: 52.498765, lng: 13.418543 };
-
-const getVisibleText = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
 
 async function signUp(page: Page, server: TestServer) {
   const email = `${randomUUID()}@example.com`;
@@ -29,7 +33,7 @@ async function completeTextStep(page: Page, label: string, value: string) {
 async function completeDetailSteps(page: Page) {
   await completeTextStep(page, 'Display name', '  Robin ');
   await completeTextStep(page, 'Birth date', '1996-01-01');
-  await page.getByRole('radio', { name: 'Non-binary' }).click();
+  await selectRadio(page, 'Non-binary');
   await tapButton(page, 'Continue');
   await tapButton(page, /^Home city/);
   await page.getByRole('searchbox').fill('berlin');
@@ -92,10 +96,7 @@ test('acceptance 2: a birth date that makes the user 17 blocks the submission', 
 
   await tapButton(page, 'More options');
   await tapButton(page, 'Sign out');
-  await page
-    .getByRole('dialog', { name: 'Sign out?' })
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await confirmDialog(page, 'Sign out?', 'Sign out');
   await expect(page.getByRole('button', { name: 'Continue with e-mail' })).toBeVisible();
 });
 

@@ -4,25 +4,31 @@ import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { TestMember } from '../dev/testing/memberFactory';
-import { openTab, setPreviewControls, tapButton } from './support/actions';
+import {
+  getVisibleText,
+  openTab,
+  selectRadio,
+  setPreviewControls,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { pickPhoto } from './support/pickPhoto';
 
 const getMe = (member: TestMember) => member.api.call(endpoints.getMe);
 const getPhotoIds = async (member: TestMember) => (await getMe(member)).photos.map(({ id }) => id);
-const getTile = (page: Page, position: number) =>
-  page.getByRole('button', { name: new RegExp(`^Photo ${position},`) });
+const getTile = (page: Page, photoNumber: number) =>
+  page.getByRole('button', { name: new RegExp(`^Photo ${photoNumber},`) });
 
 async function openEditProfile(page: Page) {
   await openTab(page, 'Profile');
   await tapButton(page, 'Edit profile');
 }
 
-async function dragTile(page: Page, fromPosition: number, toPosition: number) {
-  const tile = getTile(page, fromPosition);
+async function dragTile(page: Page, sourceNumber: number, targetNumber: number) {
+  const tile = getTile(page, sourceNumber);
   await expect(tile).toBeEnabled();
   await tile.hover();
-  const target = (await getTile(page, toPosition).boundingBox())!;
+  const target = (await getTile(page, targetNumber).boundingBox())!;
   await page.mouse.down();
   // The tile grows once the long press has started the drag.
   await expect
@@ -41,7 +47,7 @@ test('saves the edited profile, including an interest that was typed but not add
   await openEditProfile(page);
   await page.getByLabel('Display name').fill('J');
   await page.getByLabel('Pronouns').fill('he/they');
-  await page.getByRole('radio', { name: 'Queer' }).click();
+  await selectRadio(page, 'Queer');
   await page.getByLabel('About you').fill('Slow runner, fast cook.');
   await page.getByRole('checkbox', { name: 'Film' }).click();
   await page.getByLabel('Add your own interest').fill(' film, Pottery ');
@@ -77,7 +83,7 @@ test('a free member replaces the photo after the face check, and the other slots
     await getTile(page, 1).click();
     await tapButton(page, 'Replace photo');
     await pickPhoto(page, `faces/${fileName}`);
-    await expect(page.getByText(expectedText).filter({ visible: true })).toBeVisible();
+    await expect(getVisibleText(page, expectedText)).toBeVisible();
   }
 });
 

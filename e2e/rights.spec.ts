@@ -1,12 +1,14 @@
 import { endpoints } from '@carnation/contract';
-import { setPreviewControls, tapButton, waitForPersistedText } from './support/actions';
+import {
+  getVisibleText,
+  selectRadio,
+  setPreviewControls,
+  tapButton,
+  waitForPersistedText,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
-const KAMPALA = { lat: 0.316, lng: 32.582 };
-
-function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
+const KAMPALA_POSITION = { lat: 0.316, lng: 32.582 };
 
 async function selectCountry(page, searchText, name) {
   await page.getByRole('searchbox').fill(searchText);
@@ -35,7 +37,7 @@ test('a pending member reads rights and a guide, and again after an offline rest
   await tapButton(page, 'Country: Türkiye');
   await selectCountry(page, 'spain', 'Spain');
   await expect(page.getByRole('listitem').filter({ hasText: '1979' })).toBeVisible();
-  await page.getByRole('radio', { name: 'Guides' }).click();
+  await selectRadio(page, 'Guides');
   await tapButton(page, /^Meeting someone safely/);
   await expect(page.getByRole('heading', { name: 'Before you meet' })).toBeVisible();
 });
@@ -59,8 +61,8 @@ test('warns once on arrival in a high-risk country, with the penalty and the saf
   openApp,
   server,
 }) => {
-  const member = await server.createMember({ position: KAMPALA, hideFollowLists: false });
-  const page = await openApp(member, { position: KAMPALA, link: 'rights/US' });
+  const member = await server.createMember({ position: KAMPALA_POSITION, hideFollowLists: false });
+  const page = await openApp(member, { position: KAMPALA_POSITION, link: 'rights/US' });
   const warning = page.getByRole('dialog', { name: 'Take care: Uganda' });
   await expect(warning).toContainText('The death penalty is possible.');
   await expect(warning).toContainText('Your distance is hidden');
@@ -102,7 +104,7 @@ test('a moderator edits and reverts rights', async ({ openApp, server }) => {
   const page = await openApp(moderator, { link: 'moderation' });
   await tapButton(page, 'Rights by country');
   await selectCountry(page, 'iceland', 'Iceland');
-  await page.getByRole('radio', { name: 'Change pending' }).click();
+  await selectRadio(page, 'Change pending');
   await tapButton(page, 'Add an event');
   await page.getByRole('textbox', { name: 'Year' }).fill('2026');
   await page.getByRole('textbox', { name: 'Describe the change' }).fill('A bill is tabled');

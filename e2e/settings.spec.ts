@@ -2,7 +2,13 @@ import { readFileSync } from 'node:fs';
 import { endpoints } from '@carnation/contract';
 import type { Page } from '@playwright/test';
 import { readExport } from '../dev/testing/readExport';
-import { openDrawerEntry, setPreviewControls, tapButton } from './support/actions';
+import {
+  openDrawerEntry,
+  readStorage,
+  selectRadio,
+  setPreviewControls,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function downloadExport(page: Page) {
@@ -27,7 +33,7 @@ test('a member changes the theme, sends feedback, exports and deletes the accoun
   const page = await openApp(member);
   await openDrawerEntry(page, 'Settings');
   await tapButton(page, /^Theme/);
-  await page.getByRole('radio', { name: 'Dark' }).click();
+  await selectRadio(page, 'Dark');
   await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS(
     'color',
     'rgb(255, 255, 255)',
@@ -48,7 +54,7 @@ test('a member changes the theme, sends feedback, exports and deletes the accoun
   await expect(moderatorPage.getByText(/App version/)).toBeVisible();
   await tapButton(moderatorPage, 'Mark as resolved');
   await expect(moderatorPage.getByText(text)).toBeHidden();
-  await moderatorPage.getByRole('radio', { name: 'Resolved' }).click();
+  await selectRadio(moderatorPage, 'Resolved');
   await expect(moderatorPage.getByText(text)).toBeVisible();
   await tapButton(moderatorPage, 'Back');
   await tapButton(moderatorPage, 'Usage');
@@ -64,7 +70,7 @@ test('a member changes the theme, sends feedback, exports and deletes the accoun
   await tapButton(page, 'Back');
   await confirmDeletion(page);
   expect((await member.api.send(endpoints.getMe)).status).toBe(401);
-  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain(member.email);
+  expect(await readStorage(page)).not.toContain(member.email);
 
   await setPreviewControls(page, { isOffline: true });
   await page.getByRole('link', { name: /^Privacy/ }).click();

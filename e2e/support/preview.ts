@@ -13,6 +13,8 @@ export interface PhoneOptions extends Partial<PreviewControls> {
   locale?: string;
   timeZone?: string;
   reducedMotion?: 'reduce';
+  /** Installs Playwright's clock before the app starts any timer. */
+  hasFakeClock?: boolean;
 }
 
 /** Serves the export in `webDirectory`. The returned `url` connects it to the server at `apiUrl`. */
@@ -32,7 +34,15 @@ export async function servePreview(webDirectory: string, apiUrl: string) {
 export async function createPhoneContext(
   browser: Browser,
   member: { token: string } | null | undefined,
-  { theme, size, locale = 'en-GB', timeZone, reducedMotion, ...controls }: PhoneOptions,
+  {
+    theme,
+    size,
+    locale = 'en-GB',
+    timeZone,
+    reducedMotion,
+    hasFakeClock,
+    ...controls
+  }: PhoneOptions,
 ) {
   const context = await browser.newContext({
     colorScheme: theme,
@@ -41,6 +51,9 @@ export async function createPhoneContext(
     timezoneId: timeZone,
     reducedMotion,
   });
+  if (hasFakeClock) {
+    await context.clock.install();
+  }
   const state = {
     hasRequestedLocation: !!(controls.position ?? controls.isLocationDenied),
     ...controls,
