@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { spawnExpoCli } from '../../dev/expoCli';
 
@@ -41,6 +42,8 @@ export default async function exportWebApp() {
   if (existsSync(FINGERPRINT_FILE) && readFileSync(FINGERPRINT_FILE, 'utf8') === fingerprint) {
     return;
   }
-  await runWebExport(WEB_OUTPUT_DIRECTORY, ['--no-minify']);
+  // By default Metro leaves one core idle.
+  const workerCount = String(availableParallelism());
+  await runWebExport(WEB_OUTPUT_DIRECTORY, ['--no-minify', '--max-workers', workerCount]);
   writeFileSync(FINGERPRINT_FILE, fingerprint);
 }
