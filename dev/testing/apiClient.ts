@@ -23,6 +23,7 @@ export interface ApiClient {
   send<E extends Endpoint>(
     endpoint: E,
     input?: EndpointInput<E>,
+    headers?: Record<string, string>,
   ): Promise<ApiResponse<EndpointResponse<E> & ErrorBody>>;
   /** Resolves to the body, and rejects unless the status is 2xx. */
   call<E extends Endpoint>(endpoint: E, input?: EndpointInput<E>): Promise<EndpointResponse<E>>;
@@ -50,13 +51,13 @@ export function createApiClient(serverUrl: string, token?: string): ApiClient {
         ...init,
         headers: { ...(token && { Authorization: `Bearer ${token}` }), ...init?.headers },
       }),
-    async send(endpoint, input) {
+    async send(endpoint, input, headers) {
       const { method, url, body } = buildRequest(endpoint, input);
       const content = body && {
-        headers: { 'Content-Type': 'application/json' },
+        headers: { 'Content-Type': 'application/json', ...headers },
         body: JSON.stringify(body),
       };
-      return readResponse(await client.fetch(url, { method, ...content }));
+      return readResponse(await client.fetch(url, { method, headers, ...content }));
     },
     async call(endpoint, input) {
       const { status, body } = await client.send(endpoint, input);

@@ -35,6 +35,7 @@ export function createSessionServices(apiUrl: string): AppServices {
     device: {
       appVersion: '1.0.0',
       model: 'Test phone',
+      createUuid: () => crypto.randomUUID(),
       getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
     },
     appIcon: { getCurrentIcon: () => 'default' },

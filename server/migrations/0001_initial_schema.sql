@@ -219,6 +219,12 @@ CREATE TABLE "groups" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "stored_responses" (
+	"request_hash" text PRIMARY KEY NOT NULL,
+	"encrypted_body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"status" "member_status" DEFAULT 'pending' NOT NULL,
@@ -672,6 +678,7 @@ CREATE INDEX "groups_city_index" ON "groups" USING btree ("city_id","created_at"
 CREATE INDEX "groups_category_index" ON "groups" USING btree ("category","created_at","id");--> statement-breakpoint
 CREATE INDEX "groups_newest_index" ON "groups" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "groups_name_index" ON "groups" USING gin ((list_ngrams(search_name, 1, 3) collate "C")) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "stored_responses_time_index" ON "stored_responses" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "members_review_queue_index" ON "members" USING btree ("status_changed_at","id") WHERE "members"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "members_search_point_index" ON "members" USING btree ("search_lat","search_lng","id");--> statement-breakpoint
 CREATE INDEX "members_search_interests_index" ON "members" USING gin ("search_interests") WITH (fastupdate=false);--> statement-breakpoint

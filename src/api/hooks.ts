@@ -1,4 +1,6 @@
 import {
+  acceptsIdempotencyKey,
+  IDEMPOTENCY_KEY_HEADER,
   MINUTE_MS,
   type Endpoint,
   type EndpointInput,
@@ -16,7 +18,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useRef } from 'react';
 import type { z } from 'zod';
+import { useServices } from '@/services/ServicesContext';
 import type { ApiError } from '@/utils/apiError';
 import { invalidateEndpoints, type Rollback } from './cache';
 import { callEndpoint } from './client';
@@ -110,15 +114,23 @@ export function useEndpointMutation<E extends Endpoint>(
   options: MutationOptions<E> = {},
 ): MutationOf<E> {
   const { invalidates = [], updateOptimistically, onSuccess, isErrorShownInline = false } = options;
+  const { device } = useServices();
+  // Kept until a success, so that submitting again after a lost response creates no duplicate.
+  const idempotencyKey = useRef<string>(undefined);
   return useMutation({
     meta: { isErrorShownInline },
     // Serialises toggles, so that a quick PUT and DELETE reach the server in the order tapped.
     scope: updateOptimistically && { id: endpoint.path },
-    mutationFn: (input: EndpointInput<E>) =>
-      callEndpoint(endpoint, input, { timeout: options.timeoutMs }),
+    mutationFn: (input: EndpointInput<E>) => {
+      const headers = acceptsIdempotencyKey(endpoint)
+        ? { [IDEMPOTENCY_KEY_HEADER]: (idempotencyKey.current ??= device.createUuid()) }
+        : undefined;
+      return callEndpoint(endpoint, input, { headers, timeout: options.timeoutMs });
+    },
     onMutate: input => updateOptimistically?.(input),
     onError: (_error, _input, rollback) => rollback?.(),
     onSuccess: async (response, input) => {
+      idempotencyKey.current = undefined;
       await onSuccess?.(response, input);
       void invalidateEndpoints(...invalidates);
     },

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { AccessLevel } from './access';
 import type { RateLimitName } from './limits';
 
@@ -15,7 +15,7 @@ export interface Endpoint {
   body?: z.ZodObject;
   /** Allowlist of the response. `z.void()` answers 204. */
   response: z.ZodType;
-  /** Answers 201 instead of 200. */
+  /** Answers 201 instead of 200, and accepts an idempotency key unless it is an upload. */
   isCreation?: true;
   /** Applies per account in addition to `reads` or `writes`. Failed requests are not counted. */
   rateLimit?: RateLimitName;
@@ -44,6 +44,19 @@ export type EndpointResponse<E extends Endpoint> = z.output<E['response']>;
 
 export function defineEndpoint<const E extends Endpoint>(endpoint: E): E {
   return endpoint;
+}
+
+export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
+
+export const idempotencyHeadersSchema = z.object({
+  [IDEMPOTENCY_KEY_HEADER]: z
+    .uuid()
+    .optional()
+    .describe('A request with the key and input of an earlier one returns the earlier response'),
+});
+
+export function acceptsIdempotencyKey({ isCreation, isUpload }: Endpoint): boolean {
+  return !!isCreation && !isUpload;
 }
 
 export interface EndpointRequest {

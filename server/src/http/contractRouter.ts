@@ -1,4 +1,9 @@
 import { pipeline } from 'node:stream/promises';
+import {
+  acceptsIdempotencyKey,
+  IDEMPOTENCY_KEY_HEADER,
+  idempotencyHeadersSchema,
+} from '@carnation/contract';
 import type { Endpoint, HttpMethod } from '@carnation/contract';
 import { Router } from 'express';
 import type { Request, Response } from 'express';
@@ -7,10 +12,18 @@ import { requireAccess } from '../access/accountState';
 import { authenticate, parseBearerToken } from '../access/authenticate';
 import { createCapacity } from '../core/availability';
 import type { Capacity } from '../core/availability';
-import type { ServerContext } from '../core/context';
+import type { AccountContext, ServerContext } from '../core/context';
+import { parseInput } from '../core/errors';
+import { runIdempotentRequest } from '../modules/idempotency/service';
 import { getReservedUploadBytes } from './loadShedding';
 import { readRequestInput } from './requestInput';
 import type { Download, PublicContext, Route } from './route';
+
+function readIdempotencyKey(endpoint: Endpoint, request: Request): string | undefined {
+  return acceptsIdempotencyKey(endpoint)
+    ? parseInput(idempotencyHeadersSchema, request.headers)[IDEMPOTENCY_KEY_HEADER]
+    : undefined;
+}
 
 async function runRoute(
   serverContext: ServerContext,
@@ -19,15 +32,18 @@ async function runRoute(
   request: Request,
   response: Response,
 ): Promise<unknown> {
-  const callHandler = async (context: ServerContext | PublicContext): Promise<unknown> => {
+  const callHandler = async (context: AccountContext | PublicContext): Promise<unknown> => {
     const releaseBytes = uploadCapacity.reserve(
       endpoint.isUpload ? getReservedUploadBytes(request) : 0,
     );
     try {
-      return await handle(
-        context as never,
-        (await readRequestInput(endpoint, request, response)) as never,
-      );
+      const input = (await readRequestInput(endpoint, request, response)) as never;
+      const idempotencyKey = readIdempotencyKey(endpoint, request);
+      return await (idempotencyKey && 'viewer' in context
+        ? runIdempotentRequest(context, { endpoint, idempotencyKey, input }, transaction =>
+            handle(transaction as never, input),
+          )
+        : handle(context as never, input));
     } finally {
       releaseBytes();
     }

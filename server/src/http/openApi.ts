@@ -1,6 +1,11 @@
 import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { endpoints, errorBodySchema } from '@carnation/contract';
+import {
+  acceptsIdempotencyKey,
+  endpoints,
+  errorBodySchema,
+  idempotencyHeadersSchema,
+} from '@carnation/contract';
 import type { Endpoint } from '@carnation/contract';
 import { z } from 'zod';
 import manifest from '../../package.json' with { type: 'json' };
@@ -32,6 +37,7 @@ function describeEndpoint(operationId: string, endpoint: Endpoint): RouteConfig 
   const body = endpoint.isUpload
     ? describeContent(z.object({ file: binarySchema }), 'multipart/form-data')
     : endpoint.body && describeContent(endpoint.body);
+  const headers = acceptsIdempotencyKey(endpoint) ? idempotencyHeadersSchema : undefined;
   return {
     operationId,
     method: endpoint.method.toLowerCase() as RouteConfig['method'],
@@ -39,7 +45,7 @@ function describeEndpoint(operationId: string, endpoint: Endpoint): RouteConfig 
     summary: endpoint.summary,
     description: `Access level: ${endpoint.access}`,
     security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
-    request: { params: endpoint.params, query: endpoint.query, body },
+    request: { params: endpoint.params, query: endpoint.query, headers, body },
     responses: {
       ...describeSuccess(endpoint),
       default: { description: 'An error', ...describeContent(namedErrorSchema) },

@@ -11,6 +11,7 @@ import { pagesModule } from './pages';
 import { eventsModule } from './events';
 import { postsModule } from './posts';
 import { feedbackModule } from './feedback';
+import { idempotencyModule } from './idempotency';
 import { legalModule } from './legal';
 import { membersModule } from './members';
 import { mapModule } from './map';
@@ -36,6 +37,7 @@ export const serverModules: ServerModule[] = [
   feedbackModule,
   usageModule,
   legalModule,
+  idempotencyModule,
   // Cancels a deleted account's events before its pages and groups are deleted.
   eventsModule,
   relationsModule,

@@ -6,6 +6,7 @@ export * from './cities';
 export * from './events';
 export * from './feedback';
 export * from './groups';
+export * from './idempotency';
 export * from './members';
 export * from './notifications';
 export * from './pages';
