@@ -17,6 +17,7 @@ import { SliderField } from '@/components/SliderField';
 import { useServices } from '@/services/ServicesContext';
 import { createStyles } from '@/theme';
 import { isValidLocalTime, type EventFormControl } from './eventFormSchema';
+import { getEndAtTime } from './getEndAtTime';
 
 const DEFAULT_DATE_COUNT = 4;
 
@@ -64,7 +65,14 @@ export function ScheduleFields({ control, canRepeat }: ScheduleFieldsProps): Rea
                 mode={mode}
                 label={t(`events.form.${name}.${mode}`)}
                 value={field.value[mode]}
-                onChange={text => changeTime(name, { ...field.value, [mode]: text })}
+                onChange={text =>
+                  changeTime(
+                    name,
+                    name === 'end' && mode === 'time'
+                      ? getEndAtTime(start.field.value, field.value, text)
+                      : { ...field.value, [mode]: text },
+                  )
+                }
               />
             </View>
           ))}
