@@ -83,6 +83,8 @@ describe('user text', () => {
     ['See https://example.com/a?b=1.', 'https://example.com/a?b=1'],
     ['(Http://example.com/run), then', 'Http://example.com/run'],
     ['https://example.com/Pride_(film)!', 'https://example.com/Pride_(film)'],
+    ['Tickets: WWW.example.com/pride, see you', 'WWW.example.com/pride'],
+    ['awww.so.sweet www.hello www...', undefined],
     ['carnation://settings tel:123 file:///photo.jpg https://', undefined],
   ])('matches only the web link in "%s"', (text, expected) => {
     expect(WEB_LINK_PATTERN.exec(text)?.[0]).toBe(expected);

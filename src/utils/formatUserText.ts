@@ -2,9 +2,9 @@ const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const BIDI_CONTROL_PATTERN = /[\u202A-\u202E\u2066-\u2069]/g;
 
-/** Matches an http or https URL, with balanced parentheses and without trailing punctuation. */
+/** Matches an http, https or `www.` address, with balanced parentheses and without trailing punctuation. */
 export const WEB_LINK_PATTERN =
-  /\bhttps?:\/\/(?:[^\s<>"()]|\([^\s<>"()]*\))*(?:[^\s<>"().,;:!?'’”»…،؟\]]|\([^\s<>"()]*\))/i;
+  /\b(?:https?:\/\/|www\.(?=[\w-]+\.\w))(?:[^\s<>"()]|\([^\s<>"()]*\))*(?:[^\s<>"().,;:!?'’”»…،؟\]]|\([^\s<>"()]*\))/i;
 
 /** Removes the embedding, override and isolate controls that can reorder adjacent text. */
 export function stripBidiControls(text: string): string {
