@@ -35,6 +35,7 @@ test('acceptance 10: three reports hide a post and put it in the moderator queue
   const readerPage = await openApp(reader, { link });
   await expect(readerPage.getByText(/isn’t available/)).toBeVisible();
   await expect(readerPage.getByText(text)).toHaveCount(0);
+  await expect(readerPage.getByRole('button', { name: 'Try again' })).toHaveCount(0);
 
   const consolePage = await openApp(await server.createMember({ role: 'moderator' }));
   await openDrawerEntry(consolePage, 'Moderator console');

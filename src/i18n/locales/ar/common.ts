@@ -27,6 +27,7 @@ export const common = {
   labelWithBadge_few: '{{label}}، {{count}} عناصر جديدة',
   labelWithBadge_many: '{{label}}، {{count}} عنصرًا جديدًا',
   labelWithBadge_other: '{{label}}، {{count}} عنصر جديد',
+  unavailable: { title: 'هذا المحتوى غير متاح', message: 'ربما حُذف، أو أنه غير مشارَك معك.' },
   loadFailed: 'تعذّر التحميل',
   linkFailed: 'تعذّر فتح هذا الرابط.',
   offline: {

@@ -23,6 +23,10 @@ export const common = {
   labelWithValue: '{{label}}: {{value}}',
   labelWithBadge_one: '{{label}}, {{count}} neu',
   labelWithBadge_other: '{{label}}, {{count}} neu',
+  unavailable: {
+    title: 'Das ist nicht verfügbar',
+    message: 'Es wurde vielleicht entfernt oder ist für dich nicht sichtbar.',
+  },
   loadFailed: 'Das konnten wir nicht laden',
   linkFailed: 'Wir konnten den Link nicht öffnen.',
   offline: {

@@ -23,6 +23,10 @@ export const common = {
   labelWithValue: '{{label}}: {{value}}',
   labelWithBadge_one: '{{label}}, {{count}} new',
   labelWithBadge_other: '{{label}}, {{count}} new',
+  unavailable: {
+    title: 'This isn’t available',
+    message: 'It may have been removed, or it isn’t shared with you.',
+  },
   loadFailed: 'We couldn’t load this',
   linkFailed: 'We couldn’t open this link.',
   offline: {

@@ -24,6 +24,10 @@ export const common = {
   labelWithBadge_one: '{{label}}, {{count}} novedad',
   labelWithBadge_many: '{{label}}, {{count}} de novedades',
   labelWithBadge_other: '{{label}}, {{count}} novedades',
+  unavailable: {
+    title: 'Esto no está disponible',
+    message: 'Puede que se haya eliminado o que no se comparta contigo.',
+  },
   loadFailed: 'No pudimos cargar esto',
   linkFailed: 'No pudimos abrir este enlace.',
   offline: {

@@ -24,6 +24,10 @@ export const common = {
   labelWithBadge_one: '{{label}}, {{count}} nouveauté',
   labelWithBadge_many: '{{label}}, {{count}} de nouveautés',
   labelWithBadge_other: '{{label}}, {{count}} nouveautés',
+  unavailable: {
+    title: 'Ce contenu n’est pas disponible',
+    message: 'Il a peut-être été supprimé, ou son accès est restreint.',
+  },
   loadFailed: 'Chargement impossible',
   linkFailed: 'Impossible d’ouvrir ce lien.',
   offline: {

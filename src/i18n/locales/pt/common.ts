@@ -24,6 +24,10 @@ export const common = {
   labelWithBadge_one: '{{label}}, {{count}} novidade',
   labelWithBadge_many: '{{label}}, {{count}} de novidades',
   labelWithBadge_other: '{{label}}, {{count}} novidades',
+  unavailable: {
+    title: 'Isto não está disponível',
+    message: 'Pode ter sido removido ou não estar visível para você.',
+  },
   loadFailed: 'Não foi possível carregar',
   linkFailed: 'Não foi possível abrir este link.',
   offline: {
