@@ -13,6 +13,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
 import { Wordmark } from '@/components/Wordmark';
 import { hasErrorCode } from '@/utils/apiError';
+import { formatDecisionReason } from '@/utils/decisionReasons';
 import { AccountActions } from '../settings/AccountActions';
 import { AppealForm } from './AppealForm';
 
@@ -49,7 +50,11 @@ export function BannedScreen(): ReactElement {
     >
       <TwoToneTitle>{t('moderation.banned.title')}</TwoToneTitle>
       <AppText>{t('moderation.banned.message')}</AppText>
-      <QuotedText label={t('moderation.appeals.banReason')} text={statusReason} isTinted />
+      <QuotedText
+        label={t('moderation.appeals.banReason')}
+        text={formatDecisionReason(t, statusReason)}
+        isTinted
+      />
       <QueryView query={query} skeleton="text" isPadded={false}>
         {({ appeal }) =>
           appeal ? (
@@ -57,7 +62,7 @@ export function BannedScreen(): ReactElement {
               <QuotedText label={t('moderation.banned.appealLabel')} text={appeal.text} />
               <QuotedText
                 label={t('moderation.banned.declinedTitle')}
-                text={appeal.declineReason}
+                text={formatDecisionReason(t, appeal.declineReason)}
                 isTinted
               />
               {appeal.state === 'open' && (

@@ -14,6 +14,7 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
 import { Wordmark } from '@/components/Wordmark';
 import type { ScreenProps } from '@/navigation/types';
+import { formatDecisionReason } from '@/utils/decisionReasons';
 import { AccountMenuButton } from './AccountMenuButton';
 import { FacePhotoButton } from './FacePhotoButton';
 import { FacePhotoField } from './FacePhotoField';
@@ -54,7 +55,11 @@ export function RejectedScreen({ navigation }: ScreenProps<'Rejected'>): ReactEl
     >
       <TwoToneTitle>{t('onboarding.rejected.title')}</TwoToneTitle>
       {!!statusReason && (
-        <QuotedText isTinted label={t('onboarding.rejected.reason')} text={statusReason} />
+        <QuotedText
+          isTinted
+          label={t('onboarding.rejected.reason')}
+          text={formatDecisionReason(t, statusReason)}
+        />
       )}
       <AppText>{t('onboarding.rejected.message')}</AppText>
       <FacePhotoField facePhoto={facePhoto} />

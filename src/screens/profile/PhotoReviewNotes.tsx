@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { formatDecisionReason } from '@/utils/decisionReasons';
 
 function PhotoReviewNote({ photo }: { photo: OwnPhoto }): ReactElement | null {
   const { t } = useTranslation();
@@ -14,7 +15,10 @@ function PhotoReviewNote({ photo }: { photo: OwnPhoto }): ReactElement | null {
       <Banner
         variant="danger"
         title={t('profile.photos.notes.rejected', { position })}
-        message={photo.rejectionReason ?? t('profile.photos.notes.rejectedWithoutReason')}
+        message={
+          formatDecisionReason(t, photo.rejectionReason) ??
+          t('profile.photos.notes.rejectedWithoutReason')
+        }
       />
     );
   }

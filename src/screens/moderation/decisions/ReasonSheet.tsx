@@ -9,6 +9,7 @@ import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import { Sheet } from '@/components/Sheet';
 import { useZodForm } from '@/hooks/useZodForm';
+import { serializeDecisionReason } from '@/utils/decisionReasons';
 
 const PRESET_NAMES = {
   photo: ['noFace', 'notOwnPhoto', 'explicit'],
@@ -51,7 +52,7 @@ export function ReasonSheet({
   }
 
   const submitForm = handleSubmit(async values => {
-    await onSubmit(values.reason);
+    await onSubmit(serializeDecisionReason(t, values.reason));
     closeSheet();
   });
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDecision } from '@/api/moderation';
 import { QuotedText } from '@/components/QuotedText';
+import { formatDecisionReason } from '@/utils/decisionReasons';
 import { DecisionButton } from '../decisions/DecisionButton';
 import { UnbanButton } from '../decisions/UnbanButton';
 import { DetailPane } from './DetailPane';
@@ -33,7 +34,11 @@ export function AppealReview({
       }
     >
       <MemberHistoryLink member={member} />
-      <QuotedText label={t('moderation.appeals.banReason')} text={member.statusReason} isTinted />
+      <QuotedText
+        label={t('moderation.appeals.banReason')}
+        text={formatDecisionReason(t, member.statusReason)}
+        isTinted
+      />
       <QuotedText label={t('moderation.appeals.text')} text={text} />
     </DetailPane>
   );

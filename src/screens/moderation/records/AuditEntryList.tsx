@@ -10,6 +10,7 @@ import { PagedList } from '@/components/PagedList';
 import { UserText } from '@/components/UserText';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { formatDecisionReason } from '@/utils/decisionReasons';
 import { isolateBidiText } from '@/utils/formatUserText';
 
 function AuditEntryCard({
@@ -24,6 +25,7 @@ function AuditEntryCard({
   const navigation = useAppNavigation();
   const member = isMemberShown ? entry.member : null;
   const action = t(`moderation.audit.actions.${entry.action}`);
+  const details = formatDecisionReason(t, entry.details);
   const moderatorName = isolateBidiText(
     entry.moderator?.displayName ?? t('moderation.deletedMember'),
   );
@@ -39,7 +41,7 @@ function AuditEntryCard({
             })
           : action}
       </AppText>
-      {!!entry.details && <UserText>{entry.details}</UserText>}
+      {!!details && <UserText>{details}</UserText>}
       <AppText variant="caption">
         {t('moderation.audit.byline', {
           name: moderatorName,

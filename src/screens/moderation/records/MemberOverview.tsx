@@ -8,6 +8,7 @@ import { Badge } from '@/components/Badge';
 import { QuotedText } from '@/components/QuotedText';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/theme';
+import { formatDecisionReason } from '@/utils/decisionReasons';
 import { isolateBidiText } from '@/utils/formatUserText';
 import { BadgeRow } from '../BadgeRow';
 import { StatusBadge } from './StatusBadge';
@@ -39,7 +40,11 @@ export function MemberOverview({ member }: { member: ModeratedMember }): ReactEl
           </BadgeRow>
         </View>
       </View>
-      <QuotedText label={t('moderation.reason.label')} text={member.statusReason} isTinted />
+      <QuotedText
+        label={t('moderation.reason.label')}
+        text={formatDecisionReason(t, member.statusReason)}
+        isTinted
+      />
     </View>
   );
 }
