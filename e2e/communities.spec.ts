@@ -89,7 +89,13 @@ test('a page is created, followed, reported, renamed and deleted', async ({ open
   const followerPage = await openApp(await server.createMember());
   await openDrawerEntry(followerPage, 'Pages');
   await followerPage.getByRole('searchbox').fill('violet');
-  await tapButton(followerPage, /Violet Hour.*Verified/);
+  // Both taps precede the next render, and must open one screen: two steps back lead to Home below.
+  await followerPage
+    .getByRole('button', { name: /Violet Hour.*Verified/ })
+    .evaluate((card: HTMLElement) => {
+      card.click();
+      card.click();
+    });
   await tapButton(followerPage, 'Follow');
   await expect(getVisibleText(followerPage, 'Bar · Chicago · 1 follower')).toBeVisible();
   await tapButton(followerPage, 'More options');

@@ -12,6 +12,7 @@ import { SignInPinScreen } from '@/screens/auth/SignInPinScreen';
 import { ArrivalWarning } from '@/screens/rights/ArrivalWarning';
 import { getDefaultStates, INITIAL_ROUTES } from './accountStates';
 import { DeferredContent } from './DeferredContent';
+import { ignoreRepeatedPush } from './ignoreRepeatedPush';
 import { MainDrawer } from './MainDrawer';
 import { navigationRef, openPendingRoute } from './navigationRef';
 import { AREAS } from './routes';
@@ -67,6 +68,7 @@ export function RootNavigator(): ReactElement {
         initialRouteName={initialRouteName}
         screenOptions={{ headerShown: false }}
         screenLayout={renderScreenLayout}
+        UNSTABLE_router={ignoreRepeatedPush}
       >
         {getAvailableScreens(me).map(([name, { getComponent, options }]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
