@@ -98,6 +98,25 @@ test('a write refused with premium_required shows the rule and opens Premium', a
   expect(openRoute).toHaveBeenCalledWith('Premium');
 });
 
+test.each([
+  ['detail query', true, queryFn => queryClient.fetchQuery({ queryKey: detailKey, queryFn })],
+  [
+    'mutation',
+    true,
+    mutationFn => queryClient.getMutationCache().build(queryClient, { mutationFn }).execute({}),
+  ],
+  [
+    'paged query',
+    false,
+    queryFn => queryClient.fetchQuery({ queryKey: ['/other', {}, 'paged'], queryFn }),
+  ],
+])('a 404 to a %s invalidates the paged lists: %s', async (_kind, isExpected, sendRequest) => {
+  const error = new ApiError('not_found', { message: 'deleted', status: 404 });
+  queryClient.setQueryData(listKey, createPages([['a']]));
+  await expect(sendRequest(() => Promise.reject(error))).rejects.toBe(error);
+  expect(queryClient.getQueryState(listKey).isInvalidated).toBe(isExpected);
+});
+
 test('the persisted cache keeps the account, two pages of a list and the newest queries', () => {
   const meKey = getQueryKey(endpoints.getMe);
   queryClient.setQueryData(meKey, { id: 'me' }, { updatedAt: 1 });

@@ -25,7 +25,7 @@ import type { ApiError } from '@/utils/apiError';
 import { invalidateEndpoints, type Rollback } from './cache';
 import { callEndpoint } from './client';
 import { canPersistResponse } from './persistencePolicy';
-import { getQueryKey } from './queryKeys';
+import { getQueryKey, PAGED_KEY_SUFFIX } from './queryKeys';
 
 const UNPERSISTED_GC_TIME_MS = 5 * MINUTE_MS;
 
@@ -100,7 +100,7 @@ export function useEndpointPagedQuery<E extends PagedEndpoint>(
   options: QueryOptions = {},
 ): PagedQueryOf<E> {
   return useInfiniteQuery<EndpointResponse<E>>({
-    queryKey: [...getQueryKey(endpoint, input), 'paged'],
+    queryKey: [...getQueryKey(endpoint, input), PAGED_KEY_SUFFIX],
     queryFn: ({ pageParam, signal }) =>
       callEndpoint(endpoint, { ...input, cursor: pageParam }, { signal }),
     initialPageParam: null,

@@ -1,9 +1,9 @@
 import { DAY_MS, endpoints } from '@carnation/contract';
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { showErrorNotice } from '@/components/notices';
 import { openRoute } from '@/navigation/navigationRef';
 import { isTransientError, type ApiError } from '@/utils/apiError';
-import { getQueryKey } from './queryKeys';
+import { getQueryKey, PAGED_KEY_SUFFIX } from './queryKeys';
 import { shareStructure } from './shareStructure';
 import { isRefetchedAutomatically, trimPages } from './trimPages';
 
@@ -25,6 +25,18 @@ function handleForbidden(error: ApiError): void {
   }
 }
 
+function isPagedQuery({ queryKey }: { queryKey: QueryKey }): boolean {
+  return queryKey.includes(PAGED_KEY_SUFFIX);
+}
+
+function handleNotFound(): void {
+  // The list that led to the missing record still shows it.
+  void queryClient.invalidateQueries(
+    { predicate: query => isPagedQuery(query) && isRefetchedAutomatically(query) },
+    { cancelRefetch: false },
+  );
+}
+
 const queryCache = new QueryCache({
   onError(error, query) {
     // Without data, the screen shows the error in place of its content.
@@ -36,6 +48,9 @@ const queryCache = new QueryCache({
     }
     if (error.status === 403 && query.state.errorUpdateCount === 1) {
       handleForbidden(error);
+    }
+    if (error.status === 404 && !isPagedQuery(query)) {
+      handleNotFound();
     }
   },
 });
@@ -54,6 +69,9 @@ const mutationCache = new MutationCache({
     }
     if (error.status === 403) {
       handleForbidden(error);
+    }
+    if (error.status === 404) {
+      handleNotFound();
     }
   },
 });
