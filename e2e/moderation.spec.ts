@@ -1,5 +1,4 @@
 import { endpoints } from '@carnation/contract';
-import type { Page } from '@playwright/test';
 import { sendReports } from '../dev/testing/moderationFixtures';
 import { confirmDialog, openDrawerEntry, selectRadio, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';

@@ -4,8 +4,11 @@ import { createChatPair } from '../dev/testing/chatActions';
 import type { TestServer } from '../dev/testing/testServer';
 import {
   advancePageClock,
+  getVisibleText,
   openDrawerEntry,
   openTab,
+  readStorage,
+  selectRadio,
   setPreviewControls,
   tapButton,
 } from './support/actions';
@@ -15,7 +18,6 @@ import { enterPin, leaveAndReturn, togglePrivacySwitch } from './support/safetyA
 const PIN = '042917';
 const OTHER_PIN = '555555';
 
-const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(sessionStorage));
 const readVisibleText = (page: Page) => page.locator('body').innerText();
 
 async function enablePin(page: Page) {
@@ -75,7 +77,7 @@ test('the lock hides an open chat and its menu, and keeps the typed text', async
     .getByRole('button', { name: 'Close' })
     .click();
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Unsent draft');
-  await expect(page.getByText('While locked').filter({ visible: true })).toBeInViewport();
+  await expect(getVisibleText(page, 'While locked')).toBeInViewport();
   await expect.poll(getUnreadCount).toBe(0);
 });
 
@@ -212,9 +214,9 @@ test('a protected member accepts the offered protection, pauses and resumes', as
   await tapButton(page, 'Protect this phone');
   await expect(page.getByRole('switch', { name: 'PIN lock' })).toBeVisible();
   await tapButton(page, /^Disappearing messages/);
-  await page.getByRole('radio', { name: '24 hours' }).click();
+  await selectRadio(page, '24 hours');
   await tapButton(page, /^App icon/);
-  await page.getByRole('radio', { name: 'Notes' }).click();
+  await selectRadio(page, 'Notes');
   await tapButton(page, 'Back');
   await tapButton(page, 'Done');
 

@@ -1,5 +1,11 @@
+import { endpoints } from '@carnation/contract';
 import type { Page } from '@playwright/test';
-import { setPreviewControls, tapButton, waitForPersistedText } from './support/actions';
+import {
+  readStorage,
+  setPreviewControls,
+  tapButton,
+  waitForPersistedText,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const getWelcomeButton = (page: Page) => page.getByRole('button', { name: 'Continue with e-mail' });
@@ -56,7 +62,6 @@ test('offers a new code after 30 seconds and restarts the countdown', async ({ o
 
 test('opens on the cached account offline, and erases it once the session is revoked', async ({
   openApp,
-  request,
   server,
 }) => {
   const member = await server.createMember({ displayName: 'Cached Noor' });
@@ -66,12 +71,8 @@ test('opens on the cached account offline, and erases it once the session is rev
   await page.reload();
   await expect(page.getByText('Cached Noor').first()).toBeAttached();
 
-  await request.post(`${server.url}/auth/sign-out`, {
-    headers: { Authorization: `Bearer ${member.token}` },
-  });
+  await member.api.call(endpoints.signOut);
   await setPreviewControls(page, { isOffline: false });
   await expect(getWelcomeButton(page)).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(sessionStorage)))
-    .not.toMatch(/Cached Noor|session\./);
+  await expect.poll(() => readStorage(page)).not.toMatch(/Cached Noor|session\./);
 });

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { PreviewControls } from '../../dev/browser/services/previewControls';
 
 /** Skips the screens that stay mounted under the current one. */
@@ -59,7 +59,7 @@ export async function waitForPersistedText(page: Page, text: string) {
   );
 }
 
-/** Moves the clock of a page that was opened with `hasFakeClock` forward. */
+/** Moves a page's fake clock forward. */
 export async function advancePageClock(page: Page, durationMs: number) {
   // `fastForward` races with a timer that is running, whereas `pauseAt` waits for it.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + durationMs);
