@@ -75,7 +75,9 @@ export async function callEndpoint<E extends Endpoint>(
     throw new ApiError('cancelled', { message: `the session changed during ${route}` });
   }
   if (result instanceof ApiError) {
-    recordRequestFailure(endpoint, result);
+    if (!config.signal?.aborted) {
+      recordRequestFailure(endpoint, result);
+    }
     if (result.code === 'unauthenticated' && token !== null && token === sessionToken) {
       clientOptions?.onSessionExpired();
     }
