@@ -30,7 +30,7 @@ export function createFakeBilling(
         id,
         price: PRICES[id],
         currency: 'EUR',
-        displayPrice: `€${PRICES[id]}`,
+        displayPrice: PRICES[id].toLocaleString(undefined, { style: 'currency', currency: 'EUR' }),
       })),
     async buy(planId) {
       const outcome = getOutcome();

@@ -116,6 +116,7 @@ export const test = base.extend<ScreenTestFixtures, ScreenWorkerFixtures>({
         position: account === 'highRisk' ? undefined : CHICAGO_POSITION,
         reducedMotion: 'reduce',
         locale,
+        timeZone: 'America/Chicago',
       });
       page.on('filechooser', fileChooser => fileChooser.setFiles(FACE_PHOTO_FILE));
       await waitForNavigator(page);

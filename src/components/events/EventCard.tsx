@@ -10,7 +10,6 @@ import { createStyles } from '@/theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { AvatarStack } from '../AvatarStack';
-import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { UserText } from '../UserText';
@@ -52,10 +51,12 @@ export function EventCard({ event }: { event: CommunityEvent }): ReactElement {
       <View style={styles.footer}>
         {event.attendeePhotos.length > 0 && <AvatarStack photos={event.attendeePhotos} />}
         <View style={styles.status}>
-          <AppText variant="caption">{countLabel}</AppText>
           {isOpen && event.attendanceState === 'invited' && (
-            <Badge label={t('events.badges.invited')} tint="primary" />
+            <AppText variant="captionStrong" tone="primary">
+              {t('events.badges.invited')}
+            </AppText>
           )}
+          <AppText variant="caption">{countLabel}</AppText>
         </View>
         {isOpen ? (
           <Button
@@ -86,11 +87,5 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  status: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
+  status: { flex: 1 },
 }));

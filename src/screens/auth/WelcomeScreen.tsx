@@ -61,18 +61,20 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             <AppText variant="caption" tone="onPrimary">
               {t('auth.welcome.adultsOnly')}
             </AppText>
-            {LEGAL_DOCUMENT_IDS.map(documentId => (
-              <AppPressable
-                key={documentId}
-                role="link"
-                style={styles.link}
-                onPress={() => navigation.navigate('LegalDocument', { documentId })}
-              >
-                <AppText variant="caption" tone="onPrimary" style={styles.linkText}>
-                  {t(`auth.welcome.${documentId}`)}
-                </AppText>
-              </AppPressable>
-            ))}
+            <View style={styles.links}>
+              {LEGAL_DOCUMENT_IDS.map(documentId => (
+                <AppPressable
+                  key={documentId}
+                  role="link"
+                  style={styles.link}
+                  onPress={() => navigation.navigate('LegalDocument', { documentId })}
+                >
+                  <AppText variant="caption" tone="onPrimary" style={styles.linkText}>
+                    {t(`auth.welcome.${documentId}`)}
+                  </AppText>
+                </AppPressable>
+              ))}
+            </View>
           </View>
         </ScrollView>
       </SafeAreaView>
@@ -88,7 +90,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     width: '100%',
     maxWidth: 480,
     paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.sm,
   },
   language: { position: 'absolute', top: 0, end: spacing.xs, zIndex: 1 },
   hero: {
@@ -113,7 +114,14 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.sm,
-    marginTop: spacing.xs,
+    marginTop: spacing.md,
+  },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    maxWidth: '100%',
+    columnGap: spacing.sm,
   },
   link: { alignItems: 'center', justifyContent: 'center' },
   linkText: { textDecorationLine: 'underline' },

@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
 import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
@@ -28,6 +28,7 @@ const BANNER_PROPS = {
   failed: { variant: 'danger' },
 } as const;
 
+const GUIDELINE_SIZE = 60;
 const GUIDELINES = [
   { name: 'alone', icon: ScanFace, tint: 'success' },
   { name: 'light', icon: Sun, tint: 'success' },
@@ -38,6 +39,7 @@ const GUIDELINES = [
 export function FacePhotoField({ facePhoto }: { facePhoto: FacePhoto }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { photo, status, openMenu, menuProps } = facePhoto;
   const banner =
     status === 'empty'
@@ -63,8 +65,8 @@ export function FacePhotoField({ facePhoto }: { facePhoto: FacePhoto }): ReactEl
       {banner && <Banner {...banner} />}
       <View style={styles.guidelines}>
         {GUIDELINES.map(({ name, icon, tint }) => (
-          <View key={name} style={styles.guideline}>
-            <IconTile icon={icon} tint={tint} size={60} />
+          <View key={name} style={[styles.guideline, { minWidth: GUIDELINE_SIZE * fontScale }]}>
+            <IconTile icon={icon} tint={tint} size={GUIDELINE_SIZE} />
             <AppText variant="captionStrong" tone="default" isCentered>
               {t(`onboarding.photo.guidelines.${name}`)}
             </AppText>
@@ -98,5 +100,5 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     rowGap: spacing.md,
     marginTop: spacing.xs,
   },
-  guideline: { flexGrow: 1, alignItems: 'center', gap: 6 },
+  guideline: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 6 },
 }));

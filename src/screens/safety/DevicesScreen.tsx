@@ -6,6 +6,7 @@ import { useDeviceSessions, useRevokeSession } from '@/api/safety';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { confirmAction } from '@/components/confirmAction';
 import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
@@ -16,8 +17,9 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/theme';
 
-function DeviceRow({ session }: { session: DeviceSession }): ReactElement {
+function DeviceCard({ session }: { session: DeviceSession }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatDate } = useFormat();
   const revokeSession = useRevokeSession();
   const { id, isCurrent } = session;
@@ -40,24 +42,28 @@ function DeviceRow({ session }: { session: DeviceSession }): ReactElement {
   }
 
   return (
-    <ListRow
-      title={name}
-      subtitle={isCurrent ? signInText : `${signInText}\n${lastUseText}`}
-      numberOfLines={4}
-      leading={<IconTile icon={Smartphone} size={40} tint={isCurrent ? 'primary' : 'neutral'} />}
-      trailing={isCurrent && <Badge label={t('safety.devices.current')} tint="success" />}
-      action={
-        !isCurrent && (
-          <Button
-            variant="tinted"
-            size="small"
-            label={t('auth.signOut')}
-            aria-label={t('safety.devices.signOut', { name })}
-            onPress={confirmSignOut}
-          />
-        )
-      }
-    />
+    <Card style={styles.card}>
+      <ListRow
+        title={name}
+        numberOfLines={2}
+        isPadded={false}
+        leading={<IconTile icon={Smartphone} size={40} tint={isCurrent ? 'primary' : 'neutral'} />}
+        trailing={isCurrent && <Badge label={t('safety.devices.current')} tint="success" />}
+        action={
+          !isCurrent && (
+            <Button
+              variant="tinted"
+              size="small"
+              label={t('auth.signOut')}
+              aria-label={t('safety.devices.signOut', { name })}
+              onPress={confirmSignOut}
+            />
+          )
+        }
+      />
+      <AppText variant="caption">{signInText}</AppText>
+      {!isCurrent && <AppText variant="caption">{lastUseText}</AppText>}
+    </Card>
   );
 }
 
@@ -69,9 +75,10 @@ export function DevicesScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t('title')} />}>
       <PagedList
         query={sessions}
+        layout="cards"
         getKey={session => session.id}
         header={<AppText style={styles.message}>{t('message')}</AppText>}
-        renderItem={session => <DeviceRow key={session.id} session={session} />}
+        renderItem={session => <DeviceCard key={session.id} session={session} />}
         empty={<EmptyState icon={Smartphone} title={t('onlyCurrent')} />}
       />
     </Screen>
@@ -79,5 +86,6 @@ export function DevicesScreen(): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  card: { gap: spacing.xxs, paddingTop: spacing.xs },
   message: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

@@ -22,7 +22,7 @@ export const rights = {
   values: {
     yes: 'نعم',
     no: 'لا',
-    varies_by_region: 'يختلف حسب المنطقة',
+    varies_by_region: 'حسب المنطقة',
     unknown: 'لا تتوفر بيانات',
   },
   sections: { history: 'التاريخ', news: 'الأخبار', guide: 'الإرشادات' },

@@ -9,7 +9,7 @@ export const auth = {
     privacy: 'Datenschutz',
   },
   email: {
-    title: 'Wie lautet deine <em>E-Mail</em>?',
+    title: 'Gib deine <em>E-Mail</em> ein',
     message: 'Wir schicken dir einen Code zum Anmelden oder Registrieren. Ganz ohne Passwort.',
     neutralTitle: 'Anmelden',
     neutralMessage: 'Gib deine E-Mail-Adresse ein und wir schicken dir einen Code.',

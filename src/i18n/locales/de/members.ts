@@ -26,7 +26,7 @@ export const members = {
   },
   filters: {
     title: 'Filter',
-    apply: 'Mitglieder zeigen',
+    apply: 'Anzeigen',
     reset: 'Zurücksetzen',
     distance: 'Entfernung',
     maxDistance: 'Maximale Entfernung',

@@ -36,7 +36,7 @@ export const notifications = {
   },
   settings: {
     title: 'Mitteilungen',
-    heading: 'Benachrichtige mich über',
+    heading: 'Mitteilung bei',
     channels: { push: 'Push', email: 'E-Mail' },
     switchLabel: '{{type}}: {{channel}}',
     types: {

@@ -3,8 +3,8 @@ export const onboarding = {
   submit: 'Zur Prüfung senden',
   readRights: 'Rechte nach Land',
   name: {
-    title: 'Wie ist dein <em>Name</em>?',
-    message: 'Den sehen andere Mitglieder. Ein Vorname oder Spitzname reicht.',
+    title: 'Wie <em>heißt</em> du?',
+    message: 'Diesen Namen sehen andere Mitglieder. Ein Vorname oder Spitzname reicht.',
   },
   birthDate: {
     title: 'Wann hast du <em>Geburtstag</em>?',
@@ -33,7 +33,7 @@ export const onboarding = {
     guidelines: {
       alone: 'Nur du',
       light: 'Gutes Licht',
-      noGroups: 'Ohne andere',
+      noGroups: 'Keine Gruppen',
       noSunglasses: 'Augen frei',
     },
   },

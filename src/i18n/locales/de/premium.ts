@@ -4,7 +4,7 @@ export const premium = {
   benefits: {
     location: 'Leute in jeder Stadt kennenlernen',
     invisible: 'Profile unsichtbar besuchen',
-    readReceipts: 'Sehen, wann Nachrichten gelesen sind',
+    readReceipts: 'Lesebestätigungen sehen',
     photos: 'Bis zu 9 Fotos',
     filters: 'Mehr Suchfilter',
     noAds: 'Keine Werbung',

@@ -16,7 +16,7 @@ export const rights = {
     civilUnion: 'Eingetragene Partnerschaft',
     jointAdoption: 'Gemeinsame Adoption',
     employmentProtection: 'Schutz am Arbeitsplatz',
-    conversionTherapyBan: 'Verbot von Konversionstherapien',
+    conversionTherapyBan: 'Verbot von Konversions-Therapien',
     expressionRestricted: 'Grenzen der Redefreiheit',
   },
   values: { yes: 'Ja', no: 'Nein', varies_by_region: 'Je nach Region', unknown: 'Keine Daten' },

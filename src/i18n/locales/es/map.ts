@@ -1,6 +1,6 @@
 export const map = {
   label: 'Mapa de {{cityName}}',
-  attribution: '© colaboradores de OpenStreetMap · GeoNames',
+  attribution: '© OpenStreetMap · GeoNames',
   changeCity: 'Cambiar de ciudad: {{cityName}}',
   showList: 'Ver como lista',
   showMap: 'Ver como mapa',

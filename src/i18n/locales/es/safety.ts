@@ -14,7 +14,7 @@ export const safety = {
       'En un país de alto riesgo ocultamos tu distancia y tus listas de seguidores y seguidos, y difuminamos tus fotos, salvo que lo hayas configurado tú.',
   },
   switches: {
-    hideDistance: { title: 'Mostrar mi distancia', subtitle: 'Con una precisión máxima de 1 km' },
+    hideDistance: { title: 'Mostrar mi distancia', subtitle: 'Con una precisión máxima de 1 km' },
     blurPhotos: { title: 'Difuminar mis fotos', subtitle: 'Salvo para quienes sigo' },
     hideFollowLists: { title: 'Mostrar mis listas', subtitle: 'A quién sigo y quién me sigue' },
     hideOnlineState: { title: 'Mostrar si estoy en línea', subtitle: 'Un punto verde en mi foto' },

@@ -1,6 +1,6 @@
 export const map = {
   label: 'Carte : {{cityName}}',
-  attribution: '© les contributeurs d’OpenStreetMap · GeoNames',
+  attribution: '© OpenStreetMap · GeoNames',
   changeCity: 'Changer de ville : {{cityName}}',
   showList: 'Voir la liste',
   showMap: 'Voir la carte',

@@ -33,7 +33,7 @@ export const onboarding = {
     chooseAnother: 'Choisir une autre photo',
     guidelines: {
       alone: 'Juste toi',
-      light: 'Lumière',
+      light: 'Bonne lumière',
       noGroups: 'Sans groupe',
       noSunglasses: 'Yeux visibles',
     },

@@ -1,6 +1,6 @@
 export const map = {
   label: 'Mapa: {{cityName}}',
-  attribution: '© colaboradores do OpenStreetMap · GeoNames',
+  attribution: '© OpenStreetMap · GeoNames',
   changeCity: 'Trocar de cidade: {{cityName}}',
   showList: 'Ver como lista',
   showMap: 'Ver como mapa',

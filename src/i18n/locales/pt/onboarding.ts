@@ -34,7 +34,7 @@ export const onboarding = {
       alone: 'Só você',
       light: 'Boa luz',
       noGroups: 'Sem grupos',
-      noSunglasses: 'Olhos à vista',
+      noSunglasses: 'Sem óculos escuros',
     },
   },
   consent: {

@@ -14,7 +14,7 @@ export const safety = {
       'Em um país de alto risco, ocultamos sua distância e suas listas de seguidores e seguidos e desfocamos suas fotos, a menos que você já tenha configurado isso.',
   },
   switches: {
-    hideDistance: { title: 'Mostrar minha distância', subtitle: 'Com precisão máxima de 1 km' },
+    hideDistance: { title: 'Mostrar minha distância', subtitle: 'Com precisão máxima de 1 km' },
     blurPhotos: { title: 'Desfocar minhas fotos', subtitle: 'Exceto para quem eu sigo' },
     hideFollowLists: { title: 'Mostrar minhas listas', subtitle: 'Quem eu sigo e quem me segue' },
     hideOnlineState: { title: 'Mostrar se estou online', subtitle: 'Um ponto verde na minha foto' },
