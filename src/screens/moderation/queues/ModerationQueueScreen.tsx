@@ -30,6 +30,7 @@ function AvatarRow({ photo, queuedAt, ...rowProps }: AvatarRowProps): ReactEleme
   const { formatRelativeTime } = useFormat();
   return (
     <ListRow
+      numberOfLines={2}
       {...rowProps}
       leading={<Avatar photo={photo} />}
       trailing={<AppText variant="caption">{formatRelativeTime(queuedAt)}</AppText>}

@@ -45,6 +45,7 @@ export function ReportCaseRow({
     : t('moderation.cases.reportCount', { count: reportCount });
   return (
     <ListRow
+      numberOfLines={2}
       {...rowProps}
       title={
         owner ? t('moderation.cases.titleWithOwner', { target, name: owner.displayName }) : target

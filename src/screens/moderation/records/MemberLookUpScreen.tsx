@@ -42,6 +42,7 @@ export function MemberLookUpScreen(): ReactElement {
             getKey={member => member.id}
             renderItem={member => (
               <ListRow
+                numberOfLines={2}
                 title={member.displayName}
                 subtitle={t('moderation.members.joined', { date: formatDate(member.createdAt) })}
                 leading={<Avatar photo={member.photo} />}

@@ -37,6 +37,7 @@ export function PageVerificationScreen({
         getKey={page => page.id}
         renderItem={({ id, name, city, followerCount, verified }) => (
           <ListRow
+            numberOfLines={2}
             title={name}
             subtitle={t('moderation.pages.details', { city: city.name, count: followerCount })}
             leading={
