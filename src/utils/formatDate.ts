@@ -47,8 +47,11 @@ export function createDateFormatters(
 ): DateFormatters {
   const clockOptions: Intl.DateTimeFormatOptions =
     uses24HourClock === null ? {} : { hourCycle: uses24HourClock ? 'h23' : 'h12' };
+  const is24HourClock =
+    uses24HourClock ??
+    new Intl.DateTimeFormat(locale, DATE_STYLES.time).resolvedOptions().hour12 === false;
   // Without a leading zero, "1:22" could be read as a time in the afternoon.
-  const hourOptions: Intl.DateTimeFormatOptions = uses24HourClock ? { hour: '2-digit' } : {};
+  const hourOptions: Intl.DateTimeFormatOptions = is24HourClock ? { hour: '2-digit' } : {};
   // Constructing an Intl.DateTimeFormat is too slow to repeat for every list row.
   const formatCache = new Map<string, Intl.DateTimeFormat>();
 
