@@ -83,7 +83,7 @@ export const reportCaseSchema = z.object({
   reportCount: z.number(),
   /** The start of the reported title or text. Empty once the case is decided. */
   excerpt: z.string(),
-  /** Null for a deleted account, and for anything that was published as a page. */
+  /** Null for a deleted account, and where the target withholds its owner, as a page does. */
   owner: namedMemberSchema.nullable(),
   queuedAt: timestampSchema,
 });

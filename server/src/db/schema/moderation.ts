@@ -31,7 +31,7 @@ export const reportCases = pgTable(
     targetId: uuid().notNull(),
     /** The member responsible for the target. */
     ownerId: uuid().references(() => members.id, { onDelete: 'set null' }),
-    /** The target was published as a page, so its owner is withheld from moderators too. */
+    /** The target withholds its owner from members, and so from moderators too. */
     isOwnerWithheld: boolean().notNull(),
     state: reportStateEnum().notNull().default('open'),
     isUrgent: boolean().notNull().default(false),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { endpoints, REPORT_TARGET_TYPES } from '@carnation/contract';
 import { expect, test } from 'vitest';
 import { createChatPair } from '../../../../dev/testing/chatActions';
+import { createEventFixtures } from '../../../../dev/testing/eventFixtures';
 import {
   createModerationFixtures,
   sendReport,
@@ -19,8 +20,16 @@ import {
 } from '../../db/schema';
 
 const server = await setUpTestServer();
-const { moderator, createMembers, createPost, createPage, findCase, isFileStored, deleteAccount } =
-  await createModerationFixtures(server);
+const {
+  moderator,
+  createMembers,
+  createPost,
+  createGroup,
+  createPage,
+  findCase,
+  isFileStored,
+  deleteAccount,
+} = await createModerationFixtures(server);
 
 async function dumpTables() {
   const tables = [appeals, auditEntries, bans, members, reportCases, reportEvidence, reports];
@@ -133,6 +142,25 @@ test("a report of a page's post reveals the owner to neither reporter nor modera
   expect(
     JSON.stringify([body, reportCase, await moderator.api.listAll(endpoints.listAuditEntries)]),
   ).not.toContain(owner.id);
+});
+
+test('a report of a support group or of its event names the owner to no moderator', async () => {
+  const [owner, reporter] = await createMembers(2);
+
+  for (const [category, expectedOwnerId] of [
+    ['support', undefined],
+    ['interest', owner.id],
+  ]) {
+    const { scopeId: hostId } = await createGroup([owner], category);
+    const event = await createEventFixtures(server).createEvent(owner, {
+      hostType: 'group',
+      hostId,
+    });
+    for (const [targetType, target] of Object.entries({ group: { id: hostId }, event })) {
+      await sendReport(reporter, targetType, target);
+      expect((await findCase(target)).owner?.id).toBe(expectedOwnerId);
+    }
+  }
 });
 
 test("keeps a deleted member's name only as evidence, until the decision", async () => {

@@ -104,8 +104,15 @@ const SNAPSHOT_READERS: Record<ReportTargetType, SnapshotReader> = {
     };
   },
   async group(context, id) {
-    const { ownerId, name, description, createdAt } = await requireVisibleGroup(context, id);
-    return { ownerId, evidence: [{ title: name, text: description, publishedAt: createdAt }] };
+    const { ownerId, category, name, description, createdAt } = await requireVisibleGroup(
+      context,
+      id,
+    );
+    return {
+      ownerId,
+      isOwnerWithheld: category === 'support',
+      evidence: [{ title: name, text: description, publishedAt: createdAt }],
+    };
   },
   async page(context, id) {
     const { ownerId, name, description, createdAt } = await requireVisiblePage(context, id);
@@ -116,12 +123,15 @@ const SNAPSHOT_READERS: Record<ReportTargetType, SnapshotReader> = {
     };
   },
   async event(context, id) {
-    const { creatorId, seriesId, hostType, title, venue, description, createdAt } =
+    const { creatorId, seriesId, hostType, hostGroupId, title, venue, description, createdAt } =
       await requireVisibleEvent(context, id);
+    const isOwnerWithheld = hostGroupId
+      ? (await requireVisibleGroup(context, hostGroupId)).category === 'support'
+      : hostType !== 'user';
     return {
       ownerId: creatorId,
       subjectId: seriesId ?? id,
-      isOwnerWithheld: hostType === 'page',
+      isOwnerWithheld,
       evidence: [{ title, text: joinParagraphs(venue, description), publishedAt: createdAt }],
     };
   },

@@ -84,7 +84,7 @@ export const moderation = {
     changedEvidence: 'كما كان عند بلاغ لاحق',
     evidencePhoto: 'الصورة المبلَّغ عنها',
     reportedBy: '{{name}} · {{time}}',
-    ownerWithheld: 'نُشر هذا باسم صفحة، فلا يظهر مالكها.',
+    ownerWithheld: 'هذا المحتوى تابع لصفحة أو لمجموعة دعم، لذا لا يظهر مالكه.',
     dismiss: 'استبعاد',
     dismissTitle: 'استبعاد هذه البلاغات؟',
     dismissMessage: 'سيعود كل ما أُخفي بسببها، وستُمحى الأدلة.',

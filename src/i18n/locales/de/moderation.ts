@@ -77,7 +77,8 @@ export const moderation = {
     changedEvidence: 'Stand bei einer späteren Meldung',
     evidencePhoto: 'Gemeldetes Foto',
     reportedBy: '{{name}} · {{time}}',
-    ownerWithheld: 'Das wurde als Seite veröffentlicht, daher wird ihre Leitung nicht angezeigt.',
+    ownerWithheld:
+      'Das gehört zu einer Seite oder einer Selbsthilfegruppe, daher wird die verantwortliche Person nicht angezeigt.',
     dismiss: 'Abweisen',
     dismissTitle: 'Diese Meldungen abweisen?',
     dismissMessage:

@@ -77,7 +77,7 @@ export const moderation = {
     changedEvidence: 'As it was at a later report',
     evidencePhoto: 'Reported photo',
     reportedBy: '{{name}} · {{time}}',
-    ownerWithheld: 'This was published as a page, so its owner isn’t shown.',
+    ownerWithheld: 'This belongs to a page or a support group, so its owner isn’t shown.',
     dismiss: 'Dismiss',
     dismissTitle: 'Dismiss these reports?',
     dismissMessage: 'Anything they hid comes back, and the evidence is erased.',

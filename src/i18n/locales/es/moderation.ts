@@ -79,7 +79,8 @@ export const moderation = {
     changedEvidence: 'Como estaba en un reporte posterior',
     evidencePhoto: 'Foto reportada',
     reportedBy: '{{name}} · {{time}}',
-    ownerWithheld: 'Se publicó como página, así que no se muestra quién la administra.',
+    ownerWithheld:
+      'Esto pertenece a una página o a un grupo de apoyo, así que no se muestra quién es responsable.',
     dismiss: 'Descartar',
     dismissTitle: '¿Descartar estos reportes?',
     dismissMessage: 'Lo que ocultaron vuelve a verse y las pruebas se borran.',

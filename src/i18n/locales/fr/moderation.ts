@@ -79,7 +79,8 @@ export const moderation = {
     changedEvidence: 'Lors d’un signalement ultérieur',
     evidencePhoto: 'Photo signalée',
     reportedBy: '{{name}} · {{time}}',
-    ownerWithheld: 'Ce contenu a été publié par une page, son admin n’apparaît donc pas.',
+    ownerWithheld:
+      'Ceci appartient à une page ou à un groupe de soutien, la personne responsable n’est donc pas affichée.',
     dismiss: 'Classer',
     dismissTitle: 'Classer ces signalements sans suite ?',
     dismissMessage: 'Ce qu’ils ont masqué réapparaît, et les preuves sont effacées.',

@@ -79,7 +79,8 @@ export const moderation = {
     changedEvidence: 'Como estava em uma denúncia posterior',
     evidencePhoto: 'Foto denunciada',
     reportedBy: '{{name}} · {{time}}',
-    ownerWithheld: 'Isto foi publicado como página, então quem a administra não aparece.',
+    ownerWithheld:
+      'Isto pertence a uma página ou a um grupo de apoio, então a pessoa responsável não é mostrada.',
     dismiss: 'Descartar',
     dismissTitle: 'Descartar estas denúncias?',
     dismissMessage: 'O que elas ocultaram volta a aparecer, e as provas são apagadas.',
