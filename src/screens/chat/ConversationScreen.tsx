@@ -21,6 +21,7 @@ import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { ThreadFallback } from './ThreadFallback';
 import { useConversation } from './useConversation';
+import { useMessageAnnouncement } from './useMessageAnnouncement';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const { conversationId } = route.params;
@@ -41,6 +42,7 @@ function ConversationView({ client, id }: { client: ChatClient; id: string }): R
   const { conversation, thread, error, isRateLimited } = useConversation(client, id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
+  useMessageAnnouncement(conversation);
 
   if (!conversation) {
     return (
