@@ -1,4 +1,4 @@
-import type { Conversation, MessageLifetimeHours, ReportTarget } from '@carnation/contract';
+import type { Conversation, MessageLifetimeHours } from '@carnation/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Flag from 'lucide-react-native/icons/flag';
@@ -15,6 +15,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useScreenExit } from '@/navigation/useScreenExit';
 import type { ChatClient } from '@/services/chat/chatClient';
 import { getLifetimeOptions } from '@/utils/getLifetimeOptions';
+import { getReportTarget } from './getReportTarget';
 
 interface ConversationMenuProps {
   client: ChatClient;
@@ -22,21 +23,6 @@ interface ConversationMenuProps {
   isOpen: boolean;
   onClose: () => void;
   onReport: () => void;
-}
-
-/** Returns null when the partner is gone, or is unavailable and no message was ever exchanged. */
-export function getReportTarget({
-  reportableMessageId,
-  partner,
-  partnerId,
-  lastSequence,
-}: Conversation): ReportTarget | null {
-  if (reportableMessageId) {
-    return { targetType: 'message', targetId: reportableMessageId };
-  }
-  return partnerId && (partner || lastSequence > 0)
-    ? { targetType: 'user', targetId: partnerId }
-    : null;
 }
 
 export function ConversationMenu({
