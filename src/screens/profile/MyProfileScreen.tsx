@@ -17,9 +17,9 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { useDeferredIsFocused } from '@/hooks/useDeferredIsFocused';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createStyles } from '@/theme';
+import { getPhotoState } from './getPhotoState';
 import { PausedBanner } from './PausedBanner';
 import { PhotoReviewNotes } from './PhotoReviewNotes';
-import { getPhotoState } from './PhotoTileContent';
 import { ProfileCompletion } from './ProfileCompletion';
 import { ProfileLinks } from './ProfileLinks';
 

@@ -11,10 +11,11 @@ import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { createStyles, useTheme } from '@/theme';
 import { DraggableTile } from './DraggableTile';
 import { EmptyPhotoTile } from './EmptyPhotoTile';
+import { getPhotoState } from './getPhotoState';
 import { COLUMN_COUNT, moveItem, TILE_GAP } from './gridLayout';
 import { PhotoMenu } from './PhotoMenu';
 import { PhotoReviewNotes } from './PhotoReviewNotes';
-import { getPhotoState, PhotoTileContent } from './PhotoTileContent';
+import { PhotoTileContent } from './PhotoTileContent';
 import { usePhotoEditor } from './usePhotoEditor';
 
 const TILE_INDEXES = [...Array(MAX_PREMIUM_PHOTO_COUNT).keys()];

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { RemotePhoto } from '@/components/RemotePhoto';
 import { createStyles, TINTS, useTheme } from '@/theme';
+import type { PhotoState } from './getPhotoState';
 
 const STATE_TINTS = {
   primary: TINTS.primary,
@@ -13,18 +14,6 @@ const STATE_TINTS = {
   hidden: TINTS.neutral,
   visible: null,
 };
-
-type PhotoState = keyof typeof STATE_TINTS;
-
-export function getPhotoState(photo: OwnPhoto, isPremium: boolean): PhotoState {
-  if (photo.review !== 'approved') {
-    return photo.review;
-  }
-  if (photo.isHidden || !(photo.isPrimary || isPremium)) {
-    return 'hidden';
-  }
-  return photo.isPrimary ? 'primary' : 'visible';
-}
 
 interface PhotoTileContentProps {
   photo: OwnPhoto;
