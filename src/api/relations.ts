@@ -55,7 +55,7 @@ export function useFollowList(
 }
 
 /** A block changes every list that can hold a member or their content. */
-export function useBlockMutation(): ApiMutation<'blockMember'> {
+export function useCreateBlock(): ApiMutation<'blockMember'> {
   return useEndpointMutation(endpoints.blockMember, {
     onSuccess: (_response, { memberId }) => {
       removeEntity(MEMBER_LIST_ENDPOINTS, memberId);
@@ -65,7 +65,7 @@ export function useBlockMutation(): ApiMutation<'blockMember'> {
   });
 }
 
-export function useUnblockMutation(): ApiMutation<'unblockMember'> {
+export function useDeleteBlock(): ApiMutation<'unblockMember'> {
   return useEndpointMutation(endpoints.unblockMember, {
     onSuccess: (_response, { memberId }) => removeEntity([endpoints.listBlockedMembers], memberId),
     invalidates: ALL_ENDPOINTS,

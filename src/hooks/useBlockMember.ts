@@ -1,6 +1,6 @@
 import type { MemberSummary } from '@carnation/contract';
 import { useTranslation } from 'react-i18next';
-import { useBlockMutation } from '@/api/relations';
+import { useCreateBlock } from '@/api/relations';
 import { confirmAction } from '@/components/confirmAction';
 import { showNotice } from '@/components/notices';
 import { isolateBidiText } from '@/utils/formatUserText';
@@ -10,7 +10,7 @@ type NamedMember = Pick<MemberSummary, 'id' | 'displayName'>;
 /** Returns a function that asks, then blocks. It resolves to whether the member is now blocked. */
 export function useBlockMember(): (member: NamedMember) => Promise<boolean> {
   const { t } = useTranslation();
-  const block = useBlockMutation();
+  const block = useCreateBlock();
 
   return async ({ id, displayName }) => {
     const name = isolateBidiText(displayName);

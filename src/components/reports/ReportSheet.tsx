@@ -8,7 +8,7 @@ import {
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockMutation } from '@/api/relations';
+import { useCreateBlock } from '@/api/relations';
 import { useCreateReport } from '@/api/reports';
 import { useZodForm } from '@/hooks/useZodForm';
 import { AppText } from '../AppText';
@@ -44,7 +44,7 @@ export function ReportSheet(props: ReportSheetProps): ReactElement {
 function ReportFlow({ target, onClose, onBlocked }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const createReport = useCreateReport();
-  const block = useBlockMutation();
+  const block = useCreateBlock();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const { control, formState, handleSubmit, reset } = useZodForm(noteSchema, { note: '' });
   const report = createReport.data;

@@ -2,7 +2,7 @@ import type { BlockedMember } from '@carnation/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockedMembers, useUnblockMutation } from '@/api/relations';
+import { useBlockedMembers, useDeleteBlock } from '@/api/relations';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
@@ -39,7 +39,7 @@ export function BlockedMembersScreen(): ReactElement {
 function BlockedMemberRow({ member }: { member: BlockedMember }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const unblock = useUnblockMutation();
+  const unblock = useDeleteBlock();
   const displayName = member.displayName || t('members.blocked.unnamed');
 
   async function confirmUnblock(): Promise<void> {
