@@ -80,3 +80,10 @@ export function useSetMessageLifetime(): ApiMutation<'setMessageLifetime'> {
 export function useUnsendMessage(): ApiMutation<'unsendMessage'> {
   return useEndpointMutation(endpoints.unsendMessage);
 }
+
+/** Resolves to the existing conversation with the member, if there is one. */
+export function useCreateConversation(): ApiMutation<'openConversation'> {
+  return useEndpointMutation(endpoints.openConversation, {
+    invalidates: [endpoints.listConversations],
+  });
+}

@@ -1,5 +1,4 @@
-import { endpoints } from '@carnation/contract';
-import { useEndpointMutation } from '@/api/hooks';
+import { useCreateConversation } from '@/api/chat';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useRequireApproval } from './useRequireApproval';
 
@@ -7,9 +6,7 @@ import { useRequireApproval } from './useRequireApproval';
 export function useOpenConversation(memberId: string): () => void {
   const navigation = useAppNavigation();
   const requireApproval = useRequireApproval();
-  const { mutate } = useEndpointMutation(endpoints.openConversation, {
-    invalidates: [endpoints.listConversations],
-  });
+  const { mutate } = useCreateConversation();
   return () =>
     requireApproval(() =>
       mutate(
