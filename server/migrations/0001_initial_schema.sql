@@ -658,7 +658,7 @@ CREATE INDEX "participants_list_index" ON "participants" USING btree ("member_id
 CREATE INDEX "participants_unread_index" ON "participants" USING btree ("member_id") WHERE "participants"."unread_count" > 0;--> statement-breakpoint
 CREATE INDEX "unanswered_texts_sent_index" ON "unanswered_texts" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "cities_country_index" ON "cities" USING btree ("country_code");--> statement-breakpoint
-CREATE INDEX "event_attendees_event_index" ON "event_attendees" USING btree ("event_id","state","updated_at","member_id");--> statement-breakpoint
+CREATE INDEX "event_attendees_event_index" ON "event_attendees" USING btree ("event_id","updated_at","member_id") WHERE "event_attendees"."state" = 'going';--> statement-breakpoint
 CREATE INDEX "event_attendees_member_index" ON "event_attendees" USING btree ("member_id","state");--> statement-breakpoint
 CREATE INDEX "event_attendees_inviter_index" ON "event_attendees" USING btree ("inviter_id") WHERE "event_attendees"."inviter_id" is not null;--> statement-breakpoint
 CREATE INDEX "events_city_index" ON "events" USING btree ("city_id","start_at","id","end_at");--> statement-breakpoint

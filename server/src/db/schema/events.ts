@@ -82,12 +82,10 @@ export const eventAttendees = pgTable(
   },
   table => [
     primaryKey({ columns: [table.eventId, table.memberId] }),
-    index('event_attendees_event_index').on(
-      table.eventId,
-      table.state,
-      table.updatedAt,
-      table.memberId,
-    ),
+    // With `state` as a column, the planner would scan a whole event here for one member's state.
+    index('event_attendees_event_index')
+      .on(table.eventId, table.updatedAt, table.memberId)
+      .where(sql`${table.state} = 'going'`),
     index('event_attendees_member_index').on(table.memberId, table.state),
     createSparseIndex('event_attendees_inviter_index', table.inviterId),
   ],
