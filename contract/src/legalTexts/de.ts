@@ -154,7 +154,7 @@ Wenn du die App nicht nutzen kannst, schreib uns von der E-Mail-Adresse deines K
 
 ## Was sofort gelöscht wird
 
-Deine E-Mail-Adresse, dein Profil, deine Fotos, dein Gebiet, deine Beiträge, Kommentare, Likes und Follower-Listen, dein Feedback und der Inhalt jeder Nachricht, die du gesendet hast. Deine Gruppen gehen an das Mitglied, das am längsten dabei ist, deine Seiten werden geschlossen und deine kommenden Events abgesagt.
+Deine E-Mail-Adresse, dein Profil, deine Fotos, dein Gebiet, deine Beiträge, Kommentare, Likes und Follower-Listen, dein Feedback und der Inhalt jeder Nachricht, die du gesendet hast. Deine Gruppen gehen an das Mitglied, das am längsten dabei ist, deine Seiten werden geschlossen und deine kommenden Events abgesagt. Ein sehr großes Konto wird sofort verborgen, das Löschen seiner Inhalte dauert länger.
 
 ## Was bleibt
 

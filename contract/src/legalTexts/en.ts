@@ -152,7 +152,7 @@ If you can’t use the app, write to us from the e-mail address of your account 
 
 ## What is deleted at once
 
-Your e-mail address, profile, photos, area, posts, comments, likes, follows, feedback and the content of every message you sent. Your groups pass to their longest-standing member, your pages close and your upcoming events are cancelled.
+Your e-mail address, profile, photos, area, posts, comments, likes, follows, feedback and the content of every message you sent. Your groups pass to their longest-standing member, your pages close and your upcoming events are cancelled. A very large account is hidden at once, and deleting its content takes longer.
 
 ## What stays
 

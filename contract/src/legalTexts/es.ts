@@ -154,7 +154,7 @@ Si no puedes usar la app, escríbenos desde el correo de tu cuenta y pídenos qu
 
 ## Qué se elimina de inmediato
 
-Tu correo, perfil, fotos, zona, publicaciones, comentarios, me gusta, seguidores y seguidos, sugerencias y el contenido de todos los mensajes que enviaste. Tus grupos pasan a su miembro más antiguo, tus páginas se cierran y tus próximos eventos se cancelan.
+Tu correo, perfil, fotos, zona, publicaciones, comentarios, me gusta, seguidores y seguidos, sugerencias y el contenido de todos los mensajes que enviaste. Tus grupos pasan a su miembro más antiguo, tus páginas se cierran y tus próximos eventos se cancelan. Una cuenta muy grande se oculta de inmediato, y borrar su contenido tarda más.
 
 ## Qué se conserva
 

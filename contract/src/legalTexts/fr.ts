@@ -154,7 +154,7 @@ Si tu ne peux pas utiliser l’app, écris-nous depuis l’adresse e-mail de ton
 
 ## Ce qui est supprimé aussitôt
 
-Ton adresse e-mail, ton profil, tes photos, ta zone, tes publications, commentaires, j’aime, suivis et avis, ainsi que le contenu de tous les messages que tu as envoyés. Tes groupes passent à leur membre le plus ancien, tes pages ferment et tes événements à venir sont annulés.
+Ton adresse e-mail, ton profil, tes photos, ta zone, tes publications, commentaires, j’aime, suivis et avis, ainsi que le contenu de tous les messages que tu as envoyés. Tes groupes passent à leur membre le plus ancien, tes pages ferment et tes événements à venir sont annulés. Un très gros compte est masqué immédiatement, et la suppression de son contenu prend plus de temps.
 
 ## Ce qui reste
 

@@ -13,7 +13,7 @@ export type LegalDocumentId = keyof LegalTexts['documents'];
 export const LEGAL_DOCUMENT_IDS = Object.keys(en.documents) as LegalDocumentId[];
 export const LEGAL_REVISION_DATE = '2027-01-08';
 
-export const LEGAL_TEXTS: Record<Language, LegalTexts> = { en, es, pt, fr, de, ar };
+const LEGAL_TEXTS: Record<Language, LegalTexts> = { en, es, pt, fr, de, ar };
 
 export function getLegalTexts(language: Language): LegalTexts {
   return LEGAL_TEXTS[language];

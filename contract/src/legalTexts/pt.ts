@@ -154,7 +154,7 @@ Se não puder usar o app, escreva para nós a partir do e-mail da sua conta e pe
 
 ## O que é excluído na hora
 
-Seu e-mail, perfil, fotos, área, publicações, comentários, curtidas, listas de seguidores e seguidos, feedback e o conteúdo de todas as mensagens que você enviou. Seus grupos passam para o membro mais antigo, suas páginas são encerradas e seus próximos eventos são cancelados.
+Seu e-mail, perfil, fotos, área, publicações, comentários, curtidas, listas de seguidores e seguidos, feedback e o conteúdo de todas as mensagens que você enviou. Seus grupos passam para o membro mais antigo, suas páginas são encerradas e seus próximos eventos são cancelados. Uma conta muito grande fica oculta na hora, e a exclusão do conteúdo leva mais tempo.
 
 ## O que fica
 

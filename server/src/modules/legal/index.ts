@@ -1,6 +1,7 @@
-import { endpoints, LEGAL_DOCUMENT_IDS, LEGAL_TEXTS, languageSchema } from '@carnation/contract';
+import { endpoints, LEGAL_DOCUMENT_IDS } from '@carnation/contract';
 import { Router } from 'express';
 import type { ServerContext } from '../../core/context';
+import { getRequestLanguage } from '../../core/requestLanguage';
 import type { ServerModule } from '../../core/serverModule';
 import { defineRoute } from '../../http/route';
 import { renderLegalPage } from './page';
@@ -9,9 +10,7 @@ function createLegalRouter({ config }: ServerContext): Router {
   const router = Router();
   for (const documentId of LEGAL_DOCUMENT_IDS) {
     router.get(`/${documentId}`, (request, response) => {
-      const language = languageSchema
-        .catch('en')
-        .parse(request.acceptsLanguages(Object.keys(LEGAL_TEXTS)));
+      const language = getRequestLanguage(request);
       response.vary('Accept-Language').send(renderLegalPage(config, documentId, language));
     });
   }

@@ -78,9 +78,14 @@ test('unsubscribes from one type on POST, and never on GET', async () => {
   expect(await listEnabledTypes(reader, 'push')).toContain('message');
 });
 
-test('answers 404 for an unknown or malformed unsubscribe token', async () => {
+test('answers 404 in the requested language for an unknown or malformed unsubscribe token', async () => {
   for (const token of [randomUUID(), 'truncated']) {
-    expect((await server.api.fetch(`/unsubscribe/${token}`, { method: 'POST' })).status).toBe(404);
+    const response = await server.api.fetch(`/unsubscribe/${token}`, {
+      method: 'POST',
+      headers: { 'Accept-Language': 'de-AT' },
+    });
+    expect(response.status).toBe(404);
+    expect(await response.text()).toContain('<html lang="de">');
   }
 });
 

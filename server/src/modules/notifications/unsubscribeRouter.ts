@@ -4,6 +4,7 @@ import escapeHtml from 'escape-html';
 import { Router } from 'express';
 import type { RequestHandler } from 'express';
 import type { ServerContext } from '../../core/context';
+import { getRequestLanguage } from '../../core/requestLanguage';
 import { getMailTexts } from '../../mail/mailTexts';
 import { findMailSubscription, upsertPreference } from './preferenceRepository';
 
@@ -38,7 +39,7 @@ export function createUnsubscribeRouter(context: ServerContext): Router {
     const token = idSchema.safeParse(request.params.token).data;
     const subscription = token && (await findMailSubscription(context, token));
     if (!subscription) {
-      response.status(404).send(renderPage('en', 'invalid'));
+      response.status(404).send(renderPage(getRequestLanguage(request), 'invalid'));
     } else if (request.method === 'POST') {
       await upsertPreference(context, subscription.memberId, {
         type: subscription.type,

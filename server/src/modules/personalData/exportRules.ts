@@ -61,7 +61,6 @@ export const EXPORT_RULES: ExportRule[] = [
     'cellLat',
     'cellLng',
     ...privacySettingsSchema.keyof().options,
-    'defaultMessageLifetimeHours',
     'followerCount',
     'followingCount',
     'consentedAt',
@@ -133,6 +132,8 @@ export const EXPORT_RULES: ExportRule[] = [
     'category',
     'description',
     'cityId',
+    'lat',
+    'lng',
     'createdAt',
   ]),
   defineExportRule('joined-groups', groupMembers, 'memberId', ['groupId', 'joinedAt'], {
