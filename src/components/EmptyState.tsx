@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '@/theme';
-import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
+import { CenteredHeading } from './CenteredHeading';
 import { IconTile } from './IconTile';
 
 /** In a shorter window, the regular size would push the action out of view. */
@@ -24,14 +24,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
     <View style={[styles.container, isCompact && styles.compact]}>
       <IconTile icon={icon} size={isCompact ? 56 : 80} isRound />
       <View style={styles.texts}>
-        <AppText role="heading" aria-level={2} variant="heading" isCentered>
-          {title}
-        </AppText>
-        {!!message && (
-          <AppText tone="secondary" isCentered>
-            {message}
-          </AppText>
-        )}
+        <CenteredHeading title={title} message={message} level={2} variant="heading" />
       </View>
       {action && <Button size="pill" {...action} />}
     </View>

@@ -9,6 +9,7 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+import { CenteredHeading } from '@/components/CenteredHeading';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsRtl } from '@/hooks/useIsRtl';
 import { createStyles } from '@/theme';
@@ -74,14 +75,7 @@ export function PinPrompt({
   return (
     <View style={styles.prompt}>
       <View style={styles.status}>
-        <AppText role="heading" variant="title" isCentered>
-          {title}
-        </AppText>
-        {!!message && (
-          <AppText tone="secondary" isCentered>
-            {message}
-          </AppText>
-        )}
+        <CenteredHeading title={title} message={message} level={1} variant="title" />
         <Animated.View
           accessible
           role="img"
