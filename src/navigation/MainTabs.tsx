@@ -36,10 +36,10 @@ function createTabLayout(
   );
 }
 
-export const MainTabs = memo((): ReactElement | null => {
+export const MainTabs = memo((): ReactElement => {
   const { params } = useRoute<RouteProp<RootStackParamList, 'Tabs'>>();
   const [renderTabLayout] = useState(() => createTabLayout(params?.screen ?? 'Home'));
-  return TABS.length === 0 ? null : (
+  return (
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}

@@ -10,7 +10,7 @@ import { SignInCodeScreen } from '@/screens/auth/SignInCodeScreen';
 import { SignInEmailScreen } from '@/screens/auth/SignInEmailScreen';
 import { SignInPinScreen } from '@/screens/auth/SignInPinScreen';
 import { ArrivalWarning } from '@/screens/rights/ArrivalWarning';
-import { getDefaultStates, INITIAL_ROUTES } from './accountStates';
+import { BROWSING_STATES, INITIAL_ROUTES } from './accountStates';
 import { DeferredContent } from './DeferredContent';
 import { ignoreRepeatedPush } from './ignoreRepeatedPush';
 import { MainDrawer } from './MainDrawer';
@@ -38,7 +38,7 @@ const SCREENS = [shellRoutes, ...AREAS].flatMap(
 function getAvailableScreens(me: Me | null): typeof SCREENS {
   const isModerator = me !== null && hasAccess(me, 'moderator');
   return SCREENS.filter(
-    ([name, { states = getDefaultStates(name), isModeratorOnly }]) =>
+    ([, { states = BROWSING_STATES, isModeratorOnly }]) =>
       states.includes(me?.status ?? 'signedOut') && (isModerator || !isModeratorOnly),
   );
 }

@@ -32,7 +32,7 @@ export type AccountState = Me['status'] | 'signedOut';
 export interface ScreenDefinition<Name extends RouteName = RouteName> {
   /** Called when the route opens, so that the screen's modules are not evaluated at launch. */
   getComponent: () => ComponentType<ScreenProps<Name>>;
-  /** The account states in which the route exists. See `getDefaultStates`. */
+  /** The account states in which the route exists. Defaults to `BROWSING_STATES`. */
   states?: readonly AccountState[];
   isModeratorOnly?: boolean;
   options?: NativeStackNavigationOptions;

@@ -4,7 +4,7 @@ import { chatRoutes, type ChatParamList } from './chat';
 import { eventsRoutes, type EventsParamList } from './events';
 import { feedRoutes, type FeedParamList } from './feed';
 import { groupsRoutes, type GroupsParamList } from './groups';
-import { mapRoutes, type MapParamList } from './map';
+import { mapRoutes } from './map';
 import { membersRoutes, type MembersParamList } from './members';
 import { moderationRoutes, type ModerationParamList } from './moderation';
 import { notificationsRoutes, type NotificationsParamList } from './notifications';
@@ -21,7 +21,6 @@ export type AreaParamList = ChallengeParamList &
   EventsParamList &
   FeedParamList &
   GroupsParamList &
-  MapParamList &
   MembersParamList &
   ModerationParamList &
   NotificationsParamList &

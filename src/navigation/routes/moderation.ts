@@ -29,6 +29,6 @@ export const moderationRoutes: AreaRoutes = {
     PageVerification: { getComponent: () => PageVerificationScreen, isModeratorOnly: true },
     AuditLog: { getComponent: () => AuditLogScreen, isModeratorOnly: true },
     ReportCase: { getComponent: () => ReportCaseScreen, isModeratorOnly: true },
-    Banned: { getComponent: () => BannedScreen },
+    Banned: { getComponent: () => BannedScreen, states: ['banned'] },
   },
 };

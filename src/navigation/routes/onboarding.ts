@@ -12,13 +12,13 @@ export type OnboardingParamList = {
 
 export const onboardingRoutes: AreaRoutes = {
   screens: {
-    Onboarding: { getComponent: () => OnboardingScreen },
+    Onboarding: { getComponent: () => OnboardingScreen, states: ['new'] },
     PendingReview: {
       getComponent: () => PendingReviewScreen,
       states: ['pending'],
       options: { animation: 'none' },
     },
-    Rejected: { getComponent: () => RejectedScreen },
+    Rejected: { getComponent: () => RejectedScreen, states: ['rejected'] },
   },
   sessionComponents: [
     { component: ReviewStatusObserver, states: ['new', 'pending', 'rejected', 'approved'] },

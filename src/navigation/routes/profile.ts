@@ -1,6 +1,7 @@
 import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
 import { LocationReporter } from '@/screens/profile/LocationReporter';
 import { MyProfileScreen } from '@/screens/profile/MyProfileScreen';
+import { BROWSING_STATES } from '../accountStates';
 import type { AreaRoutes } from '../types';
 
 export type ProfileParamList = {
@@ -8,7 +9,12 @@ export type ProfileParamList = {
 };
 
 export const profileRoutes: AreaRoutes = {
-  screens: { EditProfile: { getComponent: () => EditProfileScreen } },
+  screens: {
+    EditProfile: {
+      getComponent: () => EditProfileScreen,
+      states: ['rejected', ...BROWSING_STATES],
+    },
+  },
   tabs: { Profile: { getComponent: () => MyProfileScreen } },
   sessionComponents: [{ component: LocationReporter, states: ['pending', 'rejected', 'approved'] }],
 };

@@ -4,7 +4,7 @@ import { ArticlesScreen } from '@/screens/rights/editor/ArticlesScreen';
 import { RightsCountriesScreen } from '@/screens/rights/editor/RightsCountriesScreen';
 import { RightsFormScreen } from '@/screens/rights/editor/RightsFormScreen';
 import { RightsScreen } from '@/screens/rights/RightsScreen';
-import { getDefaultStates } from '../accountStates';
+import { BROWSING_STATES } from '../accountStates';
 import type { AreaRoutes } from '../types';
 
 export type RightsParamList = {
@@ -16,10 +16,12 @@ export type RightsParamList = {
   ArticleForm: { articleId: string } | undefined;
 };
 
+const READER_STATES = ['new', 'rejected', ...BROWSING_STATES] as const;
+
 export const rightsRoutes: AreaRoutes = {
   screens: {
-    Rights: { getComponent: () => RightsScreen },
-    Article: { getComponent: () => ArticleScreen, states: getDefaultStates('Rights') },
+    Rights: { getComponent: () => RightsScreen, states: READER_STATES },
+    Article: { getComponent: () => ArticleScreen, states: READER_STATES },
     RightsCountries: { getComponent: () => RightsCountriesScreen, isModeratorOnly: true },
     RightsForm: { getComponent: () => RightsFormScreen, isModeratorOnly: true },
     Articles: { getComponent: () => ArticlesScreen, isModeratorOnly: true },

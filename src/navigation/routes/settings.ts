@@ -8,7 +8,7 @@ import { LanguageSynchronizer } from '@/screens/settings/LanguageSynchronizer';
 import { LegalDocumentScreen } from '@/screens/settings/LegalDocumentScreen';
 import { LicensesScreen } from '@/screens/settings/LicensesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { SIGNED_IN_STATES } from '../accountStates';
+import { ALL_STATES, SIGNED_IN_STATES } from '../accountStates';
 import type { AreaRoutes } from '../types';
 
 export type SettingsParamList = {
@@ -26,7 +26,7 @@ export const settingsRoutes: AreaRoutes = {
   screens: {
     Settings: { getComponent: () => SettingsScreen },
     Feedback: { getComponent: () => FeedbackScreen },
-    LegalDocument: { getComponent: () => LegalDocumentScreen },
+    LegalDocument: { getComponent: () => LegalDocumentScreen, states: ALL_STATES },
     Licenses: { getComponent: () => LicensesScreen },
     DataExport: { getComponent: () => DataExportScreen, states: SIGNED_IN_STATES },
     DeleteAccount: { getComponent: () => DeleteAccountScreen, states: SIGNED_IN_STATES },
