@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCode, useVerifyCode } from '@/api/auth';
+import { CodeEntryScreen } from '@/components/account/CodeEntryScreen';
 import { getActiveLanguage } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
 import { useServices } from '@/services/ServicesContext';
-import { CodeEntryScreen } from './CodeEntryScreen';
 
 export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'>): ReactElement {
   const { email } = route.params;

@@ -3,6 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '@/api/auth';
+import { EMAIL_INPUT_PROPS } from '@/components/account/emailInputProps';
+import { RetryBanner } from '@/components/account/RetryBanner';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -15,8 +17,6 @@ import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getActiveLanguage } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { EMAIL_INPUT_PROPS } from './emailInputProps';
-import { RetryBanner } from './RetryBanner';
 import { useIsSignInNeutral } from './useIsSignInNeutral';
 
 export function SignInEmailScreen(): ReactElement {

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshMe, useMe } from '@/api/me';
 import { useOwnAppeal } from '@/api/moderation';
+import { AccountActions } from '@/components/account/AccountActions';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { showErrorNotice, showNotice } from '@/components/notices';
@@ -14,7 +15,6 @@ import { TwoToneTitle } from '@/components/TwoToneTitle';
 import { Wordmark } from '@/components/Wordmark';
 import { hasErrorCode } from '@/utils/apiError';
 import { formatDecisionReason } from '@/utils/decisionReasons';
-import { AccountActions } from '../settings/AccountActions';
 import { AppealForm } from './AppealForm';
 
 export function BannedScreen(): ReactElement {

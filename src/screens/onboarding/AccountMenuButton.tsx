@@ -5,8 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '@/components/MenuButton';
+import { useConfirmSignOut } from '@/hooks/useConfirmSignOut';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useConfirmSignOut } from './useConfirmSignOut';
 
 /** The account actions of the states that have no drawer and no Settings screen. */
 export function AccountMenuButton(): ReactElement {

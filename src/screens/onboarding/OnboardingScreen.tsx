@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useConfirmSignOut } from '@/hooks/useConfirmSignOut';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { AccountMenuButton } from './AccountMenuButton';
 import { ConsentStep } from './ConsentStep';
@@ -22,7 +23,6 @@ import { FacePhotoButton } from './FacePhotoButton';
 import { FacePhotoField } from './FacePhotoField';
 import { IdentityStep } from './IdentityStep';
 import { STEP_NAMES, type StepName } from './onboardingSchema';
-import { useConfirmSignOut } from './useConfirmSignOut';
 import { useOnboarding } from './useOnboarding';
 
 export function OnboardingScreen(): ReactElement {

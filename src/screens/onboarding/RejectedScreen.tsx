@@ -1,10 +1,10 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshMe, useMe } from '@/api/me';
 import { useAddProfilePhoto } from '@/api/profile';
+import { SignOutRow } from '@/components/account/SignOutRow';
 import { AppText } from '@/components/AppText';
 import { QuotedText } from '@/components/QuotedText';
 import { Screen } from '@/components/Screen';
@@ -14,11 +14,9 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { TwoToneTitle } from '@/components/TwoToneTitle';
 import { Wordmark } from '@/components/Wordmark';
 import type { ScreenProps } from '@/navigation/types';
-import { formatDecisionReason } from '@/utils/decisionReasons';
 import { AccountMenuButton } from './AccountMenuButton';
 import { FacePhotoButton } from './FacePhotoButton';
 import { FacePhotoField } from './FacePhotoField';
-import { useConfirmSignOut } from './useConfirmSignOut';
 import { useFacePhoto } from './useFacePhoto';
 
 export function RejectedScreen({ navigation }: ScreenProps<'Rejected'>): ReactElement {
@@ -26,7 +24,6 @@ export function RejectedScreen({ navigation }: ScreenProps<'Rejected'>): ReactEl
   const { statusReason } = useMe();
   const facePhoto = useFacePhoto();
   const addPhoto = useAddProfilePhoto();
-  const confirmSignOut = useConfirmSignOut();
 
   async function submitPhoto(): Promise<void> {
     const photoUrl = await facePhoto.uploadPhoto();
@@ -54,13 +51,7 @@ export function RejectedScreen({ navigation }: ScreenProps<'Rejected'>): ReactEl
       }
     >
       <TwoToneTitle>{t('onboarding.rejected.title')}</TwoToneTitle>
-      {!!statusReason && (
-        <QuotedText
-          isTinted
-          label={t('onboarding.rejected.reason')}
-          text={formatDecisionReason(t, statusReason)}
-        />
-      )}
+      <QuotedText isTinted label={t('onboarding.rejected.reason')} text={statusReason} />
       <AppText>{t('onboarding.rejected.message')}</AppText>
       <FacePhotoField facePhoto={facePhoto} />
       <SettingsGroup>
@@ -74,12 +65,7 @@ export function RejectedScreen({ navigation }: ScreenProps<'Rejected'>): ReactEl
           title={t('onboarding.readRights')}
           onPress={() => navigation.navigate('Rights')}
         />
-        <SettingsRow
-          type="action"
-          icon={LogOut}
-          title={t('auth.signOut')}
-          onPress={confirmSignOut}
-        />
+        <SignOutRow />
       </SettingsGroup>
     </Screen>
   );

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useMe } from '@/api/me';
 import { useConfirmEmailChange, useRequestEmailChange } from '@/api/safety';
+import { CodeEntryScreen } from '@/components/account/CodeEntryScreen';
+import { EMAIL_INPUT_PROPS } from '@/components/account/emailInputProps';
+import { RetryBanner } from '@/components/account/RetryBanner';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
@@ -16,9 +19,6 @@ import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useScreenExit } from '@/navigation/useScreenExit';
 import { hasErrorCode } from '@/utils/apiError';
-import { CodeEntryScreen } from '../auth/CodeEntryScreen';
-import { EMAIL_INPUT_PROPS } from '../auth/emailInputProps';
-import { RetryBanner } from '../auth/RetryBanner';
 import { useDuressCheck } from './useDuressCheck';
 
 interface EmailChangeState {

@@ -12,6 +12,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
+import { AccountActions } from '@/components/account/AccountActions';
 import { AppText } from '@/components/AppText';
 import { ChoicePicker } from '@/components/ChoicePicker';
 import { LanguagePicker } from '@/components/LanguagePicker';
@@ -24,7 +25,6 @@ import type { ScreenProps } from '@/navigation/types';
 import { useServices } from '@/services/ServicesContext';
 import { usePreferencesStore } from '@/stores/preferences';
 import { isolateBidiText } from '@/utils/formatUserText';
-import { AccountActions } from './AccountActions';
 
 const ACCOUNT_LINKS = [
   { route: 'PrivacySettings', titleKey: 'navigation.entries.PrivacySettings', icon: ShieldCheck },
