@@ -1,17 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import { createStyles } from '@/theme';
-
-const MIN_TWO_PANE_WIDTH = 760;
-export const CENTERED_COLUMN = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
-
-export function useHasTwoPanes(): boolean {
-  return useWindowDimensions().width >= MIN_TWO_PANE_WIDTH;
-}
+import { CENTERED_COLUMN, useHasTwoPanes } from './consoleLayout';
 
 interface ListDetailScreenProps {
   title: string;

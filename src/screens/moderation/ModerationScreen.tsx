@@ -12,8 +12,8 @@ import { SettingsGroup } from '@/components/SettingsGroup';
 import { SettingsRow } from '@/components/SettingsRow';
 import type { ScreenProps } from '@/navigation/types';
 import { createStyles } from '@/theme';
+import { CENTERED_COLUMN } from './consoleLayout';
 import { CONSOLE_GROUPS, CONSOLE_SECTIONS } from './consoleSections';
-import { CENTERED_COLUMN } from './ListDetailScreen';
 import { QueueTile } from './QueueTile';
 
 export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): ReactElement {

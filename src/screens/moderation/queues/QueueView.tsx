@@ -10,8 +10,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/theme';
+import { useHasTwoPanes } from '../consoleLayout';
 import { formatQueueCount } from '../formatQueueCount';
-import { ListDetailScreen, useHasTwoPanes } from '../ListDetailScreen';
+import { ListDetailScreen } from '../ListDetailScreen';
 
 export interface QueueRowProps {
   isHighlighted?: boolean;

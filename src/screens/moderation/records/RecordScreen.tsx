@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
-import { CENTERED_COLUMN } from '../ListDetailScreen';
+import { CENTERED_COLUMN } from '../consoleLayout';
 
 export function RecordScreen({
   title,
