@@ -106,13 +106,13 @@ export function removeEntity(targets: readonly Endpoint[], id: string): void {
   findQueries(targets).forEach(query => updateQuery(query, id, () => null));
 }
 
-/** Trims the query that holds `data`, unless a second list shows it at another scroll position. */
+/** Applies `trimPages` to the query that holds `data`. */
 export function trimList(data: unknown): void {
   const query = queryClient
     .getQueryCache()
     .getAll()
     .find(({ state }) => state.data === data);
-  if (query?.getObserversCount() === 1) {
+  if (query) {
     trimPages(query);
   }
 }

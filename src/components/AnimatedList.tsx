@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { createContext, useContext, useRef, type ReactElement, type Ref } from 'react';
+import { createContext, memo, useContext, useRef, type ReactElement, type Ref } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import {
@@ -8,6 +8,9 @@ import {
   useListTransition,
   type ListTransition,
 } from '@/hooks/useListTransition';
+
+/** FlashList's default on phones. Its default in a browser renders twice as many hidden rows. */
+const DRAW_DISTANCE = 250;
 
 const TransitionContext = createContext<ListTransition | null>(null);
 
@@ -28,7 +31,12 @@ export function AnimatedList<Item>({
   const { displayedItems, transition } = useListTransition(data, listProps.keyExtractor, isThread);
   return (
     <TransitionContext value={transition}>
-      <FlashList {...listProps} data={displayedItems} CellRendererComponent={AnimatedCell} />
+      <FlashList
+        drawDistance={DRAW_DISTANCE}
+        {...listProps}
+        data={displayedItems}
+        CellRendererComponent={AnimatedCell}
+      />
     </TransitionContext>
   );
 }
@@ -37,7 +45,7 @@ export function AnimatedList<Item>({
  * Has animated styles only during a transition, so that mounting it starts no worklet. `entering`
  * and `exiting` would not run, because FlashList recycles cells instead of unmounting them.
  */
-function AnimatedCell({ index, style, ...viewProps }: ViewProps & { index: number }): ReactElement {
+function AnimatedCell({ index, ...viewProps }: ViewProps & { index: number }): ReactElement {
   const transition = useContext(TransitionContext);
   const key = transition?.keys[index];
   // A cell that is recycled during a transition must not slide in from its previous position.
@@ -46,7 +54,7 @@ function AnimatedCell({ index, style, ...viewProps }: ViewProps & { index: numbe
     previousIndex.current = index;
   }
 
-  function getTransitionStyle(): (typeof styles)[keyof typeof styles] | null {
+  function getTransitionStyle(): TransitionStyle {
     if (!transition || key === undefined) {
       return null;
     }
@@ -60,8 +68,17 @@ function AnimatedCell({ index, style, ...viewProps }: ViewProps & { index: numbe
     return transition.hasMovedItems && !isRecycled ? styles.moving : null;
   }
 
-  return <Animated.View {...viewProps} style={[style, getTransitionStyle()]} />;
+  return <CellView {...viewProps} transitionStyle={getTransitionStyle()} />;
 }
+
+type TransitionStyle = (typeof styles)[keyof typeof styles] | null;
+
+/** Memoised, so that a transition renders only the cells that it animates. */
+const CellView = memo(
+  ({ style, transitionStyle, ...viewProps }: ViewProps & { transitionStyle: TransitionStyle }) => (
+    <Animated.View {...viewProps} style={[style, transitionStyle]} />
+  ),
+);
 
 const styles = css.create({
   entering: {

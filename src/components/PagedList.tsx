@@ -1,8 +1,9 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { trimList } from '@/api/cache';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { createStyles, useTheme } from '@/theme';
 import { AnimatedList } from './AnimatedList';
@@ -16,9 +17,10 @@ type PagedQuery<Item> = UseInfiniteQueryResult<
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'onScroll' | 'onViewableItemsChanged' | 'testID'
+  'extraData' | 'getItemType' | 'onScroll' | 'onViewableItemsChanged' | 'testID'
 > {
   query: PagedQuery<Item>;
+  /** A stable function renders only the changed items. */
   renderItem: (item: Item, index: number) => ReactElement | null;
   getKey: (item: Item) => string;
   /** "rows" span the full width; "cards" and "grid" have a 16 pt gutter and 12 pt gaps. */
@@ -55,10 +57,28 @@ export function PagedList<Item>({
     const entries = pages?.flatMap(page => page.items.map(item => [getKey(item), item] as const));
     return [...new Map(entries).values()];
   }, [pages, getKey]);
+  const renderCell = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) =>
+      hasGutter ? (
+        <View style={styles.cell}>{renderItem(item, index)}</View>
+      ) : (
+        renderItem(item, index)
+      ),
+    [hasGutter, renderItem, styles],
+  );
+  const hasLoadedPage = useRef(false);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchNextPageError) {
+      hasLoadedPage.current = true;
       void query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  function trimLoadedPages(): void {
+    // A new list starts at its top, while a covered screen can show the same pages further down.
+    if (hasLoadedPage.current) {
+      trimList(query.data);
     }
   }
 
@@ -67,13 +87,7 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={getKey}
       numColumns={columnCount}
-      renderItem={({ item, index }) =>
-        hasGutter ? (
-          <View style={styles.cell}>{renderItem(item, index)}</View>
-        ) : (
-          renderItem(item, index)
-        )
-      }
+      renderItem={renderCell}
       contentContainerStyle={hasGutter ? styles.gutter : undefined}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={hasGutter && styles.outset}
@@ -87,6 +101,7 @@ export function PagedList<Item>({
         styles.footer,
         hasFloatingButton && styles.floatingButtonClearance,
       ]}
+      onStartReached={trimLoadedPages}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

@@ -4,6 +4,8 @@ import { diffListKeys, type ListDiff } from '@/utils/diffListKeys';
 
 export const EXIT_DURATION_MS = 140;
 export const MOVE_DURATION_MS = 240;
+/** Keeps the cost of a new message independent of the loaded history. */
+const THREAD_DIFF_LENGTH = 50;
 
 interface ListChange extends ListDiff {
   previousKeys: string[];
@@ -24,7 +26,9 @@ interface TransitionState<Item> {
 
 /** A thread anchors its scroll position to its end, so that moving its items would jitter. */
 function diffThreadKeys(previousKeys: string[], keys: string[]): ListDiff {
-  const { insertedKeys } = diffListKeys([...previousKeys].reverse(), [...keys].reverse());
+  const getNewestKeys = (allKeys: string[]): string[] =>
+    allKeys.slice(-THREAD_DIFF_LENGTH).reverse();
+  const { insertedKeys } = diffListKeys(getNewestKeys(previousKeys), getNewestKeys(keys));
   return { insertedKeys, removedKeys: [], hasMovedItems: false };
 }
 
@@ -92,5 +96,7 @@ export function useListTransition<Item>(
       ),
     [items, exitingEntries],
   );
-  return { displayedItems, transition: diff && { ...diff, keys: displayedItems.map(getKey) } };
+  const displayedKeys = exitingEntries.length === 0 ? keys : displayedItems.map(getKey);
+  const transition = useMemo(() => diff && { ...diff, keys: displayedKeys }, [diff, displayedKeys]);
+  return { displayedItems, transition };
 }

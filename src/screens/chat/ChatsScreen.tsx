@@ -1,6 +1,6 @@
 import type { Conversation } from '@carnation/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConversationList } from '@/api/chat';
 import { EmptyState } from '@/components/EmptyState';
@@ -33,20 +33,26 @@ function ConversationList({ client }: { client: ChatClient }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatRelativeTime } = useFormat();
-  // Regaining focus renders the list again, which also picks up changed drafts.
-  const conversations = useConversationList({ isPolled: useDeferredIsFocused() });
+  const isFocused = useDeferredIsFocused();
+  const conversations = useConversationList({ isPolled: isFocused });
+  const renderConversation = useCallback(
+    (conversation: Conversation) => (
+      <ConversationRow
+        client={client}
+        conversation={conversation}
+        draft={client.getDraft(conversation.id)}
+        timeLabel={conversation.lastMessageAt && formatRelativeTime(conversation.lastMessageAt)}
+      />
+    ),
+    [client, formatRelativeTime],
+  );
   return (
     <PagedList
       query={conversations}
       getKey={getConversationId}
-      renderItem={conversation => (
-        <ConversationRow
-          client={client}
-          conversation={conversation}
-          draft={client.getDraft(conversation.id)}
-          timeLabel={conversation.lastMessageAt && formatRelativeTime(conversation.lastMessageAt)}
-        />
-      )}
+      renderItem={renderConversation}
+      // Regaining focus picks up changed drafts, and each response updates the time labels.
+      extraData={isFocused && conversations.dataUpdatedAt}
       empty={
         <EmptyState
           icon={MessageCircle}

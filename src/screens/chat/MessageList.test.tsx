@@ -43,3 +43,16 @@ test('an incoming message renders only its own row', async () => {
 
   expect(MessageStatus.mock.calls.map(([props]) => props.item.id)).toEqual(['incoming']);
 });
+
+test('an older message of the same day takes over the day separator', async () => {
+  const messages = [createMessage('newer')];
+  const store = createStore(() => ({ outbox: [], thread: { messages } }));
+  render(<ConnectedMessageList store={store} />);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  act(() => store.setState({ thread: { messages: [createMessage('older'), ...messages] } }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getAllByText(/^(older|newer)$/)).toHaveLength(2);
+  expect(screen.getAllByRole('heading')).toHaveLength(1);
+});

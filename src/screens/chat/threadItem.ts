@@ -18,13 +18,33 @@ export function listThreadItems(messages: Message[], entries: OutboxEntry[]): Th
   const unsentEntries = entries.filter(
     entry => !messages.some(({ clientId }) => clientId === entry.clientId),
   );
-  return [...messages, ...unsentEntries];
+  return unsentEntries.length === 0 ? messages : [...messages, ...unsentEntries];
 }
 
 export function getItemDate(item: ThreadItem): Date {
   return isMessage(item) ? new Date(item.sentAt) : new Date();
 }
 
-export function isFirstOfDay(item: ThreadItem, previousItem: ThreadItem | undefined): boolean {
+export interface ThreadRow {
+  item: ThreadItem;
+  previousItem: ThreadItem | undefined;
+}
+
+const rowsByItem = new WeakMap<ThreadItem, ThreadRow>();
+
+/** A row keeps its identity, and so is not rendered again, until one of its items changes. */
+export function listThreadRows(items: ThreadItem[]): ThreadRow[] {
+  return items.map((item, index) => {
+    const previousItem = items[index - 1];
+    let row = rowsByItem.get(item);
+    if (!row || row.previousItem !== previousItem) {
+      row = { item, previousItem };
+      rowsByItem.set(item, row);
+    }
+    return row;
+  });
+}
+
+export function isFirstOfDay({ item, previousItem }: ThreadRow): boolean {
   return !previousItem || !isSameDay(getItemDate(item), getItemDate(previousItem));
 }

@@ -1,6 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type Ref } from 'react';
-import { isMessage, type ThreadItem } from './threadItem';
+import { isMessage, type ThreadRow } from './threadItem';
 
 /** Within this fraction of the list's height from its end, the list follows new messages. */
 const END_THRESHOLD = 0.4;
@@ -11,17 +11,17 @@ const CONTENT_POSITION = {
 };
 
 interface ThreadScroll {
-  listProps: Partial<FlashListProps<ThreadItem>> & { ref: Ref<FlashListRef<ThreadItem>> };
+  listProps: Partial<FlashListProps<ThreadRow>> & { ref: Ref<FlashListRef<ThreadRow>> };
   isAtEnd: boolean;
   scrollToEnd(): void;
 }
 
 /** Keeps the newest message in view, unless the member has scrolled back and sent nothing since. */
-export function useThreadScroll(items: ThreadItem[]): ThreadScroll {
-  const ref = useRef<FlashListRef<ThreadItem>>(null);
+export function useThreadScroll(rows: ThreadRow[]): ThreadScroll {
+  const ref = useRef<FlashListRef<ThreadRow>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const scrollToEnd = useCallback(() => ref.current?.scrollToEnd({ animated: false }), []);
-  const lastItem = items.at(-1);
+  const lastItem = rows.at(-1)?.item;
   const pendingId = lastItem && !isMessage(lastItem) ? lastItem.clientId : null;
 
   useEffect(() => {

@@ -44,10 +44,12 @@ function CityView({
   const [openSheet, setOpenSheet] = useState<'cities' | 'guide' | null>(null);
   // A tap on a filter is painted before the pins are clustered again.
   const deferredPinTypes = useDeferredValue(pinTypes);
+  // FlashList stores its data while rendering, so an interruptible render must not change it.
+  const shownPinTypes = isList ? pinTypes : deferredPinTypes;
   // `memo` would break `useSocketEvent`: React 19.2 never updates a memo component's effect events.
   const pinsElement = useMemo(
-    () => <CityPins city={city} pinTypes={deferredPinTypes} isList={isList} />,
-    [city, deferredPinTypes, isList],
+    () => <CityPins city={city} pinTypes={shownPinTypes} isList={isList} />,
+    [city, shownPinTypes, isList],
   );
   const closeSheet = (): void => setOpenSheet(null);
 

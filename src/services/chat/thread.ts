@@ -3,15 +3,24 @@ import type { Thread } from './types';
 
 // These functions keep the identity of unchanged messages, so that their rows do not render again.
 
+const compareSequences = (first: Message, second: Message): number =>
+  first.sequence - second.sequence;
+
 function mergeMessages(messages: Message[], replacements: Message[]): Message[] {
   if (replacements.length === 0) {
     return messages;
   }
+  const additions = replacements.filter(message => message.state !== 'expired');
+  const lastSequence = messages.at(-1)?.sequence ?? 0;
+  // New messages are appended without searching or sorting the loaded history.
+  if (replacements.every(({ sequence }) => sequence > lastSequence)) {
+    return messages.concat(additions.sort(compareSequences));
+  }
   const replacedIds = new Set(replacements.map(message => message.id));
-  return [
-    ...messages.filter(message => !replacedIds.has(message.id)),
-    ...replacements.filter(message => message.state !== 'expired'),
-  ].sort((first, second) => first.sequence - second.sequence);
+  return messages
+    .filter(message => !replacedIds.has(message.id))
+    .concat(additions)
+    .sort(compareSequences);
 }
 
 export function isExpired({ expiresAt }: Message, nowMs: number): boolean {
