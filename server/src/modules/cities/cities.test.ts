@@ -14,8 +14,21 @@ test.each([
   ['Москва', 'Moscow'],
   ['İSTANBUL', 'Istanbul'],
   ['chic', 'Chicago'],
+  ['Kampala, Uganda', 'Kampala'],
+  ['washington dc', 'Washington'],
+  ['New York, NY', 'New York City'],
+  ['st petersburg', 'Saint Petersburg'],
+  ['sain', 'Saint Petersburg'],
+  ['Saint Louis (US)', 'St. Louis'],
+  ['st louis, sénégal', 'Saint-Louis'],
+  ['xian', 'Xi’an'],
 ])('the query %j finds %s first', async (query, expectedName) => {
   expect((await api.call(endpoints.listCities, { query })).items[0].name).toBe(expectedName);
+});
+
+test.each(['-', '%', 'Nowhereville, Uganda'])('the query %j finds no city', async query => {
+  const { items } = await api.call(endpoints.listCities, { query });
+  expect(items).toEqual([]);
 });
 
 test('pages through the cities of one country without gaps', async () => {
