@@ -138,6 +138,7 @@ describe.each(VIEWS_BY_ACCOUNT)('account $account', ({ account, views }) => {
       await screen.findByRole('button', { name: getNamePattern(view.exitStep.name) });
     } else {
       expect(screen.queryByText(i18n.t('common.loadFailed'))).toBeNull();
+      expect(screen.queryByText(i18n.t('common.unavailable.message'))).toBeNull();
     }
     expect([screen.toJSON()].flat().flatMap(root => findInvalidNodes(root))).toEqual([]);
     if (view.exitStep) {

@@ -7,6 +7,3 @@ export const push = createFakePushService({
   secureStorage,
   storage,
 });
-
-// End-to-end tests run without the control panel and dispatch this event instead.
-window.addEventListener('emitNotification', event => push.emit((event as CustomEvent).detail));
