@@ -18,8 +18,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useContext, useRef } from 'react';
 import type { z } from 'zod';
+import { IsContentMountedContext } from '@/navigation/DeferredContent';
 import { useServices } from '@/services/ServicesContext';
 import type { ApiError } from '@/utils/apiError';
 import { invalidateEndpoints, type Rollback } from './cache';
@@ -82,11 +83,20 @@ function resolveQueryOptions(
   };
 }
 
+/**
+ * A query notifies only about the fields that have been read, and deferred content has read none.
+ * Without this render it would mount with a result that predates the response.
+ */
+function useRenderOnContentMount(): void {
+  useContext(IsContentMountedContext);
+}
+
 export function useEndpointQuery<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
   options: QueryOptions = {},
 ): QueryOf<E> {
+  useRenderOnContentMount();
   return useQuery<EndpointResponse<E>>({
     queryKey: getQueryKey(endpoint, input),
     queryFn: ({ signal }) => callEndpoint(endpoint, input, { signal }),
@@ -99,6 +109,7 @@ export function useEndpointPagedQuery<E extends PagedEndpoint>(
   input: EndpointInput<E>,
   options: QueryOptions = {},
 ): PagedQueryOf<E> {
+  useRenderOnContentMount();
   return useInfiniteQuery<EndpointResponse<E>>({
     queryKey: [...getQueryKey(endpoint, input), PAGED_KEY_SUFFIX],
     queryFn: ({ pageParam, signal }) =>
