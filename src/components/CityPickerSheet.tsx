@@ -78,6 +78,7 @@ function CityPicker({ onSelect, header }: CityPickerProps): ReactElement {
 
   const renderCountry = (item: Country): ReactElement => (
     <ListRow
+      numberOfLines={2}
       key={item.countryCode}
       title={item.name}
       leading={<Icon icon={Globe} tone="secondary" />}
@@ -104,6 +105,7 @@ function CityPicker({ onSelect, header }: CityPickerProps): ReactElement {
       />
       {country && (
         <ListRow
+          numberOfLines={2}
           title={country.name}
           subtitle={t('changeCountry')}
           leading={<Icon icon={ArrowLeft} tone="primary" isDirectional />}
@@ -118,6 +120,7 @@ function CityPicker({ onSelect, header }: CityPickerProps): ReactElement {
           header={<>{matchingCountries.map(renderCountry)}</>}
           renderItem={city => (
             <ListRow
+              numberOfLines={2}
               title={city.name}
               subtitle={describeCity(city)}
               leading={<Icon icon={MapPin} tone="primary" />}

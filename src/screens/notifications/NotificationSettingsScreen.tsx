@@ -31,7 +31,14 @@ function PreferenceTable({ preferences }: { preferences: NotificationPreference[
           {t('heading')}
         </AppText>
         {CHANNELS.map(channel => (
-          <AppText key={channel} aria-hidden variant="captionStrong" isCentered style={styles.cell}>
+          <AppText
+            key={channel}
+            aria-hidden
+            variant="captionStrong"
+            maxFontSizeMultiplier={1.4}
+            isCentered
+            style={styles.cell}
+          >
             {t(`channels.${channel}`)}
           </AppText>
         ))}

@@ -28,7 +28,8 @@ const BANNER_PROPS = {
   failed: { variant: 'danger' },
 } as const;
 
-const GUIDELINE_SIZE = 60;
+/** Above it, the labels need two rows of two guidelines. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 const GUIDELINES = [
   { name: 'alone', icon: ScanFace, tint: 'success' },
   { name: 'light', icon: Sun, tint: 'success' },
@@ -65,8 +66,14 @@ export function FacePhotoField({ facePhoto }: { facePhoto: FacePhoto }): ReactEl
       {banner && <Banner {...banner} />}
       <View style={styles.guidelines}>
         {GUIDELINES.map(({ name, icon, tint }) => (
-          <View key={name} style={[styles.guideline, { minWidth: GUIDELINE_SIZE * fontScale }]}>
-            <IconTile icon={icon} tint={tint} size={GUIDELINE_SIZE} />
+          <View
+            key={name}
+            style={[
+              styles.guideline,
+              fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.wideGuideline,
+            ]}
+          >
+            <IconTile icon={icon} tint={tint} size={60} />
             <AppText variant="captionStrong" tone="default" isCentered>
               {t(`onboarding.photo.guidelines.${name}`)}
             </AppText>
@@ -101,4 +108,5 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     marginTop: spacing.xs,
   },
   guideline: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 6 },
+  wideGuideline: { flexBasis: '40%' },
 }));

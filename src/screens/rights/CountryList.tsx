@@ -38,6 +38,7 @@ export function CountryList({ selectedCode, onSelect, header }: CountryListProps
             keyExtractor={country => country.countryCode}
             renderItem={({ item: { name, countryCode } }) => (
               <ListRow
+                numberOfLines={2}
                 title={name}
                 hasChevron
                 isHighlighted={countryCode === selectedCode}

@@ -42,13 +42,13 @@ export const common = {
   },
   time: {
     now: 'Gerade eben',
-    minutes: '{{value}} Min.',
-    hours: '{{value}} Std.',
-    days: '{{value}} T.',
+    minutes: '{{value}} Min.',
+    hours: '{{value}} Std.',
+    days: '{{value}} T.',
     today: 'Heute',
     yesterday: 'Gestern',
     tomorrow: 'Morgen',
   },
   count: { thousands: '{{value}} Tsd.', millions: '{{value}} Mio.' },
-  distance: { kilometers: '{{value}} km', miles: '{{value}} mi' },
+  distance: { kilometers: '{{value}} km', miles: '{{value}} mi' },
 };

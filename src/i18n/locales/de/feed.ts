@@ -89,10 +89,10 @@ export const feed = {
     photoDescriptionHint: 'Optional. Wird Mitgliedern vorgelesen, die einen Screenreader nutzen.',
     position: 'Auf der Karte zeigen',
     positionHint:
-      'Optional. Mitglieder sehen diesen Punkt 7 Tage lang, auf etwa 100 m genau. Wähle nicht dein Zuhause.',
+      'Optional. Mitglieder sehen diesen Punkt 7 Tage lang, auf etwa 100 m genau. Wähle nicht dein Zuhause.',
     positionWarningTitle: 'Zeigen, wo du bist?',
     positionWarningMessage:
-      'Hier gefunden zu werden, kann dich in Gefahr bringen. Jedes freigegebene Mitglied sieht diesen Punkt auf etwa 100 m genau, bis du ihn entfernst.',
+      'Hier gefunden zu werden, kann dich in Gefahr bringen. Jedes freigegebene Mitglied sieht diesen Punkt auf etwa 100 m genau, bis du ihn entfernst.',
   },
   stories: {
     title: 'Coming-out-Storys',

@@ -60,7 +60,7 @@ export const groups = {
   },
   meetingPoint: {
     label: 'Treffpunkt',
-    hint: 'Optional. Erscheint auf etwa 100 m genau auf der Stadtkarte. Wähle also einen öffentlichen Ort.',
+    hint: 'Optional. Erscheint auf etwa 100 m genau auf der Stadtkarte. Wähle also einen öffentlichen Ort.',
     highRiskWarning:
       'In diesem Land kann ein bekannter Treffpunkt Menschen gefährden. Teile ihn besser nur im Chat mit Leuten, denen du vertraust.',
   },

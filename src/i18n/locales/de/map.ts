@@ -37,7 +37,7 @@ export const map = {
     hours_other: '{{count}} Stunden',
     spot: 'Dein Treffpunkt',
     spotHint:
-      'Mitglieder sehen diesen Punkt, gerundet auf etwa 100 m. Wähle einen öffentlichen Ort, nicht dein Zuhause.',
+      'Mitglieder sehen diesen Punkt, gerundet auf etwa 100 m. Wähle einen öffentlichen Ort, nicht dein Zuhause.',
     active: 'Du bist auf der Karte',
     timeLeft: '{{activity}} · noch {{hours}} Std. {{minutes}} Min.',
     stop: 'Beenden',

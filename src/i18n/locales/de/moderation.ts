@@ -17,7 +17,7 @@ export const moderation = {
   },
   queue: {
     label: '{{title}}, {{total}} offen. {{status}}',
-    oldest: 'Ältester Fall: {{time}}',
+    oldest: 'Ältester: {{time}}',
     clear: 'Alles erledigt',
     emptyMessage: 'Du hast alles erledigt. Neues erscheint hier von selbst.',
     backToConsole: 'Zur Übersicht',
@@ -68,7 +68,7 @@ export const moderation = {
       event: 'Event',
     },
     titleWithOwner: '{{target}} · {{name}}',
-    states: { actioned: 'Maßnahme ergriffen', dismissed: 'Abgewiesen' },
+    states: { actioned: 'Geahndet', dismissed: 'Abgewiesen' },
     reportCount_one: '{{count}} Meldung',
     reportCount_other: '{{count}} Meldungen',
     hidden: 'Verborgen, bis du entscheidest',

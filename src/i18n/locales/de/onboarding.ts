@@ -54,12 +54,12 @@ export const onboarding = {
     allow: 'Standort erlauben',
     undetermined: {
       title: 'Sieh, wer in der Nähe ist',
-      message: 'Wir speichern nur ein Gebiet von etwa 1 km, nie deine genaue Position.',
+      message: 'Wir speichern nur ein Gebiet von etwa 1 km, nie deine genaue Position.',
     },
     granted: {
       title: 'Standort ist an',
       message:
-        'Wir speichern nur ein Gebiet von etwa 1 km. Auf der Karte bist du nur, wenn du es willst.',
+        'Wir speichern nur ein Gebiet von etwa 1 km. Auf der Karte bist du nur, wenn du es willst.',
     },
     denied: {
       title: 'Standort ist aus',

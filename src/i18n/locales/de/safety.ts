@@ -14,7 +14,7 @@ export const safety = {
       'In einem Hochrisikoland verbergen wir deine Entfernung und Follower-Listen und machen deine Fotos unscharf, außer du hast das selbst eingestellt.',
   },
   switches: {
-    hideDistance: { title: 'Entfernung zeigen', subtitle: 'Nie genauer als 1 km' },
+    hideDistance: { title: 'Entfernung zeigen', subtitle: 'Nie genauer als 1 km' },
     blurPhotos: { title: 'Fotos unscharf zeigen', subtitle: 'Außer für Leute, denen ich folge' },
     hideFollowLists: {
       title: 'Follower-Listen zeigen',

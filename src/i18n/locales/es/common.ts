@@ -43,13 +43,13 @@ export const common = {
   },
   time: {
     now: 'Ahora',
-    minutes: '{{value}} min',
-    hours: '{{value}} h',
-    days: '{{value}} d',
+    minutes: '{{value}} min',
+    hours: '{{value}} h',
+    days: '{{value}} d',
     today: 'Hoy',
     yesterday: 'Ayer',
     tomorrow: 'Mañana',
   },
   count: { thousands: '{{value}} mil', millions: '{{value}} M' },
-  distance: { kilometers: '{{value}} km', miles: '{{value}} mi' },
+  distance: { kilometers: '{{value}} km', miles: '{{value}} mi' },
 };

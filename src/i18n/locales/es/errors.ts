@@ -36,7 +36,7 @@ export const errors = {
     premium_required: 'Esto es parte de Premium.',
     owner_required: 'Solo quien administra puede hacer eso.',
     membership_required: 'Primero únete al grupo.',
-    removed_from_group: 'Te quitaron de este grupo, así que no puedes unirte ni escribir en él.',
+    removed_from_group: 'Te expulsaron de este grupo, así que no puedes unirte ni escribir en él.',
     owner_cannot_leave: 'Antes de salir, transfiere el grupo a otro miembro o elimínalo.',
     support_category_locked:
       'Un grupo de apoyo no cambia de categoría, para proteger la privacidad de sus miembros.',

@@ -91,10 +91,10 @@ export const feed = {
     photoDescriptionHint: 'Opcional. Se lee en voz alta a quienes usan un lector de pantalla.',
     position: 'Mostrar en el mapa',
     positionHint:
-      'Opcional. Los miembros ven este punto por 7 días, con una precisión de unos 100 m. No elijas tu casa.',
+      'Opcional. Los miembros ven este punto por 7 días, con una precisión de unos 100 m. No elijas tu casa.',
     positionWarningTitle: '¿Mostrar dónde estás?',
     positionWarningMessage:
-      'Aquí, que te encuentren puede ponerte en peligro. Cualquier miembro aprobado verá este punto, con una precisión de unos 100 m, hasta que lo quites.',
+      'Aquí, que te encuentren puede ponerte en peligro. Cualquier miembro aprobado verá este punto, con una precisión de unos 100 m, hasta que lo quites.',
   },
   stories: {
     title: 'Salir del clóset',

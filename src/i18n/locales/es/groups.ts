@@ -59,7 +59,7 @@ export const groups = {
   },
   meetingPoint: {
     label: 'Punto de encuentro',
-    hint: 'Opcional. Se muestra en el mapa de la ciudad con una precisión de unos 100 m, así que elige un lugar público.',
+    hint: 'Opcional. Se muestra en el mapa de la ciudad con una precisión de unos 100 m, así que elige un lugar público.',
     highRiskWarning:
       'En este país, un punto de encuentro conocido puede poner a la gente en peligro. Considera compartirlo solo por chat con personas de confianza.',
   },

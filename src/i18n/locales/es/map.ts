@@ -40,7 +40,7 @@ export const map = {
     hours_other: '{{count}} horas',
     spot: 'Tu punto',
     spotHint:
-      'Los miembros ven este punto, redondeado a unos 100 m. Elige un lugar público, no tu casa.',
+      'Los miembros ven este punto, redondeado a unos 100 m. Elige un lugar público, no tu casa.',
     active: 'Estás en el mapa',
     timeLeft: '{{activity}} · quedan {{hours}} h {{minutes}} min',
     stop: 'Terminar',

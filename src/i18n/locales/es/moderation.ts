@@ -109,9 +109,9 @@ export const moderation = {
     joined: 'Registro: {{date}}',
     statuses: {
       pending: 'En revisión',
-      approved: 'Cuenta aprobada',
-      rejected: 'Cuenta rechazada',
-      banned: 'Cuenta inhabilitada',
+      approved: 'Aprobado',
+      rejected: 'Rechazado',
+      banned: 'Inhabilitado',
     },
     hidden: 'Perfil oculto por reportes',
     moderator: 'Moderación',

@@ -54,12 +54,12 @@ export const onboarding = {
     allow: 'Permitir ubicación',
     undetermined: {
       title: 'Mira quién está cerca',
-      message: 'Solo guardamos una zona de aproximadamente 1 km, nunca tu posición exacta.',
+      message: 'Solo guardamos una zona de aproximadamente 1 km, nunca tu posición exacta.',
     },
     granted: {
       title: 'Ubicación activada',
       message:
-        'Solo guardamos una zona de aproximadamente 1 km. Apareces en el mapa solo cuando tú lo decides.',
+        'Solo guardamos una zona de aproximadamente 1 km. Apareces en el mapa solo cuando tú lo decides.',
     },
     denied: {
       title: 'Ubicación desactivada',

@@ -39,7 +39,7 @@ export const challenge = {
       'Les journées commencent à minuit UTC. Un jour sans défi programmé en reçoit un de la réserve intégrée.',
     create: 'Programmer un défi',
     edit: 'Modifier le défi',
-    answered: 'Réponses reçues',
+    answered: 'Répondu',
     preview: 'Aperçu',
     date: 'Jour (UTC)',
     prompt: 'Question ou consigne',

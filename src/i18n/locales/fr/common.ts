@@ -43,13 +43,13 @@ export const common = {
   },
   time: {
     now: 'À l’instant',
-    minutes: '{{value}} min',
-    hours: '{{value}} h',
-    days: '{{value}} j',
+    minutes: '{{value}} min',
+    hours: '{{value}} h',
+    days: '{{value}} j',
     today: 'Aujourd’hui',
     yesterday: 'Hier',
     tomorrow: 'Demain',
   },
   count: { thousands: '{{value}} k', millions: '{{value}} M' },
-  distance: { kilometers: '{{value}} km', miles: '{{value}} mi' },
+  distance: { kilometers: '{{value}} km', miles: '{{value}} mi' },
 };

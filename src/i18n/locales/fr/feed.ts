@@ -94,10 +94,10 @@ export const feed = {
       'Facultatif. Lue à voix haute aux membres qui utilisent un lecteur d’écran.',
     position: 'Afficher sur la carte',
     positionHint:
-      'Facultatif. Les membres voient ce point pendant 7 jours, à environ 100 m près. Ne choisis pas ton domicile.',
+      'Facultatif. Les membres voient ce point pendant 7 jours, à environ 100 m près. Ne choisis pas ton domicile.',
     positionWarningTitle: 'Montrer où tu es ?',
     positionWarningMessage:
-      'Ici, tu peux être en danger si on te retrouve. Tout membre validé verra ce point, à environ 100 m près, jusqu’à ce que tu le retires.',
+      'Ici, tu peux être en danger si on te retrouve. Tout membre validé verra ce point, à environ 100 m près, jusqu’à ce que tu le retires.',
   },
   stories: {
     title: 'Récits de coming out',

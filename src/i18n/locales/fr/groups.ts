@@ -56,7 +56,7 @@ export const groups = {
   },
   meetingPoint: {
     label: 'Point de rendez-vous',
-    hint: 'Facultatif. Affiché sur la carte de la ville à environ 100 m près : choisis un lieu public.',
+    hint: 'Facultatif. Affiché sur la carte de la ville à environ 100 m près : choisis un lieu public.',
     highRiskWarning:
       'Dans ce pays, un lieu de rendez-vous connu peut mettre des personnes en danger. Mieux vaut ne le partager que par message, avec des personnes de confiance.',
   },

@@ -38,9 +38,9 @@ export const map = {
     hours_one: '{{count}} heure',
     hours_many: '{{count}} d’heures',
     hours_other: '{{count}} heures',
-    spot: 'Ton point',
+    spot: 'Ton emplacement',
     spotHint:
-      'Les membres voient ce point, arrondi à environ 100 m. Choisis un lieu public, pas ton domicile.',
+      'Les membres voient ce point, arrondi à environ 100 m. Choisis un lieu public, pas ton domicile.',
     active: 'Tu es sur la carte',
     timeLeft: '{{activity}} · encore {{hours}} h {{minutes}} min',
     stop: 'Arrêter',

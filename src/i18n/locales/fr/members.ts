@@ -92,7 +92,7 @@ export const members = {
     title: 'Visites',
     period_one: 'Depuis {{count}} jour',
     period_many: 'Depuis {{count}} de jours',
-    period_other: 'Depuis {{count}} jours',
+    period_other: '{{count}} derniers jours',
     emptyTitle: 'Pas encore de visites',
     emptyMessage:
       'Suis des personnes, rejoins un groupe ou publie quelque chose, et on viendra te dire bonjour.',

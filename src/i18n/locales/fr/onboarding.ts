@@ -12,7 +12,7 @@ export const onboarding = {
       'Carnation est réservé aux adultes. Les autres ne voient que ton âge, et la date n’est plus modifiable après la validation.',
   },
   identity: {
-    title: 'Comment te <em>définis-tu</em> ?',
+    title: 'Quelle est ton <em>identité</em> ?',
     message:
       'Choisis ce qui te correspond le mieux aujourd’hui. C’est affiché sur ton profil, et tu peux le changer à tout moment.',
   },
@@ -56,12 +56,12 @@ export const onboarding = {
     allow: 'Autoriser la localisation',
     undetermined: {
       title: 'Découvre qui est près de toi',
-      message: 'Nous ne gardons qu’une zone d’environ 1 km, jamais ta position exacte.',
+      message: 'Nous ne gardons qu’une zone d’environ 1 km, jamais ta position exacte.',
     },
     granted: {
       title: 'Localisation activée',
       message:
-        'Nous ne gardons qu’une zone d’environ 1 km. Tu n’es sur la carte que si tu le décides.',
+        'Nous ne gardons qu’une zone d’environ 1 km. Tu n’es sur la carte que si tu le décides.',
     },
     denied: {
       title: 'Localisation désactivée',

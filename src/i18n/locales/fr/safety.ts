@@ -14,7 +14,7 @@ export const safety = {
       'Dans un pays à haut risque, nous masquons ta distance et tes listes d’abonnés et de suivis et floutons tes photos, sauf si tu as réglé ces options toi-même.',
   },
   switches: {
-    hideDistance: { title: 'Afficher ma distance', subtitle: 'Jamais plus précise que 1 km' },
+    hideDistance: { title: 'Afficher ma distance', subtitle: 'Jamais plus précise que 1 km' },
     blurPhotos: { title: 'Flouter mes photos', subtitle: 'Sauf pour mes suivis' },
     hideFollowLists: { title: 'Afficher mes listes', subtitle: 'Mes abonnés et mes suivis' },
     hideOnlineState: {

@@ -43,13 +43,13 @@ export const common = {
   },
   time: {
     now: 'Agora',
-    minutes: '{{value}} min',
-    hours: '{{value}} h',
-    days: '{{value}} d',
+    minutes: '{{value}} min',
+    hours: '{{value}} h',
+    days: '{{value}} d',
     today: 'Hoje',
     yesterday: 'Ontem',
     tomorrow: 'Amanhã',
   },
-  count: { thousands: '{{value}} mil', millions: '{{value}} mi' },
-  distance: { kilometers: '{{value}} km', miles: '{{value}} mi' },
+  count: { thousands: '{{value}} mil', millions: '{{value}} mi' },
+  distance: { kilometers: '{{value}} km', miles: '{{value}} mi' },
 };

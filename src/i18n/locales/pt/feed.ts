@@ -91,10 +91,10 @@ export const feed = {
     photoDescriptionHint: 'Opcional. É lida em voz alta para quem usa leitor de tela.',
     position: 'Mostrar no mapa',
     positionHint:
-      'Opcional. Os membros veem este ponto por 7 dias, com precisão de cerca de 100 m. Não escolha sua casa.',
+      'Opcional. Os membros veem este ponto por 7 dias, com precisão de cerca de 100 m. Não escolha sua casa.',
     positionWarningTitle: 'Mostrar onde você está?',
     positionWarningMessage:
-      'Aqui, pode ser perigoso se encontrarem você. Qualquer membro aprovado verá este ponto, com precisão de cerca de 100 m, até você removê-lo.',
+      'Aqui, pode ser perigoso se encontrarem você. Qualquer membro aprovado verá este ponto, com precisão de cerca de 100 m, até você removê-lo.',
   },
   stories: {
     title: 'Saindo do armário',

@@ -59,7 +59,7 @@ export const groups = {
   },
   meetingPoint: {
     label: 'Ponto de encontro',
-    hint: 'Opcional. Aparece no mapa da cidade com precisão de cerca de 100 m, então escolha um lugar público.',
+    hint: 'Opcional. Aparece no mapa da cidade com precisão de cerca de 100 m, então escolha um lugar público.',
     highRiskWarning:
       'Neste país, um ponto de encontro conhecido pode colocar pessoas em perigo. Considere compartilhá-lo só por chat, com gente de confiança.',
   },

@@ -40,7 +40,7 @@ export const map = {
     hours_other: '{{count}} horas',
     spot: 'Seu ponto',
     spotHint:
-      'Os membros veem este ponto, arredondado para cerca de 100 m. Escolha um lugar público, não sua casa.',
+      'Os membros veem este ponto, arredondado para cerca de 100 m. Escolha um lugar público, não sua casa.',
     active: 'Você está no mapa',
     timeLeft: '{{activity}} · mais {{hours}} h {{minutes}} min',
     stop: 'Parar',

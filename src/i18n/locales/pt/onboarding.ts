@@ -50,11 +50,11 @@ export const onboarding = {
     allow: 'Permitir localização',
     undetermined: {
       title: 'Veja quem está por perto',
-      message: 'Guardamos só uma área de cerca de 1 km, nunca sua posição exata.',
+      message: 'Guardamos só uma área de cerca de 1 km, nunca sua posição exata.',
     },
     granted: {
       title: 'Localização ativada',
-      message: 'Guardamos só uma área de cerca de 1 km. Você só aparece no mapa quando quiser.',
+      message: 'Guardamos só uma área de cerca de 1 km. Você só aparece no mapa quando quiser.',
     },
     denied: {
       title: 'Localização desativada',
