@@ -111,6 +111,38 @@ test('an ad follows every 8th post across pages, and the feed is cached offline'
   await expect(page.getByText('Entry 1.')).toBeVisible();
 });
 
+test('a long feed that is scrolled back to its start keeps three pages, and pages on', async ({
+  openApp,
+  server,
+}) => {
+  const { createMembers, createPost, followSource } = createPostFixtures(server);
+  const member = await server.createMember();
+  for (const [authorIndex, author] of (await createMembers(5)).entries()) {
+    await followSource(member, author);
+    for (let index = 0; index < 20; index += 1) {
+      await createPost(author, { text: `Entry ${100 - 20 * authorIndex - index}.` });
+    }
+  }
+  const page = await openApp(member, { size: { width: 390, height: 2000 } });
+  let requestCount = 0;
+  page.on('request', request => {
+    requestCount += Number(new URL(request.url()).searchParams.has('cursor'));
+  });
+  const scrollToEntry = (entryNumber: number, deltaY: number) =>
+    expect(async () => {
+      await page.mouse.move(200, 1000);
+      await page.mouse.wheel(0, deltaY);
+      await expect(page.getByText(`Entry ${entryNumber}.`)).toBeInViewport({ timeout: 500 });
+    }).toPass({ intervals: [0] });
+
+  await scrollToEntry(100, 20_000);
+  await scrollToEntry(1, -20_000);
+  requestCount = 0;
+  await scrollToEntry(100, 20_000);
+
+  expect(requestCount).toBe(2);
+});
+
 test('a moderator previews, saves and deletes an ad', async ({ openApp, server }) => {
   const page = await openApp(await server.createMember({ role: 'moderator' }));
   await openDrawerEntry(page, 'Moderator console');
