@@ -6,14 +6,12 @@ import { ActivityIndicator, View } from 'react-native';
 import { trimList } from '@/api/cache';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { createStyles, useTheme } from '@/theme';
+import { getPagedItems, type PagedData } from '@/utils/getPagedItems';
 import { AnimatedList } from './AnimatedList';
 import { Button } from './Button';
 import { QueryFallback } from './QueryView';
 
-type PagedQuery<Item> = UseInfiniteQueryResult<
-  { pages: readonly { items: readonly Item[] }[] },
-  unknown
->;
+type PagedQuery<Item> = UseInfiniteQueryResult<PagedData<Item>, unknown>;
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -51,12 +49,7 @@ export function PagedList<Item>({
   const styles = useStyles();
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   const hasGutter = layout !== 'rows';
-  const pages = query.data?.pages;
-  // An item whose sort key changes between two requests can occur in two pages.
-  const items = useMemo(() => {
-    const entries = pages?.flatMap(page => page.items.map(item => [getKey(item), item] as const));
-    return [...new Map(entries).values()];
-  }, [pages, getKey]);
+  const items = useMemo(() => getPagedItems(query.data, getKey), [query.data, getKey]);
   const renderCell = useCallback(
     ({ item, index }: ListRenderItemInfo<Item>) =>
       hasGutter ? (
@@ -93,7 +86,7 @@ export function PagedList<Item>({
       ListHeaderComponentStyle={hasGutter && styles.outset}
       ListEmptyComponent={
         <View style={hasGutter && styles.outset}>
-          {pages ? empty : <QueryFallback query={query} skeleton={layout} />}
+          {query.data ? empty : <QueryFallback query={query} skeleton={layout} />}
         </View>
       }
       ListFooterComponent={<NextPageStatus query={query} />}

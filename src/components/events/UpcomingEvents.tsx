@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEvents, type EventFilters } from '@/api/events';
 import { createStyles } from '@/theme';
+import { getPagedItems } from '@/utils/getPagedItems';
 import { AppText } from '../AppText';
 import { NextPageStatus } from '../PagedList';
 import { QueryView } from '../QueryView';
@@ -21,7 +22,7 @@ export function UpcomingEvents({ filters, onCreate }: UpcomingEventsProps): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const query = useEvents({ ...filters, limit: PAGE_SIZE });
-  const events = query.data?.pages.flatMap(page => page.items) ?? [];
+  const events = getPagedItems(query.data, event => event.id);
   if (events.length === 0 && !onCreate && !query.isError) {
     return null;
   }

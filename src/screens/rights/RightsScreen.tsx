@@ -13,6 +13,7 @@ import { LegalSituationPanel } from '@/components/rights/LegalSituationPanel';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/navigation/types';
+import { getPagedItems } from '@/utils/getPagedItems';
 import { ArticleCard } from './ArticleCard';
 import { CountryField } from './CountryField';
 import { RightsOverview } from './RightsOverview';
@@ -98,11 +99,9 @@ function ArticleSection({ query, emptyTitle }: ArticleSectionProps): ReactElemen
       {({ pages }) =>
         pages[0]?.items.length ? (
           <>
-            {pages
-              .flatMap(page => page.items)
-              .map(article => (
-                <ArticleCard key={article.id} article={article} routeName="Article" />
-              ))}
+            {getPagedItems({ pages }, article => article.id).map(article => (
+              <ArticleCard key={article.id} article={article} routeName="Article" />
+            ))}
             <NextPageStatus query={query} />
           </>
         ) : (

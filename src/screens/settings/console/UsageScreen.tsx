@@ -11,6 +11,7 @@ import { PagedList } from '@/components/PagedList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/theme';
+import { getPagedItems } from '@/utils/getPagedItems';
 import { RecordScreen } from '../../moderation/records/RecordScreen';
 
 const METRICS = ['activeMemberCount', 'signUpCount', 'postCount', 'messageCount'] as const;
@@ -22,7 +23,7 @@ export function UsageScreen(): ReactElement {
   const query = useDailyUsage();
   const [selectedMetric, setSelectedMetric] =
     useState<(typeof METRICS)[number]>('activeMemberCount');
-  const days = query.data?.pages.flatMap(page => page.items) ?? [];
+  const days = getPagedItems(query.data, day => day.date);
   const [today] = days;
   const maxTotal = Math.max(1, ...days.map(day => day[selectedMetric]));
 
