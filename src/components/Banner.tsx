@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { createStyles, TINTS, useTheme } from '@/theme';
 import { AppPressable } from './AppPressable';
@@ -32,6 +33,8 @@ interface BannerProps {
   icon?: LucideIcon;
   action?: ButtonAction;
   onDismiss?: () => void;
+  /** Phones do not announce the "alert" role, as browsers do. Defaults to true for "danger". */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -42,6 +45,7 @@ export function Banner({
   icon,
   action,
   onDismiss,
+  isAnnounced = variant === 'danger',
   style,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
@@ -49,6 +53,7 @@ export function Banner({
   const { colors } = useTheme();
   const handleActionPress = useSingleFlight(() => action?.onPress());
   const { background, tone, defaultIcon } = APPEARANCES[variant];
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('\n') : undefined);
   return (
     <View
       role={variant === 'danger' ? 'alert' : 'status'}

@@ -9,7 +9,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyles } from '@/theme';
 import { Banner } from './Banner';
 import { hideNotice, useNoticeStore } from './notices';
@@ -25,7 +24,6 @@ function getDurationMs(message: string): number {
 export function NoticeHost(): ReactElement | null {
   const flashMessageRef = useRef<FlashMessage>(null);
   const notice = useNoticeStore(state => state.notice);
-  useAnnouncement(notice?.message);
 
   useEffect(() => {
     if (notice) {
@@ -85,6 +83,7 @@ function NoticeBanner(): ReactElement | null {
       <Animated.View style={fadeStyle}>
         <Banner
           {...notice}
+          isAnnounced
           action={action}
           onDismiss={action && hideNotice}
           style={styles.banner}

@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { ActionMenu } from './ActionMenu';
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { OverlayHost } from './OverlayHost';
 import { Sheet } from './Sheet';
@@ -81,4 +82,17 @@ it('ignores a second press of a Button until the promise of the first settles', 
   await act(async () => resolveSave());
   await pressButton('Save');
   expect(saveChanges).toHaveBeenCalledTimes(2);
+});
+
+it('announces a danger Banner, and no other variant by default', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  render(
+    <>
+      <Banner variant="danger" message="Not sent" />
+      <Banner variant="warning" message="Under review" />
+    </>,
+  );
+
+  expect(announce.mock.calls).toEqual([['Not sent']]);
 });

@@ -2,7 +2,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, type BannerVariant } from '@/components/Banner';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { clearPurchaseResult, type PurchaseResult } from './purchaseFlow';
 
 type DisplayedPhase = PurchaseResult | 'checking';
@@ -27,10 +26,10 @@ export function PurchaseBanner({ phase }: { phase: DisplayedPhase }): ReactEleme
   const { t } = useTranslation();
   const title = t(`premium.phases.${phase}.title`);
   const isWaiting = VARIANTS[phase] === 'warning';
-  useAnnouncement(title);
   return (
     <Banner
       variant={VARIANTS[phase]}
+      isAnnounced
       icon={isWaiting ? Hourglass : undefined}
       title={title}
       message={t(`premium.phases.${phase}.message`)}

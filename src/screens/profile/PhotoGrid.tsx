@@ -6,7 +6,6 @@ import { useMe } from '@/api/me';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Banner } from '@/components/Banner';
 import { FormField } from '@/components/FormField';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { createStyles, useTheme } from '@/theme';
 import { DraggableTile } from './DraggableTile';
@@ -37,7 +36,6 @@ export function PhotoGrid(): ReactElement {
   const displayedIds = drag
     ? moveItem(storedIds, storedIds.indexOf(drag.fromId), drag.toIndex)
     : storedIds;
-  useAnnouncement(faceError ?? undefined);
 
   function renderTile(index: number): ReactElement {
     const slot = slots[index];
