@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFollowSuggestions } from '@/api/members';
+import { useFindMembersAction } from '@/hooks/useFindMembersAction';
 import { useFollowMember } from '@/hooks/useFollowMember';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createStyles } from '@/theme';
 import { Button } from '../Button';
 import { SectionHeader } from '../SectionHeader';
@@ -16,7 +16,7 @@ import { useLocationLabels } from './useLocationLabels';
 export function FollowSuggestions(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
+  const findMembersAction = useFindMembersAction();
   const { data, isLoading } = useFollowSuggestions();
   if (!data?.items.length) {
     return isLoading ? <Skeleton count={3} /> : null;
@@ -25,10 +25,7 @@ export function FollowSuggestions(): ReactElement | null {
     <View>
       <SectionHeader
         title={t('members.follow.suggestions')}
-        action={{
-          label: t('common.seeAll'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Members' }),
-        }}
+        action={{ ...findMembersAction, label: t('common.seeAll') }}
         style={styles.header}
       />
       {data.items.map(member => (

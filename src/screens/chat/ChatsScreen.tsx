@@ -8,9 +8,9 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useDeferredIsFocused } from '@/hooks/useDeferredIsFocused';
+import { useFindMembersAction } from '@/hooks/useFindMembersAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ChatClient } from '@/services/chat/chatClient';
 import { useChatSession } from '@/stores/chat';
 import { ChatFallback } from './ChatFallback';
@@ -31,7 +31,7 @@ export function ChatsScreen(): ReactElement {
 
 function ConversationList({ client }: { client: ChatClient }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const findMembersAction = useFindMembersAction();
   const { formatRelativeTime } = useFormat();
   const isFocused = useDeferredIsFocused();
   const conversations = useConversationList({ isPolled: isFocused });
@@ -58,10 +58,7 @@ function ConversationList({ client }: { client: ChatClient }): ReactElement {
           icon={MessageCircle}
           title={t('chat.empty.title')}
           message={t('chat.empty.message')}
-          action={{
-            label: t('chat.findMembers'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Members' }),
-          }}
+          action={findMembersAction}
         />
       }
     />

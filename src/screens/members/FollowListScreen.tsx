@@ -8,9 +8,9 @@ import { MemberRow } from '@/components/members/MemberRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useFindMembersAction } from '@/hooks/useFindMembersAction';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import type { ScreenProps } from '@/navigation/types';
-import { useFindMembersAction } from './useFindMembersAction';
 
 export function FollowListScreen({ route }: ScreenProps<'FollowList'>): ReactElement {
   const { t } = useTranslation();

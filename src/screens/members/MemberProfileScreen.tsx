@@ -17,6 +17,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { UserText } from '@/components/UserText';
 import { useDeferredIsFocused } from '@/hooks/useDeferredIsFocused';
+import { useFindMembersAction } from '@/hooks/useFindMembersAction';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -24,7 +25,6 @@ import { createStyles } from '@/theme';
 import { hasErrorCode } from '@/utils/apiError';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileMenu } from './ProfileMenu';
-import { useFindMembersAction } from './useFindMembersAction';
 
 /** The toolbar becomes opaque after scrolling this fraction of the window's height. */
 const OPAQUE_TOOLBAR_OFFSET_RATIO = 0.3;

@@ -13,10 +13,10 @@ import { PrivacySwitch } from '@/components/profile/PrivacySwitch';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsGroup } from '@/components/SettingsGroup';
+import { useFindMembersAction } from '@/hooks/useFindMembersAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenshotBlocking } from '@/hooks/useScreenshotBlocking';
 import { createStyles } from '@/theme';
-import { useFindMembersAction } from './useFindMembersAction';
 
 export function VisitorsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Chats',
-  findMembers: 'Mitglieder finden',
   empty: {
     title: 'Noch keine Chats',
     message:

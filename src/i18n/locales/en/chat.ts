@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Chats',
-  findMembers: 'Find members',
   empty: {
     title: 'No chats yet',
     message: 'Open someone’s profile and tap Message to say hello. Chatting is always free.',

@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Chats',
-  findMembers: 'Buscar miembros',
   empty: {
     title: 'Aún no hay chats',
     message: 'Abre un perfil y toca Mensaje para saludar. Chatear siempre es gratis.',

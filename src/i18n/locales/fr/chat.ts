@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Messages',
-  findMembers: 'Trouver des membres',
   empty: {
     title: 'Pas encore de conversations',
     message:

@@ -1,6 +1,5 @@
 export const chat = {
   title: 'Chats',
-  findMembers: 'Buscar membros',
   empty: {
     title: 'Nenhum chat ainda',
     message: 'Abra um perfil e toque em Mensagem para dar um oi. Conversar é sempre grátis.',
