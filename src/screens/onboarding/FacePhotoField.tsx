@@ -14,7 +14,6 @@ import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { PhotoPreview } from '@/components/PhotoPreview';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyles } from '@/theme';
 import type { FacePhoto } from './useFacePhoto';
 
@@ -46,7 +45,6 @@ export function FacePhotoField({ facePhoto }: { facePhoto: FacePhoto }): ReactEl
     status === 'empty'
       ? null
       : { ...BANNER_PROPS[status], message: t(`profile.faceCheck.${status}`) };
-  useAnnouncement(banner?.message);
   return (
     <>
       <AppPressable
@@ -63,7 +61,7 @@ export function FacePhotoField({ facePhoto }: { facePhoto: FacePhoto }): ReactEl
           <Icon icon={Camera} tone="onPrimary" />
         </View>
       </AppPressable>
-      {banner && <Banner {...banner} />}
+      {banner && <Banner {...banner} isAnnounced />}
       <View style={styles.guidelines}>
         {GUIDELINES.map(({ name, icon, tint }) => (
           <View
