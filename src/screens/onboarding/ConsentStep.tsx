@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/Button';
 import { Checkbox } from '@/components/Checkbox';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { LegalLinks } from '@/components/LegalLinks';
 import { createStyles } from '@/theme';
 import { LocationPermissionCard } from './LocationPermissionCard';
 import type { OnboardingValues } from './onboardingSchema';
@@ -27,34 +25,17 @@ function ConsentCheckbox({ name }: { name: ConsentName }): ReactElement {
 }
 
 export function ConsentStep(): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   return (
     <>
       <LocationPermissionCard />
       <ConsentCheckbox name="hasAcceptedTerms" />
       <ConsentCheckbox name="hasConsentedToProcessing" />
-      <View style={styles.links}>
-        {DOCUMENT_IDS.map(documentId => (
-          <Button
-            key={documentId}
-            variant="text"
-            size="small"
-            label={t(`onboarding.consent.documents.${documentId}`)}
-            onPress={() => navigation.navigate('LegalDocument', { documentId })}
-          />
-        ))}
-      </View>
+      <LegalLinks documentIds={DOCUMENT_IDS} style={styles.links} />
     </>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    marginTop: -spacing.sm,
-  },
+  links: { marginTop: -spacing.sm },
 }));

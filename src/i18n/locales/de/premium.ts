@@ -41,7 +41,6 @@ export const premium = {
   checkAgain: 'Erneut prüfen',
   termsSummary:
     'Der Chat und alle Schutzfunktionen sind immer kostenlos. Um die nächste Zahlung zu vermeiden, kündige mindestens 24 Stunden vor der Verlängerung in deinem Store-Konto.',
-  documents: { terms: 'Bedingungen', privacy: 'Datenschutz' },
   underReview: 'Du kannst Premium kaufen, sobald dein Profil freigegeben ist.',
   purchaseHistoryWarning:
     'Der Store nennt Carnation in deinem Kaufverlauf und in seinen E-Mail-Belegen, und der Name kann auf deinem Kontoauszug stehen. Überleg dir, wer das sehen kann.',

@@ -41,7 +41,6 @@ export const premium = {
   checkAgain: 'Check again',
   termsSummary:
     'Chat and all safety features are always free. To avoid the next charge, cancel in your store account at least 24 hours before your plan renews.',
-  documents: { terms: 'Terms', privacy: 'Privacy notice' },
   underReview: 'You can get Premium as soon as your profile is approved.',
   purchaseHistoryWarning:
     'The store names Carnation in your purchase history and its e-mail receipts, and it may show on your bank statement. Think about who can see those.',

@@ -41,7 +41,6 @@ export const premium = {
   checkAgain: 'Verificar de nuevo',
   termsSummary:
     'El chat y todas las funciones de seguridad siempre son gratis. Para evitar el próximo cobro, cancela en tu cuenta de la tienda al menos 24 horas antes de la renovación.',
-  documents: { terms: 'Términos', privacy: 'Aviso de privacidad' },
   underReview: 'Podrás obtener Premium en cuanto se apruebe tu perfil.',
   purchaseHistoryWarning:
     'La tienda menciona a Carnation en tu historial de compras y en sus recibos por correo, y puede aparecer en tu estado de cuenta bancario. Piensa en quién puede verlos.',

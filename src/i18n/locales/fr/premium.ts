@@ -41,7 +41,6 @@ export const premium = {
   checkAgain: 'Revérifier',
   termsSummary:
     'La messagerie et toutes les fonctions de sécurité sont toujours gratuites. Pour éviter le prochain paiement, résilie dans ton compte du store au moins 24 heures avant le renouvellement.',
-  documents: { terms: 'Conditions', privacy: 'Confidentialité' },
   underReview: 'Tu pourras prendre Premium dès que ton profil sera validé.',
   purchaseHistoryWarning:
     'Le store mentionne Carnation dans ton historique d’achats et ses reçus par e-mail, et le nom peut figurer sur ton relevé bancaire. Pense à qui peut les voir.',

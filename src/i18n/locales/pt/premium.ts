@@ -41,7 +41,6 @@ export const premium = {
   checkAgain: 'Verificar de novo',
   termsSummary:
     'O chat e todos os recursos de segurança são sempre grátis. Para evitar a próxima cobrança, cancele na sua conta da loja pelo menos 24 horas antes da renovação.',
-  documents: { terms: 'Termos', privacy: 'Aviso de privacidade' },
   underReview: 'Você poderá assinar o Premium assim que seu perfil for aprovado.',
   purchaseHistoryWarning:
     'A loja cita o Carnation no seu histórico de compras e nos recibos por e-mail, e o nome pode aparecer no seu extrato ou fatura. Pense em quem pode ver isso.',
