@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useCreateAd, useDeleteAd, useUpdateAd } from '@/api/ads';
 import { AppText } from '@/components/AppText';
 import { confirmAction } from '@/components/confirmAction';
+import { CountryField } from '@/components/CountryField';
 import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
@@ -20,7 +21,6 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePhotoAttachment } from '@/hooks/usePhotoAttachment';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { ScreenProps } from '@/navigation/types';
-import { CountryField } from '../rights/CountryField';
 
 const DIRTY_CHANGE = { shouldDirty: true };
 

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useArticle, useCreateArticle, useDeleteArticle, useUpdateArticle } from '@/api/rights';
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
+import { CountryField } from '@/components/CountryField';
 import { FormChipSelect } from '@/components/FormChipSelect';
 import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
@@ -26,7 +27,6 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { ScreenProps } from '@/navigation/types';
 import { ArticleContent } from '../ArticleContent';
-import { CountryField } from '../CountryField';
 
 const EMPTY_ARTICLE: ArticleInput = { kind: 'news', countryCode: null, title: '', body: '' };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CountryList } from '@/components/CountryList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/navigation/types';
-import { CountryList } from '../CountryList';
 
 export function RightsCountriesScreen({
   navigation,

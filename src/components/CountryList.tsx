@@ -3,12 +3,12 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCountries } from '@/api/cities';
-import { EmptyState } from '@/components/EmptyState';
-import { ListRow } from '@/components/ListRow';
-import { QueryView } from '@/components/QueryView';
-import { SearchField } from '@/components/SearchField';
 import { createStyles } from '@/theme';
 import { findCountries } from '@/utils/findCountries';
+import { EmptyState } from './EmptyState';
+import { ListRow } from './ListRow';
+import { QueryView } from './QueryView';
+import { SearchField } from './SearchField';
 
 interface CountryListProps {
   selectedCode?: string | null;

@@ -2,10 +2,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetCountryName } from '@/api/cities';
-import { ListRow } from '@/components/ListRow';
-import { SelectField } from '@/components/SelectField';
-import { Sheet } from '@/components/Sheet';
 import { CountryList } from './CountryList';
+import { ListRow } from './ListRow';
+import { SelectField } from './SelectField';
+import { Sheet } from './Sheet';
 
 interface CountryFieldProps {
   countryCode: string | null | undefined;
