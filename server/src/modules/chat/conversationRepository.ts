@@ -80,13 +80,17 @@ const byIdQuery = prepareConversationQuery(
 const MAX_COUNTED_CONVERSATION_COUNT = 100;
 
 const unreadCountQuery = prepareQuery('count_unread_messages', db => {
+  // A join would hash every member for a viewer with many unread conversations.
+  const state = db
+    .select({ state: conversationState })
+    .from(conversations)
+    .innerJoin(members, eq(members.id, partnerId))
+    .where(eq(conversations.id, participants.conversationId));
   const unread = db
     .select({ unreadCount: participants.unreadCount })
     .from(participants)
-    .innerJoin(conversations, eq(conversations.id, participants.conversationId))
-    .innerJoin(members, eq(members.id, partnerId))
     .where(
-      sql`${participants.memberId} = ${viewerId} and ${participants.unreadCount} > 0 and ${conversationState} = 'active'`,
+      sql`${participants.memberId} = ${viewerId} and ${participants.unreadCount} > 0 and ${state} = 'active'`,
     )
     .limit(MAX_COUNTED_CONVERSATION_COUNT)
     .as('unread');

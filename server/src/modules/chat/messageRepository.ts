@@ -74,9 +74,17 @@ export function findChangedMessages(
   first: number,
   last: number,
 ): Promise<MessageRow[]> {
+  // Most messages have low numbers. Without the limits, the planner would scan the whole conversation.
+  const idQueries = [messages.sequence, messages.changeSequence].map(column =>
+    context.db
+      .select({ id: messages.id })
+      .from(messages)
+      .where(and(eq(messages.conversationId, id), between(column, first, last)))
+      .orderBy(column)
+      .limit(last - first + 1),
+  );
   const conditions = [
-    eq(messages.conversationId, id),
-    or(between(messages.sequence, first, last), between(messages.changeSequence, first, last)),
+    sql`${messages.id} = any(array(${sql.join(idQueries, sql` union all `)}))`,
     or(gt(messages.sequence, clearedSequence), eq(messages.state, 'expired')),
   ];
   return findMessages(context, conditions, asc(messages.sequence), Number.MAX_SAFE_INTEGER);
