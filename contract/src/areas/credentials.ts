@@ -21,6 +21,7 @@ export const credentialEndpoints = {
     method: 'GET',
     path: '/me/pin',
     access: 'signedIn',
+    rateLimit: 'pinChecks',
     response: z.object({ hasPin: z.boolean(), resetAt: timestampSchema.nullable() }),
   }),
   setPin: defineEndpoint({
@@ -36,6 +37,7 @@ export const credentialEndpoints = {
     method: 'POST',
     path: '/me/pin/verify',
     access: 'signedIn',
+    rateLimit: 'pinChecks',
     body: z.object({ pin: pinSchema }),
     response: z.void(),
   }),
@@ -44,6 +46,7 @@ export const credentialEndpoints = {
     method: 'POST',
     path: '/me/pin/remove',
     access: 'signedIn',
+    rateLimit: 'pinChecks',
     body: z.object({ pin: pinSchema }),
     response: z.void(),
   }),

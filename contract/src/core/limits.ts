@@ -28,6 +28,8 @@ export const DEFAULT_RATE_LIMITS = {
   follows: defineRateLimit(300, HOUR_MS),
   presence: defineRateLimit(60, HOUR_MS),
   receipts: defineRateLimit(60, HOUR_MS),
+  /** Accepted requests that hash a PIN. Wrong PINs have a lockout of their own. */
+  pinChecks: defineRateLimit(60, HOUR_MS),
   reports: defineRateLimit(30, DAY_MS),
   /** New groups, pages and events, counted together. */
   creations: defineRateLimit(20, DAY_MS),

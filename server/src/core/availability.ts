@@ -1,5 +1,4 @@
 import { getDatabaseErrorCode } from '../db/database';
-import { ApiError } from './errors';
 
 /** SQLSTATE classes 08, 53 and 57 (connection, resources, shutdown), a read-only standby, and network errors. */
 const UNAVAILABLE_CODE_PATTERN =
@@ -31,31 +30,4 @@ export function isUnavailableError(error: unknown): boolean {
       DRIVER_MESSAGE_PATTERN.test(error.message) ||
       isUnavailableError(error.cause))
   );
-}
-
-export class OverloadError extends ApiError {
-  constructor(limitName: string) {
-    super('service_unavailable', `the server has reached ${limitName}`, { retryAfterSeconds: 1 });
-  }
-}
-
-export interface Capacity {
-  /** Reserves `amount` and returns the function that releases it, or throws `OverloadError`. */
-  reserve(amount?: number): () => void;
-}
-
-/** Refuses work over `maxAmount` at once, where a queue would grow without bound. */
-export function createCapacity(limitName: string, maxAmount: number): Capacity {
-  let usedAmount = 0;
-  return {
-    reserve(amount = 1) {
-      if (usedAmount + amount > maxAmount) {
-        throw new OverloadError(limitName);
-      }
-      usedAmount += amount;
-      return () => {
-        usedAmount -= amount;
-      };
-    },
-  };
 }

@@ -10,10 +10,11 @@ import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { requireAccess } from '../access/accountState';
 import { authenticate, parseBearerToken } from '../access/authenticate';
-import { createCapacity } from '../core/availability';
-import type { Capacity } from '../core/availability';
+import { createCapacity } from '../core/capacity';
+import type { Capacity } from '../core/capacity';
 import type { AccountContext, ServerContext } from '../core/context';
 import { parseInput } from '../core/errors';
+import { withRateLimit } from '../core/rateLimiter';
 import { runIdempotentRequest } from '../modules/idempotency/service';
 import { getReservedUploadBytes } from './loadShedding';
 import { readRequestInput } from './requestInput';
@@ -59,16 +60,9 @@ async function runRoute(
   const { viewer, rateLimiter } = context;
   requireAccess(viewer, endpoint.access);
   await rateLimiter.consume(endpoint.method === 'GET' ? 'reads' : 'writes', viewer.id);
-  if (!endpoint.rateLimit) {
-    return callHandler(context);
-  }
-  await rateLimiter.consume(endpoint.rateLimit, viewer.id);
-  try {
-    return await callHandler(context);
-  } catch (error) {
-    await rateLimiter.refund(endpoint.rateLimit, viewer.id);
-    throw error;
-  }
+  return endpoint.rateLimit
+    ? withRateLimit(rateLimiter, endpoint.rateLimit, viewer.id, () => callHandler(context))
+    : callHandler(context);
 }
 
 async function sendResult(endpoint: Endpoint, result: unknown, response: Response): Promise<void> {

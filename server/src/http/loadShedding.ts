@@ -1,7 +1,7 @@
 import { MAX_UPLOAD_BYTES } from '@carnation/contract';
 import type { Request, RequestHandler } from 'express';
 import onFinished from 'on-finished';
-import { createCapacity, OverloadError } from '../core/availability';
+import { createCapacity, OverloadError } from '../core/capacity';
 import type { ServerContext } from '../core/context';
 
 /** A request that its client abandons releases its slot, but its query still waits for the pool. */

@@ -3,7 +3,7 @@ import { createAdapter } from '@socket.io/redis-adapter';
 import { Server } from 'socket.io';
 import { requireAccess } from '../access/accountState';
 import { authenticate, parseBearerToken } from '../access/authenticate';
-import { createCapacity } from '../core/availability';
+import { createCapacity } from '../core/capacity';
 import type { ServerContext } from '../core/context';
 import type { RedisClients } from '../core/redis';
 import { toApiError } from '../http/errorHandler';

@@ -12,6 +12,7 @@ import { consumeCode, hashEmail, requireCorrectCode, sendCode } from './codes';
 import { requireCorrectPin, requireUnchangedPin } from './pinCheck';
 import { deletePin, findPinByEmail, schedulePinReset } from './pinRepository';
 import { isAddressBanned, upsertAccount } from './repository';
+import { getNetworkPrefix } from './networkPrefix';
 import { insertSession } from './sessionRepository';
 import { revokeAllSessions } from './sessions';
 
@@ -22,7 +23,7 @@ export async function requestCode(
   const emailHash = hashEmail(context, email);
   await context.rateLimiter.consume(
     'codesPerIp',
-    signValue(context.config, 'ip-address', context.ipAddress),
+    signValue(context.config, 'ip-address', getNetworkPrefix(context.ipAddress)),
   );
   await sendCode(context, { email, emailHash, language });
   return { expiresInSeconds: SIGN_IN_CODE_LIFETIME_MINUTES * 60 };

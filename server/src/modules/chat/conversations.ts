@@ -1,8 +1,9 @@
 import type { Conversation, Input, Output, Paged, PagingQuery } from '@carnation/contract';
 import { isConversationPartner } from '../../access/chatVisibility';
 import { requireVisibleMember } from '../../access/memberVisibility';
+import { requireOtherMember } from '../../access/viewer';
 import type { RequestContext, ServerContext } from '../../core/context';
-import { ApiError, InvalidFieldError, NotFoundError, requireFound } from '../../core/errors';
+import { ApiError, NotFoundError, requireFound } from '../../core/errors';
 import { mapPage } from '../../db/paging';
 import { withTransaction } from '../../db/transaction';
 import { emitToAccount } from '../../realtime/emit';
@@ -89,9 +90,7 @@ export async function openConversation(
   { memberId }: Input<'openConversation'>,
 ): Promise<Conversation> {
   const { viewer } = context;
-  if (memberId === viewer.id) {
-    throw new InvalidFieldError('memberId', "must not be the viewer's id");
-  }
+  requireOtherMember(viewer, 'memberId', memberId);
   if (!(await isConversationPartner(context, memberId))) {
     await requireVisibleMember(context, memberId);
     if (viewer.isHidden) {

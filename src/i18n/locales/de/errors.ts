@@ -86,6 +86,7 @@ export const errors = {
     presence: 'Du kannst dich höchstens {{limit}}-mal pro Stunde auf der Karte zeigen.',
     comments: 'Das Limit für Kommentare liegt bei {{limit}} pro Stunde.',
     follows: 'Das Limit fürs Folgen liegt bei {{limit}} pro Stunde.',
+    pinChecks: 'Das Limit für PIN-Prüfungen liegt bei {{limit}} pro Stunde.',
     receipts: 'Das Limit für Kaufprüfungen liegt bei {{limit}} pro Stunde.',
     exports: 'Das Limit für Datenexporte liegt bei {{limit}} pro Stunde.',
     reports: 'Das Limit für Meldungen liegt bei {{limit}} pro Tag.',

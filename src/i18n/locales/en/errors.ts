@@ -81,6 +81,7 @@ export const errors = {
     presence: 'The limit on showing yourself on the map is {{limit}} times an hour.',
     comments: 'The limit on comments is {{limit}} an hour.',
     follows: 'The limit on follows is {{limit}} an hour.',
+    pinChecks: 'The limit on PIN checks is {{limit}} an hour.',
     receipts: 'The limit on purchase checks is {{limit}} an hour.',
     exports: 'The limit on data exports is {{limit}} an hour.',
     reports: 'The limit on reports is {{limit}} a day.',

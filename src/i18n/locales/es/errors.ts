@@ -76,6 +76,7 @@ export const errors = {
     presence: 'Puedes mostrarte en el mapa hasta {{limit}} veces por hora.',
     comments: 'El límite de comentarios es de {{limit}} por hora.',
     follows: 'El límite de nuevos seguidos es de {{limit}} por hora.',
+    pinChecks: 'El límite de verificaciones del PIN es de {{limit}} por hora.',
     receipts: 'El límite de verificaciones de compra es de {{limit}} por hora.',
     exports: 'El límite de exportaciones de datos es de {{limit}} por hora.',
     reports: 'El límite de reportes es de {{limit}} al día.',

@@ -78,6 +78,7 @@ export const errors = {
     presence: 'Tu peux te montrer sur la carte jusqu’à {{limit}} fois par heure.',
     comments: 'La limite de commentaires est de {{limit}} par heure.',
     follows: 'La limite de nouveaux suivis est de {{limit}} par heure.',
+    pinChecks: 'La limite de vérifications du code PIN est de {{limit}} par heure.',
     receipts: 'La limite de vérifications d’achat est de {{limit}} par heure.',
     exports: 'La limite d’exports de données est de {{limit}} par heure.',
     reports: 'La limite de signalements est de {{limit}} par jour.',

@@ -79,6 +79,7 @@ export const errors = {
     presence: 'Você pode aparecer no mapa até {{limit}} vezes por hora.',
     comments: 'O limite de comentários é de {{limit}} por hora.',
     follows: 'O limite para seguir perfis é de {{limit}} por hora.',
+    pinChecks: 'O limite de verificações do PIN é de {{limit}} por hora.',
     receipts: 'O limite de verificações de compra é de {{limit}} por hora.',
     exports: 'O limite de exportações de dados é de {{limit}} por hora.',
     reports: 'O limite de denúncias é de {{limit}} por dia.',
