@@ -11,6 +11,6 @@ test('the logger writes the type and frames of an error and never its message', 
   expect(lines.join()).not.toContain('sam@');
   expect(JSON.parse(lines[0]).error).toMatchObject({
     type: 'TypeError',
-    frames: expect.arrayContaining([expect.stringContaining('core.test')]),
+    frames: expect.arrayContaining([expect.stringContaining('logger.test')]),
   });
 });
