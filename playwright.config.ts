@@ -5,7 +5,7 @@ import './e2e/support/preloadServer';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
-  globalSetup: './e2e/support/exportWebApp.ts',
+  globalSetup: ['./e2e/support/exportWebApp.ts', './dev/testing/createTemplateDatabase.ts'],
   outputDir: 'test-results',
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -19,6 +19,7 @@ const createProject = (options: { name: string; include: string[]; isolate: bool
 export default defineConfig({
   test: {
     maxWorkers: 2,
+    globalSetup: 'dev/testing/createTemplateDatabase.ts',
     projects: [
       // Loading the server takes longer than most of its test files, so each worker loads it once.
       createProject({

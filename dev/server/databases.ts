@@ -49,7 +49,10 @@ export interface LocalDatabase {
 }
 
 /** Creates the database `name` if it is missing. The database that DATABASE_URL names is never changed. */
-export async function ensureDatabase(name: string): Promise<LocalDatabase> {
+export async function ensureDatabase(
+  name: string,
+  templateName = 'template0',
+): Promise<LocalDatabase> {
   const maintenanceUrl = await findMaintenanceUrl();
   const identifier = pg.escapeIdentifier(name);
   const { rowCount } = await runStatement(
@@ -60,7 +63,7 @@ export async function ensureDatabase(name: string): Promise<LocalDatabase> {
   if (!rowCount) {
     await runStatement(
       maintenanceUrl,
-      `create database ${identifier} template template0 encoding 'UTF8'`,
+      `create database ${identifier} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
     );
   }
   const url = new URL(maintenanceUrl);

@@ -34,7 +34,10 @@ export async function startTestServer({
   environment,
   dependencies,
 }: TestServerOptions = {}): Promise<TestServer> {
-  const database = await ensureDatabase(`carnation_test_${randomBytes(6).toString('hex')}`);
+  const database = await ensureDatabase(
+    `carnation_test_${randomBytes(6).toString('hex')}`,
+    process.env.TEST_TEMPLATE_DATABASE,
+  );
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'carnation-media-'));
   async function deleteData(): Promise<void> {
     await database.drop();
