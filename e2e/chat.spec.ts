@@ -152,6 +152,8 @@ test('two members exchange texts and a photo, unsend, set a lifetime and clear',
   await tapButton(samPage, 'Add a photo');
   await pickPhoto(samPage, 'faces/no-face.jpg');
   await expect(samPage.getByRole('button', { name: 'Remove the photo' })).toBeVisible();
+  await tapButton(samPage, 'Back');
+  await confirmDialog(samPage, /^Discard/, 'Keep editing');
   await sendText(samPage, 'Menu at https://cafe.example/menu');
 
   await expect(malikPage.getByRole('tab', { name: 'Chats, 1 new' })).toBeVisible();

@@ -119,3 +119,17 @@ test('offline, a follow rolls back and search shows a notice', async ({ openApp,
   await tapButton(page, 'Back');
   await expect(page.getByText('You’re offline. Reconnect to search.')).toBeVisible();
 });
+
+test('applies an interest that was typed but not added', async ({ openApp, server }) => {
+  await server.createMember({ displayName: 'Octavian', interests: ['Pottery'] });
+  await server.createMember({ displayName: 'Leopold' });
+  const page = await openApp(await server.createMember({ isPremium: true }));
+  await openTab(page, 'Members');
+  await expect(getMemberButton(page, 'Leopold')).toBeVisible();
+  await tapButton(page, 'Filters');
+  await page.getByRole('textbox', { name: 'Type an interest' }).fill('pottery ');
+  await tapButton(page, 'Show members');
+
+  await expect(getMemberButton(page, 'Leopold')).toHaveCount(0);
+  await expect(getMemberButton(page, 'Octavian')).toBeVisible();
+});

@@ -15,6 +15,7 @@ import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { PhotoPreview } from '@/components/PhotoPreview';
 import { PillInput } from '@/components/PillInput';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import type { ChatClient } from '@/services/chat/chatClient';
@@ -36,6 +37,8 @@ export const MessageComposer = memo(
     const [localPhoto, setLocalPhoto] = useState<LocalPhoto>();
     const [errorText, setErrorText] = useState('');
     const picker = usePhotoPicker(setLocalPhoto);
+    // The text is kept as a draft, but a photo is not.
+    useDiscardGuard(localPhoto !== undefined);
 
     function changeText(nextText: string): void {
       setText(nextText);

@@ -1,16 +1,17 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { MemberFilters } from '@carnation/contract';
+import { useRef, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { createStyles } from '@/theme';
 import { AgeFilter, DistanceFilter, IdentityFilter, ToggleFilters } from './FilterFields';
-import { InterestFilter } from './InterestFilter';
+import { InterestFilter, type FilterFieldProps, type InterestInput } from './InterestFilter';
 import type { FilterControls, FilterSection } from './useMemberFilters';
 
 interface SectionDefinition {
-  Field: ComponentType<FilterControls>;
-  filterNames: (keyof FilterControls['filters'])[];
+  Field: ComponentType<FilterFieldProps>;
+  filterNames: (keyof MemberFilters)[];
 }
 
 const SECTIONS: Record<FilterSection, SectionDefinition> = {
@@ -27,13 +28,22 @@ interface FilterSheetProps {
   /** Empty while the sheet is closed. */
   sections: FilterSection[];
   draft: FilterControls;
-  onApply: () => void;
+  onApply: (filters: MemberFilters) => void;
   onClose: () => void;
 }
 
 export function FilterSheet({ sections, draft, onApply, onClose }: FilterSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const interestInputRef = useRef<InterestInput>(null);
+
+  function applyFilters(): void {
+    if (interestInputRef.current) {
+      interestInputRef.current.submit(interests => onApply({ ...draft.filters, interests }));
+    } else {
+      onApply(draft.filters);
+    }
+  }
 
   function resetSections(): void {
     const filters = { ...draft.filters };
@@ -51,13 +61,17 @@ export function FilterSheet({ sections, draft, onApply, onClose }: FilterSheetPr
       footer={
         <View style={styles.buttons}>
           <Button label={t('members.filters.reset')} variant="neutral" onPress={resetSections} />
-          <Button label={t('members.filters.apply')} style={styles.applyButton} onPress={onApply} />
+          <Button
+            label={t('members.filters.apply')}
+            style={styles.applyButton}
+            onPress={applyFilters}
+          />
         </View>
       }
     >
       {sections.map(section => {
         const { Field } = SECTIONS[section];
-        return <Field key={section} {...draft} />;
+        return <Field key={section} {...draft} interestInputRef={interestInputRef} />;
       })}
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { interestSchema, MAX_INTEREST_COUNT, normalizeSearchText } from '@carnation/contract';
-import { useState, type ReactElement } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -13,28 +13,49 @@ import type { FilterControls } from './useMemberFilters';
 
 const interestFormSchema = z.object({ interest: interestSchema });
 
+export interface InterestInput {
+  /** Adds the typed interest, if any, and calls `onValid` with the selection unless it is invalid. */
+  submit(onValid: (interests: string[]) => void): void;
+}
+
+export interface FilterFieldProps extends FilterControls {
+  interestInputRef: Ref<InterestInput>;
+}
+
 /** Offers the member's own interests, and takes any other as text. */
 export function InterestFilter({
   filters,
   isPremium,
   updateFilters,
-}: FilterControls): ReactElement {
+  interestInputRef,
+}: FilterFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const me = useMe();
   const { interests = [] } = filters;
   const [options, setOptions] = useState([...new Set([...me.interests, ...interests])]);
-  const { control, formState, handleSubmit, reset } = useZodForm(interestFormSchema, {
+  const canAddInterest = isPremium && interests.length < MAX_INTEREST_COUNT;
+  const { control, formState, getValues, handleSubmit, reset } = useZodForm(interestFormSchema, {
     interest: '',
   });
 
-  const addInterest = handleSubmit(({ interest }) => {
+  function selectInterest(interest: string): string[] {
     const key = normalizeSearchText(interest);
     const option = options.find(candidate => normalizeSearchText(candidate) === key) ?? interest;
+    const selection = [...new Set([...interests, option])];
     setOptions([...new Set([...options, option])]);
-    updateFilters({ interests: [...new Set([...interests, option])] });
+    updateFilters({ interests: selection });
     reset();
-  });
+    return selection;
+  }
+
+  const addInterest = handleSubmit(({ interest }) => selectInterest(interest));
+  useImperativeHandle(interestInputRef, () => ({
+    submit: onValid =>
+      canAddInterest && getValues('interest').trim() !== ''
+        ? handleSubmit(({ interest }) => onValid(selectInterest(interest)))()
+        : onValid(interests),
+  }));
 
   const labels = isPremium ? options : [t('members.filters.chooseInterests')];
   return (
@@ -47,7 +68,7 @@ export function InterestFilter({
         value={interests}
         onChange={values => updateFilters({ interests: values })}
       />
-      {isPremium && interests.length < MAX_INTEREST_COUNT && (
+      {canAddInterest && (
         <View style={styles.inputRow}>
           <FormTextField
             control={control}

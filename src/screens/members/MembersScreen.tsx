@@ -1,4 +1,4 @@
-import { isFilterActive, type NearbyMember } from '@carnation/contract';
+import { isFilterActive, type MemberFilters, type NearbyMember } from '@carnation/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -48,8 +48,8 @@ export function MembersScreen(): ReactElement {
     setSheetSections(sections);
   }
 
-  function applyDraft(): void {
-    applied.setFilters(draft.filters);
+  function applyFilters(filters: MemberFilters): void {
+    applied.setFilters(filters);
     setSheetSections([]);
   }
 
@@ -105,7 +105,7 @@ export function MembersScreen(): ReactElement {
       <FilterSheet
         sections={sheetSections}
         draft={draft}
-        onApply={applyDraft}
+        onApply={applyFilters}
         onClose={() => setSheetSections([])}
       />
     </Screen>
