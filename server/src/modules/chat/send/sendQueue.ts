@@ -75,15 +75,18 @@ export function createSendQueue({ commit, deliver }: SendQueueOptions): SendQueu
       if (batch.length === MAX_BATCH_SIZE) {
         return true;
       }
-      const isBlocked = blockedIds.has(request.senderId) || blockedIds.has(request.conversationId);
-      const deferred = isBlocked ? undefined : deferredByConversation.get(request.conversationId);
-      if (!deferred) {
+      if (blockedIds.has(request.senderId) || blockedIds.has(request.conversationId)) {
         blockLaterRequests(request);
+        return true;
       }
-      if (!isBlocked) {
-        (deferred ?? batch).push(request);
+      const deferred = deferredByConversation.get(request.conversationId);
+      if (deferred) {
+        deferred.push(request);
+      } else {
+        blockLaterRequests(request);
+        batch.push(request);
       }
-      return isBlocked;
+      return false;
     });
     return batch;
   }
