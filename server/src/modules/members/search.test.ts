@@ -68,7 +68,7 @@ test('finds each member once by any part of the current name, at the current pos
   ).toBe(0);
 });
 
-test('finds a name behind nearer namesakes who are not listed', async () => {
+test('finds a member when all nearer matches of the name are unlisted', async () => {
   const [viewer] = await createMembers([
     {},
     ...Array(5).fill({ displayName: 'Robin', isPaused: true }),
